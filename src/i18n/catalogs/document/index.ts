@@ -1,0 +1,3 @@
+export { ar } from './ar';
+export { en } from './en';
+export { fa } from './fa';

@@ -1,0 +1,4 @@
+import type { ArabicCatalog } from '../../catalog-types';
+import type { en } from './en';
+
+export const ar: ArabicCatalog<typeof en> = {};
