@@ -1,0 +1,5 @@
+import type { TextRecognizer } from './text-recognizer';
+
+export interface RecognitionServices {
+  textRecognizer: TextRecognizer;
+}
