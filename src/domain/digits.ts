@@ -9,3 +9,8 @@ export function toAsciiDigits(text: string): string {
 export function toPersianDigits(text: string): string {
   return text.replace(/\d/g, (digit) => PERSIAN_DIGITS.charAt(Number(digit)));
 }
+
+/** Returns the digits of `text` in ASCII, without any other character. */
+export function extractDigits(text: string): string {
+  return toAsciiDigits(text).replace(/\D/g, '');
+}

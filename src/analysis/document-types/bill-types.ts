@@ -1,0 +1,110 @@
+import { defineSubtype, type DocumentType, type FieldRule } from './document-type';
+
+const DUE_DATE: FieldRule = { key: 'due_date', roles: ['due', 'last_payment', 'before'], isRequired: true };
+
+export const BILL: DocumentType = {
+  category: 'bill',
+  subtype: null,
+  name: { en: 'Bill', ar: 'فاتورة', fa: 'قبض' },
+  titles: `
+    {monthly|your|} bill, {account|billing|monthly} statement, statement of account, payment {notice|reminder|request}
+    فاتورة {استهلاك|شهرية|}, كشف حساب, {إشعار|مطالبة} {سداد|دفع|مالية}
+    قبض, صورتحساب`,
+  cues: `
+    due {date|by|on}, {amount|balance|total|payment} due, {pay|payable} {by|before|on or before}, previous balance
+    account {no|number}, {bill|billing} {period|cycle}, {bill|billed|ship} to, meter, payments received, current charges
+    payment terms, {bank|banking} details, iban, swift, remit, purchase order, po number, late payment
+    تاريخ {الاستحقاق|الفصل|الفاتورة}, {المبلغ|الإجمالي} {المستحق|المطلوب}, آخر موعد, الرصيد السابق, رقم {الحساب|المشترك}
+    فترة الفاتورة, العداد, الاستهلاك, يرجى {السداد|الدفع}
+    شناسه {قبض|پرداخت}, مهلت پرداخت, سررسید, بدهی, قرائت, شماره اشتراک, آبونمان`,
+  namedAfter: 'issuer',
+  fields: [
+    { key: 'issuing_authority', roles: ['seller', 'authority'] },
+    {
+      key: 'amount',
+      roles: ['amount_due', 'grand_total', 'total_with_tax', 'total', 'amount', 'current_charges'],
+      isRequired: true,
+    },
+    { key: 'amount', qualifier: 'minimum_payment', roles: ['minimum_payment'] },
+    DUE_DATE,
+    { key: 'issue_date', roles: ['issue', 'date'] },
+    { key: 'reference', qualifier: 'invoice_number', roles: ['invoice_number'] },
+    { key: 'reference', qualifier: 'bill_id', roles: ['bill_id'] },
+    { key: 'reference', qualifier: 'account_number', roles: ['account_number', 'contract_number'] },
+    { key: 'reference', qualifier: 'payment_id', roles: ['payment_id'] },
+    { key: 'reference', roles: ['reference', 'number'] },
+    { key: 'reference', qualifier: 'biller_code', roles: ['biller_code'] },
+    { key: 'holder_name', roles: ['customer', 'name', 'tenant'] },
+  ],
+  tasks: [
+    {
+      action: 'pay',
+      title: { en: 'Pay bill', ar: 'دفع الفاتورة', fa: 'پرداخت قبض' },
+      dateKey: 'due_date',
+      condition: 'payable',
+    },
+  ],
+};
+
+export const BILL_SUBTYPES = [
+  defineSubtype(BILL, {
+    subtype: 'utility_bill',
+    name: { en: 'Utility bill', ar: 'فاتورة خدمات', fa: 'قبض خدمات شهری' },
+    titles: `
+      {utility|utilities|green|cooling} bill, {electricity|power} {and|} water {bill|invoice}, water {and|} electricity bill
+      فاتورة {الكهرباء والمياه|الكهرباء والماء|المياه والكهرباء|الماء والكهرباء|المرافق}
+      قبض آب و برق`,
+    topics: `
+      electricity {and|} water, water {and|} {electricity|power}, district cooling, dewa, sewa, addc, kahramaa, ewa
+      {الكهرباء|للكهرباء} {والمياه|والماء|ومياه|وماء}, {المياه|الماء|للماء} والكهرباء, كهرماء`,
+  }),
+  defineSubtype(BILL, {
+    subtype: 'electricity_bill',
+    name: { en: 'Electricity bill', ar: 'فاتورة كهرباء', fa: 'قبض برق' },
+    titles:
+      '{electricity|electric|power|energy} {bill|invoice}, فاتورة {استهلاك|} الكهرباء, {قبض|صورتحساب} برق',
+    topics: 'electricity, kwh, الكهرباء, للكهرباء, كيلوواط, برق, کیلووات, توانیر',
+  }),
+  defineSubtype(BILL, {
+    subtype: 'water_bill',
+    name: { en: 'Water bill', ar: 'فاتورة مياه', fa: 'قبض آب' },
+    titles: 'water {bill|invoice}, فاتورة {استهلاك|} {المياه|الماء}, {قبض|صورتحساب} آب',
+    topics: 'water, sewerage, المياه, للمياه, الصرف الصحي, آب و فاضلاب, آب بها, آبفا',
+  }),
+  defineSubtype(BILL, {
+    subtype: 'gas_bill',
+    name: { en: 'Gas bill', ar: 'فاتورة غاز', fa: 'قبض گاز' },
+    titles: 'gas {bill|invoice}, فاتورة الغاز, {قبض|صورتحساب} گاز',
+    topics: 'gas, الغاز, للغاز, گاز, گازبها',
+  }),
+  defineSubtype(BILL, {
+    subtype: 'phone_bill',
+    name: { en: 'Phone bill', ar: 'فاتورة هاتف', fa: 'قبض تلفن' },
+    titles: `
+      {phone|mobile|telephone|postpaid} {bill|invoice}, فاتورة {الهاتف|الجوال|الاتصالات}
+      {قبض|صورتحساب} {تلفن|تلفن همراه|تلفن ثابت|موبایل}`,
+    topics: `
+      telecom, telecommunications, postpaid, roaming, etisalat, ooredoo, omantel, batelco, mobily, zain, stc
+      الاتصالات, للاتصالات, المكالمات, التجوال, مخابرات, همراه اول, ایرانسل, رایتل, مکالمه`,
+  }),
+  defineSubtype(BILL, {
+    subtype: 'internet_bill',
+    name: { en: 'Internet bill', ar: 'فاتورة إنترنت', fa: 'قبض اینترنت' },
+    titles: '{internet|broadband|fibre|fiber} {bill|invoice}, فاتورة الإنترنت, {قبض|صورتحساب} اینترنت',
+    topics: 'internet, broadband, home {fibre|fiber}, adsl, الإنترنت, الألياف, اینترنت, فیبر نوری',
+  }),
+  defineSubtype(BILL, {
+    subtype: 'card_statement',
+    name: { en: 'Card statement', ar: 'كشف حساب بطاقة', fa: 'صورت‌حساب کارت' },
+    titles:
+      '{credit|} card statement, كشف {حساب|} {البطاقة|البطاقة الائتمانية|بطاقة الائتمان}, صورتحساب کارت',
+    cues: 'minimum {payment|amount} {due|}, available credit, الحد الأدنى {للدفع|للسداد}',
+  }),
+  defineSubtype(BILL, {
+    subtype: 'invoice',
+    name: { en: 'Invoice', ar: 'فاتورة', fa: 'فاکتور' },
+    titles:
+      '{tax|vat|commercial|proforma|sales|} invoice, debit note, فاتورة {ضريبية|مبيعات}, {پیش|} فاکتور {فروش|}',
+    fields: BILL.fields.map((rule) => (rule === DUE_DATE ? { ...rule, isRequired: false } : rule)),
+  }),
+];

@@ -1,0 +1,46 @@
+import type { DocumentType } from './document-type';
+
+export const LETTER: DocumentType = {
+  category: 'letter',
+  subtype: null,
+  name: { en: 'Letter', ar: 'رسالة', fa: 'نامه' },
+  titles: `
+    dear, to whom it may concern, notice, circular
+    تحية طيبة {وبعد|}, السلام عليكم, إلى من يهمه الأمر, تعميم, إشعار, إخطار, خطاب
+    با سلام {و احترام|}, سلام علیکم, احتراما, اطلاعیه, ابلاغیه, اخطاریه`,
+  cues: `
+    dear, subject, sincerely, faithfully, regards, we {are writing|write|would like|wish}, inform you, this letter, kindly
+    الموضوع, المحترم, المحترمة, السيد, السيدة, عزيزي, وتفضلوا, فائق {الاحترام|التقدير}, نفيدكم, نحيطكم, نود, نرجو, التحية
+    جناب, سرکار, خواهشمند است, با {تشکر|احترام|سپاس}, به {استحضار|اطلاع}, پیوست, فرمایید, بدینوسیله, محترم`,
+  namedAfter: 'issuer',
+  fields: [
+    { key: 'issuing_authority', roles: ['authority'] },
+    { key: 'custom', qualifier: 'subject', roles: ['subject'] },
+    {
+      key: 'due_date',
+      roles: ['due', 'before', 'renewal', 'notice', 'last_payment', 'until', 'appointment'],
+    },
+    {
+      key: 'expiry_date',
+      roles: ['expiry', 'end', 'insurance_expiry', 'licence_expiry', 'residence_expiry', 'passport_expiry'],
+    },
+    { key: 'issue_date', roles: ['issue', 'date'] },
+    { key: 'amount', roles: ['amount_due', 'grand_total', 'total', 'amount'] },
+    { key: 'reference', roles: ['reference', 'number', 'account_number'] },
+    { key: 'holder_name', roles: ['name', 'customer'] },
+  ],
+  tasks: [
+    {
+      action: 'respond',
+      title: { en: 'Follow up on letter', ar: 'متابعة الرسالة', fa: 'پیگیری نامه' },
+      dateKey: 'due_date',
+      condition: 'dated',
+    },
+    {
+      action: 'renew',
+      title: { en: 'Renew before expiry', ar: 'التجديد قبل الانتهاء', fa: 'تمدید پیش از انقضا' },
+      dateKey: 'expiry_date',
+      condition: 'upcoming',
+    },
+  ],
+};

@@ -1,0 +1,31 @@
+import {
+  passesIranianNationalNumberCheck,
+  passesKuwaitiCivilNumberCheck,
+  passesLuhnCheck,
+} from './checksums';
+
+export interface NumberFormat {
+  /** Matches the number's ASCII digits, without separators. */
+  pattern: RegExp;
+  passesChecksum?: (digits: string) => boolean;
+}
+
+export const NATIONAL_NUMBER_FORMATS = {
+  // 784-1990-1234567-6
+  AE: { pattern: /^784\d{12}$/, passesChecksum: passesLuhnCheck },
+  // 1000000008
+  SA: { pattern: /^[12]\d{9}$/, passesChecksum: passesLuhnCheck },
+  // 29035600001
+  QA: { pattern: /^[23]\d{10}$/ },
+  // 290011500017
+  KW: { pattern: /^[123]\d{11}$/, passesChecksum: passesKuwaitiCivilNumberCheck },
+  // 900100001
+  BH: { pattern: /^\d{9}$/ },
+  // 12345678
+  OM: { pattern: /^\d{6,9}$/ },
+  // 001-234567-9
+  IR: { pattern: /^\d{10}$/, passesChecksum: passesIranianNationalNumberCheck },
+} satisfies Record<string, NumberFormat>;
+
+/** A country whose identity cards and driving licences have their own document types. */
+export type RegionalCountryCode = keyof typeof NATIONAL_NUMBER_FORMATS;

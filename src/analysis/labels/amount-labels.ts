@@ -1,0 +1,88 @@
+/** The labels of amounts by role, as phrase lists (see `expandPhrases`). */
+export const AMOUNT_LABELS = {
+  amount_due: `
+    {total|net|nett|} {amount|amt|balance} {now|} {due|payable|to pay|to be paid|outstanding|owed|owing}
+    {total|net} {due|payable|to pay|to be paid|outstanding|payment due|dues} {amount|balance|}
+    {due|payable|outstanding} {amount|balance}, please pay, pay this amount, you owe, to pay
+    {new|closing|statement|total} balance
+    {إجمالي|مجموع|صافي|} {المبلغ|المبالغ|الرصيد|القيمة} {المستحق|المستحقة|المطلوب|المطلوبة} {للدفع|للسداد|دفعه|سداده|}
+    {الإجمالي|المجموع|الصافي|المبلغ الإجمالي} {المستحق|المطلوب|للدفع}, {إجمالي|مجموع} المستحقات
+    {إجمالي|} المبلغ {الواجب دفعه|الواجب سداده|واجب السداد|واجب الدفع}, {المطلوب|المستحق} {دفعه|سداده|للدفع|للسداد}
+    {مبلغ|جمع|مبلغ کل|جمع کل|مانده|خالص|} قابل پرداخت, مبلغ {قبض|صورتحساب|بدهی}, {جمع|کل|مانده} بدهی`,
+  grand_total: `
+    {grand|net|nett|final|rounded|invoice|bill|g} total {amount|}, total {amount|amt|} {rounded|after rounding|after adj|after adjustment}
+    {total|} {invoice|bill} {amount|value}, total {bill|invoice}, after rounding
+    {الإجمالي|المجموع|المبلغ} {الكلي|النهائي|العام}, {إجمالي|قيمة|مبلغ|مجموع|صافي|إجمالي قيمة|إجمالي مبلغ} الفاتورة
+    {جمع|مبلغ} {کل|نهایی} {فاکتور|}, جمع فاکتور`,
+  total_with_tax: `
+    total {sales|amount|amt|} {incl|inc|including|inclusive|inclusive of|incl of|with|after} {vat|gst|tax|}
+    {amount|amt} {incl|inc|including|inclusive of} {vat|gst|tax}, gross total
+    {الإجمالي|المجموع|المبلغ|المبلغ الإجمالي|إجمالي المبلغ} {شامل|شاملا|مع|بعد} {الضريبة|ضريبة القيمة المضافة}
+    {جمع|مبلغ|جمع کل} با {احتساب|} مالیات`,
+  total: `
+    total {amount|amt|price|sales|sale|charges|fee|fees|cost|value|}, {net|nett} {amount|amt}, ttl
+    الإجمالي, المجموع, الصافي, المبلغ {الإجمالي|الصافي}, {إجمالي|صافي|مجموع} {المبلغ|الرسوم}
+    جمع, جمع مبلغ, مبلغ خالص`,
+  amount: `
+    amount, amt, {sum|fee|fine|payment} of, {cheque|check|fine} amount
+    المبلغ, بمبلغ, {مبلغ|مبلغا} وقدره, {مبلغ|قيمة} {الشيك|المخالفة|الغرامة}
+    به مبلغ, مبلغ {چک|جریمه|قسط}`,
+  paid: `
+    {total|} {amount|amt|} {paid|received}, {paid|received|payment|purchase|transaction} amount, {total|} payment
+    visa, master, mastercard, amex, mada, knet, {credit|debit} card, card
+    {إجمالي|} {المبلغ|} {المدفوع|المستلم|المسدد}, مبلغ {الشراء|العملية}, مدى, فيزا
+    مبلغ {پرداختی|پرداخت شده|دریافتی|تراکنش|خرید|واریزی}, پرداختی, کارتخوان`,
+  tendered: `cash {tendered|received|paid|payment|}, {amount|} {tendered|tender}, نقدا, نقدي, كاش, نقد, دریافتی`,
+  change: `{cash|} change {due|amt|amount|}, الباقي, المتبقي, المبلغ المتبقي, باقیمانده, باقی مانده`,
+  subtotal: `
+    sub total, {total|} {sales|amount|amt|} {excl|excluding|exclusive|exclusive of|before|without|ex} {vat|gst|tax}
+    {total|} taxable {amount|amt|value|}, total {excl|excluding|gross}, gross amount
+    {المجموع|الإجمالي} {الفرعي|الجزئي}, {المجموع|الإجمالي|المبلغ} {قبل|بدون|غير شامل} {الضريبة|الخصم}
+    {الإجمالي|المبلغ} الخاضع للضريبة
+    جمع جزء, {جمع|مبلغ} {قبل از|بدون} {مالیات|تخفیف}`,
+  tax: `
+    {total|} {vat|gst|tax|sales tax} {amount|amt|total|payable|}, total includes, {included|incl} in total
+    {إجمالي|مجموع|مبلغ|قيمة|} {الضريبة|ضريبة القيمة المضافة}
+    {جمع|مبلغ|} مالیات {بر ارزش افزوده|و عوارض|}, عوارض`,
+  rounding: `{rounding|round} {adj|adjustment|off|amount|}, التقريب, کسر هزار ریال`,
+  current_charges: `
+    {total|} {current|new|monthly|this month s|current month|current month s} {charges|bill amount|bill}
+    {إجمالي|} {رسوم|فاتورة|مستحقات} {الشهر الحالي|هذا الشهر|الفترة الحالية}, {إجمالي|} الرسوم {الحالية|الشهرية}
+    {مبلغ|صورتحساب|هزینه|جمع} {دوره|این دوره|دوره جاری}`,
+  minimum_payment: `
+    {minimum|min} {amount|payment|} due, {minimum|min} payment
+    الحد الأدنى {للدفع|للسداد|المستحق|للمبلغ المستحق|للدفعة المستحقة}
+    حداقل {مبلغ|} {قابل|} پرداخت`,
+  total_premium: `
+    {total|gross|final} {annual|insurance|policy|} {premium|contribution} {payable|due|amount|}
+    premium {payable|due|incl vat|including vat}
+    {إجمالي|مجموع} {القسط|قسط التأمين|الاشتراك|الأقساط}, {القسط|الاشتراك} {الإجمالي|المستحق}
+    {جمع|کل|جمع کل|مبلغ کل} حق بیمه, حق بیمه {کل|قابل پرداخت|نهایی|پرداختی}`,
+  premium: `
+    {annual|insurance|policy|} premium {amount|}, {takaful|} contribution, {cost|costs|price} of {insurance|cover}
+    {قيمة|مبلغ|} {القسط|قسط التأمين}, القسط {التأميني|السنوي}, {مبلغ|قيمة} الاشتراك
+    {مبلغ|} حق بیمه`,
+  rent: `
+    {annual|yearly|total} {rent|rental} {amount|value|}, annual amount, {rent|rental|lease} {amount|value}
+    {قيمة|} {الإيجار|الأجرة} {السنوي|السنوية}, {قيمة|بدل|مبلغ|إجمالي} الإيجار, القيمة الإيجارية
+    {مبلغ|} {اجاره بها|اجاره بهای|مال الاجاره} {ماهانه|ماهیانه|}, مبلغ اجاره, اجاره سالانه`,
+  monthly_rent: `{monthly|} rent, monthly {fee|payment}, الإيجار الشهري, اجاره {ماهانه|ماهیانه}`,
+  contract_value: `
+    {total|} {contract|agreement} {amount|value|price|sum}
+    {إجمالي|} {قيمة|مبلغ} العقد
+    {مبلغ|ارزش} {کل|} قرارداد`,
+  deposit: `
+    {security|} deposit {amount|}
+    {مبلغ|قيمة} {التأمين|الضمان}, الوديعة, العربون
+    {مبلغ|} {ودیعه|رهن|قرض الحسنه|پیش پرداخت}`,
+  other_amount: `
+    {previous|prev|last|opening|past|previous month} {balance|bill|amount|bill amount|amount due|balance due|due|dues}
+    {balance|} {brought|carried} forward, arrears, overdue amount, payments {received|}, received payments, adjustments
+    {total|} {discount|disc|savings|saving|qty|quantity|item|items|pcs|points|units|consumption|usage} {amount|}
+    {credit|annual|cash|cover} limit, available {credit|balance}, {total|} sum {insured|assured}, excess, deductible
+    {insured|vehicle|declared} value, {basic|net|base} premium, unit price, service charge, late {payment|} fee
+    {الرصيد|المبلغ|المستحق} السابق, {مبلغ|} الفاتورة السابقة, المتأخرات, {إجمالي|} {المدفوعات|الدفعات|الخصم|الكمية|الاستهلاك}
+    الحد الائتماني, {مبلغ|} التحمل, قيمة {المركبة|الاستهلاك}, القيمة التأمينية, سعر الوحدة, القسط {الأساسي|الصافي}
+    {مبلغ|} {بدهی|مانده} {قبلی|پیشین|گذشته|از قبل}, بدهکاری, {جمع|مبلغ|} تخفیف, {سقف|} تعهدات {مالی|بدنی|جانی|}
+    سرمایه بیمه, فرانشیز, {مبلغ|قیمت} واحد, حق بیمه {پایه|خالص}, موجودی, آبونمان`,
+};

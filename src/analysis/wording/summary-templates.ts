@@ -1,0 +1,40 @@
+import type { Category } from '../../domain/document';
+import type { LocalizedText } from '../../domain/trilingual';
+
+/**
+ * The clauses that follow a document's name in its summary. `{}` stands for the value. No clause has a tense, because
+ * a summary is stored, and no Arabic clause agrees in gender with the name.
+ */
+export const SUMMARY_CLAUSES = {
+  issuer: { en: ' from {}', ar: ' من {}', fa: ' از {}' },
+  holder: { en: ' in the name of {}', ar: ' باسم {}', fa: ' به نام {}' },
+  subject: { en: ' about “{}”', ar: ' بشأن «{}»', fa: ' با موضوع «{}»' },
+  amount: { en: ' for {}', ar: ' بمبلغ {}', fa: ' به مبلغ {}' },
+  credit: { en: ', with a credit of {}', ar: '، برصيد دائن قدره {}', fa: '، با {} بستانکاری' },
+  due_date: { en: ', due on {}', ar: '، وتاريخ الاستحقاق {}', fa: '، با سررسید {}' },
+  expiry_date: { en: ', with an expiry date of {}', ar: '، وتاريخ الانتهاء {}', fa: '، با تاریخ انقضای {}' },
+  payment_date: { en: ', paid on {}', ar: '، وتاريخ الدفع {}', fa: '، پرداخت‌شده در {}' },
+  issue_date: { en: ', dated {}', ar: '، بتاريخ {}', fa: '، به تاریخ {}' },
+  insurance_expiry: { en: ' and insurance until {}', ar: '، والتأمين حتى {}', fa: ' و بیمه تا {}' },
+} satisfies Record<string, LocalizedText>;
+
+export type SummaryClause = keyof typeof SUMMARY_CLAUSES;
+
+export const CATEGORY_CLAUSES: Partial<Record<Category, Partial<Record<SummaryClause, LocalizedText>>>> = {
+  bill: { due_date: { ...SUMMARY_CLAUSES.due_date, fa: '، با مهلت پرداخت {}' } },
+  insurance: {
+    amount: { en: ', at a premium of {}', ar: ' بقسط قدره {}', fa: ' با حق بیمه {}' },
+    expiry_date: { en: ', with cover until {}', ar: '، والتغطية حتى {}', fa: '، دارای پوشش تا {}' },
+  },
+  contract: {
+    issuer: { en: ' with {}', ar: ' مع {}', fa: ' با {}' },
+    expiry_date: { en: ', ending on {}', ar: '، وتاريخ الانتهاء {}', fa: '، با تاریخ پایان {}' },
+  },
+  letter: { due_date: { en: ', with a deadline of {}', ar: '، وآخر موعد {}', fa: '، با مهلت {}' } },
+};
+
+export const NO_DETAILS_SUMMARY: LocalizedText = {
+  en: '{} with no recorded details.',
+  ar: '{} بلا تفاصيل مسجّلة.',
+  fa: '{} بدون جزئیات ثبت‌شده.',
+};
