@@ -1,4 +1,27 @@
 import type { PersianCatalog } from '../../catalog-types';
 import type { en } from './en';
 
-export const fa: PersianCatalog<typeof en> = {};
+export const fa: PersianCatalog<typeof en> = {
+  lock: {
+    title: 'مدارک شما قفل است',
+    message: 'قفل را با چهره، اثر انگشت یا رمز دستگاه باز کنید. یادآوری‌ها همچنان می‌رسند.',
+    unlock: 'باز کردن قفل',
+    prompt: 'هویت خود را تأیید کنید',
+  },
+  recovery: {
+    database: {
+      title: 'مدارک شما باز نشد',
+      message:
+        'چیزی پاک نشده است. اگر حافظهٔ دستگاه پر است، کمی فضا آزاد کنید و دوباره تلاش کنید. برنامه را حذف نکنید، چون مدارکتان هم پاک می‌شود.',
+    },
+    render: {
+      title: 'این صفحه نمایش داده نشد',
+      message: 'مدارک و یادآوری‌های ذخیره‌شدهٔ شما محفوظ است. دوباره تلاش کنید.',
+    },
+  },
+  notFound: {
+    link: { title: 'صفحه پیدا نشد', message: 'این پیوند به هیچ صفحه‌ای در برنامه نمی‌رسد.' },
+    document: { title: 'مدرک پیدا نشد', message: 'شاید در این دستگاه یا دستگاهی دیگر حذف شده باشد.' },
+    task: { title: 'کار پیدا نشد', message: 'شاید در این دستگاه یا دستگاهی دیگر حذف شده باشد.' },
+  },
+};

@@ -1,0 +1,39 @@
+import type { TemporaryFiles } from '../../src/services/files';
+import type { ImageStore } from '../../src/services/image-store';
+import type { InMemoryFileSystem } from './in-memory-file-system';
+
+/** Every file of `fileSystem` that is not in `imageStore` is temporary. */
+export function createInMemoryTemporaryFiles(
+  fileSystem: InMemoryFileSystem,
+  imageStore: ImageStore,
+): TemporaryFiles & { listUris(): string[] } {
+  function listUris(): string[] {
+    const imageUris = new Set(imageStore.listFileNames().map((fileName) => imageStore.getImageUri(fileName)));
+    return fileSystem.listUris().filter((uri) => !imageUris.has(uri));
+  }
+
+  return {
+    listUris,
+    createFile(fileName) {
+      const uri = fileSystem.addFile(fileName, new Uint8Array());
+      return { uri, writeBytes: (bytes) => fileSystem.appendBytes(uri, bytes), close: () => undefined };
+    },
+    openFile(uri) {
+      const bytes = fileSystem.readFile(uri);
+      let offset = 0;
+      return {
+        byteCount: bytes.length,
+        readBytes(maxByteCount) {
+          const chunk = bytes.slice(offset, offset + maxByteCount);
+          offset += chunk.length;
+          return chunk;
+        },
+        close: () => undefined,
+      };
+    },
+    deleteFile: (uri) => fileSystem.deleteFile(uri),
+    deleteStaleFiles() {
+      for (const uri of listUris()) fileSystem.deleteFile(uri);
+    },
+  };
+}

@@ -1,0 +1,6 @@
+import type { InMemoryFileSystem } from '../files/in-memory-file-system';
+import type { Clock } from '../../src/domain/time';
+
+export function createDevWidgetServices(_options: { clock: Clock; fileSystem: InMemoryFileSystem }) {
+  return {};
+}

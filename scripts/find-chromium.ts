@@ -1,0 +1,9 @@
+import which from 'which';
+
+/** Returns `CHROMIUM_PATH` when it is set, otherwise the path of `chromium` on `PATH`. */
+export function findChromium(): string {
+  const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
+  if (!executablePath)
+    throw new Error('chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable');
+  return executablePath;
+}

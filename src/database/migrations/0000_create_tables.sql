@@ -1,0 +1,112 @@
+CREATE TABLE `documents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted` integer NOT NULL,
+	`title` text NOT NULL,
+	`category` text NOT NULL,
+	`subtype` text,
+	`summary` text NOT NULL,
+	`status` text NOT NULL,
+	`sensitive` integer NOT NULL,
+	`source` text NOT NULL,
+	`analysis_engine` text NOT NULL,
+	`person_name` text,
+	`person_name_edited` integer NOT NULL,
+	`category_edited` integer NOT NULL,
+	`archived_at` integer,
+	`review_reasons` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `documents_status` ON `documents` (`deleted`,`status`);--> statement-breakpoint
+CREATE TABLE `entitlement` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`pro` integer NOT NULL,
+	`transaction_id` text,
+	`verified_at` integer
+);
+--> statement-breakpoint
+CREATE TABLE `extracted_fields` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted` integer NOT NULL,
+	`document_id` text NOT NULL,
+	`key` text NOT NULL,
+	`qualifier` text,
+	`label` text NOT NULL,
+	`value` text NOT NULL,
+	`verbatim` integer NOT NULL,
+	`untranslated_languages` text NOT NULL,
+	`date_value` text,
+	`source_calendar` text,
+	`alternative_dates` text NOT NULL,
+	`amount_minor` integer,
+	`currency` text,
+	`value_edited` integer NOT NULL,
+	`is_custom` integer NOT NULL,
+	`masked` integer NOT NULL,
+	`sort_order` integer NOT NULL,
+	`printed_text` text,
+	`source_page_id` text,
+	`bounding_box` text,
+	`review_reasons` text NOT NULL,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `extracted_fields_document` ON `extracted_fields` (`document_id`);--> statement-breakpoint
+CREATE TABLE `page_images` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted` integer NOT NULL,
+	`document_id` text NOT NULL,
+	`sort_order` integer NOT NULL,
+	`file_name` text NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`raw_text` text NOT NULL,
+	`lines` text NOT NULL,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `page_images_document` ON `page_images` (`document_id`);--> statement-breakpoint
+CREATE INDEX `page_images_file_name` ON `page_images` (`file_name`);--> statement-breakpoint
+CREATE TABLE `settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`language` text NOT NULL,
+	`secondary_reading` text NOT NULL,
+	`calendar` text,
+	`sync_enabled` integer NOT NULL,
+	`ai_enabled` integer NOT NULL,
+	`app_lock_enabled` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_outbox` (
+	`record_type` text NOT NULL,
+	`record_id` text NOT NULL,
+	PRIMARY KEY(`record_type`, `record_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `tasks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`deleted` integer NOT NULL,
+	`document_id` text,
+	`title` text NOT NULL,
+	`note` text,
+	`due_at` integer,
+	`due_date` text,
+	`deadline_edited` integer NOT NULL,
+	`remind_offset_min` integer NOT NULL,
+	`early_reminder_offsets_min` text NOT NULL,
+	`schedule_updated_at` integer NOT NULL,
+	`snoozed_until` integer,
+	`repeat_rule` text,
+	`suggested` integer NOT NULL,
+	`source_field_id` text,
+	`completed_at` integer,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "tasks_one_deadline" CHECK("tasks"."due_at" is null or "tasks"."due_date" is null)
+);
+--> statement-breakpoint
+CREATE INDEX `tasks_document` ON `tasks` (`document_id`);

@@ -1,0 +1,71 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestServices } from '../../../test/create-test-services';
+import { advanceTimers, pressControl, renderApp } from '../../../test/render-app';
+import { getSettings } from '../../database/queries/settings';
+
+const LOCK_TITLE = 'Your documents are locked';
+
+async function createLockedServices(authenticationResult) {
+  const services = await createTestServices({ settings: { appLockEnabled: true } });
+  services.authenticator.result = authenticationResult;
+  return services;
+}
+
+async function setLockSwitch(value) {
+  fireEvent(screen.getByLabelText('App lock'), 'valueChange', value);
+  await advanceTimers();
+}
+
+it('hides the screen that a link opens until the user authenticates', async () => {
+  await renderApp(await createLockedServices('rejected'), '/settings');
+
+  expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+  expect(screen.queryByText('Language')).toBeNull();
+});
+
+it('shows the linked screen after unlocking', async () => {
+  const services = await createLockedServices('rejected');
+  await renderApp(services, '/settings');
+
+  services.authenticator.result = 'authenticated';
+  await pressControl('Unlock');
+
+  expect(screen.getByText('Language')).toBeVisible();
+});
+
+it('locks again when the app enters the background', async () => {
+  const services = await createLockedServices('authenticated');
+  await renderApp(services, '/settings');
+
+  act(() => services.lifecycle.setState('background'));
+
+  expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+});
+
+it('opens when the device no longer has a screen lock', async () => {
+  await renderApp(await createLockedServices('unavailable'), '/settings');
+
+  expect(screen.queryByText(LOCK_TITLE)).toBeNull();
+});
+
+it('explains that the lock needs a screen lock on the device', async () => {
+  const services = await createTestServices();
+  services.authenticator.result = 'unavailable';
+  await renderApp(services, '/settings');
+
+  await setLockSwitch(true);
+
+  expect(screen.getByText(/Set a screen lock/)).toBeOnTheScreen();
+  expect(getSettings(services.database).appLockEnabled).toBe(false);
+});
+
+it('keeps the lock on when the user fails to authenticate while turning it off', async () => {
+  const services = await createLockedServices('authenticated');
+  await renderApp(services, '/settings');
+
+  services.authenticator.result = 'rejected';
+  await setLockSwitch(false);
+
+  expect(getSettings(services.database).appLockEnabled).toBe(true);
+});

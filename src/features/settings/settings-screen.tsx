@@ -1,0 +1,21 @@
+import { LargeHeader } from '../../ui/layout/headers';
+import { ScrollScreen } from '../../ui/layout/screen';
+import { useLocale } from '../../ui/locale-scope';
+import { Text } from '../../ui/text';
+import { useServices } from '../shared/services-context';
+import { LanguageSection } from './language-section';
+import { PrivacySection } from './privacy-section';
+
+export function SettingsScreen() {
+  const { device } = useServices();
+  const { t } = useLocale();
+  return (
+    <ScrollScreen header={<LargeHeader title={t('common.tabs.settings')} />}>
+      <LanguageSection />
+      <PrivacySection />
+      <Text variant="caption" color="textSecondary" centered>
+        {t('settings.version', { appName: t('common.appName'), version: device.appVersion })}
+      </Text>
+    </ScrollScreen>
+  );
+}

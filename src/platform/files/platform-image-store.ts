@@ -1,0 +1,60 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import type { ImageStore } from '../../services/image-store';
+
+const THUMBNAIL_WIDTH = 360;
+const THUMBNAIL_QUALITY = 0.7;
+
+async function createThumbnail(image: File, destination: File): Promise<void> {
+  const context = ImageManipulator.manipulate(image.uri).resize({ width: THUMBNAIL_WIDTH });
+  const thumbnail = await context.renderAsync();
+  const { uri } = await thumbnail.saveAsync({ format: SaveFormat.JPEG, compress: THUMBNAIL_QUALITY });
+  thumbnail.release();
+  context.release();
+  await new File(uri).move(destination, { overwrite: true });
+}
+
+export function createPlatformImageStore(): ImageStore {
+  const imageDirectory = new Directory(Paths.document, 'pages');
+  const thumbnailDirectory = new Directory(Paths.document, 'thumbnails');
+  imageDirectory.create({ idempotent: true });
+  thumbnailDirectory.create({ idempotent: true });
+
+  const getImage = (fileName: string) => new File(imageDirectory, fileName);
+  const getThumbnail = (fileName: string) => new File(thumbnailDirectory, fileName);
+
+  function deleteImage(fileName: string): void {
+    for (const file of [getThumbnail(fileName), getImage(fileName)]) {
+      if (file.exists) file.delete();
+    }
+  }
+
+  /** Writes under a temporary name and renames last, so that an interrupted write leaves no partial image. */
+  async function storeImage(
+    fileName: string,
+    writeFile: (file: File) => void | Promise<void>,
+  ): Promise<void> {
+    const partialFileName = `partial-${fileName}`;
+    try {
+      await writeFile(getImage(partialFileName));
+      await createThumbnail(getImage(partialFileName), getThumbnail(fileName));
+      await getImage(partialFileName).move(getImage(fileName), { overwrite: true });
+    } finally {
+      deleteImage(partialFileName);
+    }
+  }
+
+  return {
+    addImage: (fileName, sourceUri) =>
+      storeImage(fileName, (file) => new File(sourceUri).copy(file, { overwrite: true })),
+    writeImage: (fileName, bytes) => storeImage(fileName, (file) => file.write(bytes)),
+    readImage: (fileName) => getImage(fileName).bytes(),
+    readImageBase64: (fileName) => getImage(fileName).base64(),
+    hasImage: (fileName) => getImage(fileName).exists,
+    getImageUri: (fileName) => getImage(fileName).uri,
+    getThumbnailUri: (fileName) => getThumbnail(fileName).uri,
+    deleteImage,
+    listFileNames: () => imageDirectory.list().map((entry) => entry.name),
+  };
+}

@@ -1,0 +1,15 @@
+import { drizzle } from 'drizzle-orm/expo-sqlite';
+import { openDatabaseSync } from 'expo-sqlite';
+
+import type { Database } from '../database/database';
+import { migrateDatabase } from '../database/migrate-database';
+
+/** Opens `SQLite/library.db` in the app's document directory and migrates it. */
+export async function openDatabase(): Promise<Database> {
+  const connection = openDatabaseSync('library.db');
+  // secure_delete overwrites the content of deleted records, which would otherwise remain in free pages.
+  connection.execSync('pragma journal_mode = wal; pragma secure_delete = on');
+  const database = drizzle(connection);
+  await migrateDatabase(database);
+  return database;
+}

@@ -1,0 +1,5 @@
+import type { SyncServices } from '../../services/sync/sync-services';
+
+export function createPlatformSyncServices(): SyncServices {
+  return {};
+}

@@ -1,0 +1,30 @@
+export interface WritableFile {
+  uri: string;
+  writeBytes(bytes: Uint8Array): void;
+  close(): void;
+}
+
+export interface ReadableFile {
+  byteCount: number;
+  /** Returns the next `maxByteCount` bytes, or fewer at the end of the file. */
+  readBytes(maxByteCount: number): Uint8Array<ArrayBuffer>;
+  close(): void;
+}
+
+/** Files in the cache directory: exports, backups, and copies made by the system's pickers. */
+export interface TemporaryFiles {
+  /** Creates an empty file named `fileName` in a directory of its own. */
+  createFile(fileName: string): WritableFile;
+  openFile(uri: string): ReadableFile;
+  /** Does nothing when the file does not exist. */
+  deleteFile(uri: string): void;
+  /** Deletes the files that an earlier run of the app did not delete. */
+  deleteStaleFiles(): void;
+}
+
+export interface FileDialogs {
+  /** Opens the share sheet and resolves when it closes. The system does not report whether the user shared. */
+  shareFile(uri: string, mimeType: string): Promise<void>;
+  /** Opens the file picker. Returns the URI of a temporary copy, or null when the user cancels. */
+  pickFile(mimeType: string): Promise<string | null>;
+}

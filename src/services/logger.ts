@@ -1,0 +1,4 @@
+export interface Logger {
+  /** Records that `operationName` failed. The phone omits the error's message, which can quote document text. */
+  logError(operationName: string, error: unknown): void;
+}

@@ -1,0 +1,6 @@
+import type { InMemoryFileSystem } from '../../../dev/files/in-memory-file-system';
+import type { Clock } from '../../../src/domain/time';
+
+export function createFakeCaptureServices(_options: { clock: Clock; fileSystem: InMemoryFileSystem }) {
+  return {};
+}

@@ -1,0 +1,21 @@
+import path from 'node:path';
+
+import { sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/sql-js';
+import { migrate } from 'drizzle-orm/sql-js/migrator';
+import initSqlJs from 'sql.js';
+
+const MIGRATION_DIRECTORY = path.join(__dirname, '../src/database/migrations');
+
+/**
+ * Opens an in-memory SQLite database, empty or from `fileBytes`, and applies the app's migrations. They are
+ * read from disk, because the benchmarks run without Babel, which inlines them into the app.
+ */
+export async function openTestDatabase(fileBytes?: Uint8Array) {
+  const { Database } = await initSqlJs();
+  const connection = new Database(fileBytes);
+  const database = drizzle(connection);
+  migrate(database, { migrationsFolder: MIGRATION_DIRECTORY });
+  database.run(sql`pragma foreign_keys = on`);
+  return { database, connection };
+}
