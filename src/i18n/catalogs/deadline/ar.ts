@@ -1,4 +1,34 @@
 import type { ArabicCatalog } from '../../catalog-types';
 import type { en } from './en';
 
-export const ar: ArabicCatalog<typeof en> = {};
+export const ar: ArabicCatalog<typeof en> = {
+  dueOn: 'يستحق {{date}}',
+  dueToday: 'يستحق اليوم',
+  dueTomorrow: 'يستحق غدًا',
+  wasDueOn: 'استُحق {{date}}',
+  overdue: 'فات موعده',
+  paid: 'تم الدفع',
+  paidOn: 'دُفع {{date}}',
+  done: 'تم',
+  expired: 'انتهت الصلاحية',
+  expiresToday: 'ينتهي اليوم',
+  checkDate: 'راجع التاريخ',
+  daysLeft_zero: 'بقي {{count}} يوم',
+  daysLeft_one: 'بقي يوم واحد',
+  daysLeft_two: 'بقي يومان',
+  daysLeft_few: 'بقيت {{count}} أيام',
+  daysLeft_many: 'بقي {{count}} يومًا',
+  daysLeft_other: 'بقي {{count}} يوم',
+  monthsLeft_zero: 'بقي {{count}} شهر',
+  monthsLeft_one: 'بقي شهر واحد',
+  monthsLeft_two: 'بقي شهران',
+  monthsLeft_few: 'بقيت {{count}} أشهر',
+  monthsLeft_many: 'بقي {{count}} شهرًا',
+  monthsLeft_other: 'بقي {{count}} شهر',
+  yearsLeft_zero: 'بقيت {{count}} سنة',
+  yearsLeft_one: 'بقيت سنة واحدة',
+  yearsLeft_two: 'بقيت سنتان',
+  yearsLeft_few: 'بقيت {{count}} سنوات',
+  yearsLeft_many: 'بقيت {{count}} سنة',
+  yearsLeft_other: 'بقيت {{count}} سنة',
+};

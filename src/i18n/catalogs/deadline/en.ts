@@ -1,1 +1,19 @@
-export const en = {};
+export const en = {
+  dueOn: 'Due {{date}}',
+  dueToday: 'Due today',
+  dueTomorrow: 'Due tomorrow',
+  wasDueOn: 'Was due {{date}}',
+  overdue: 'Overdue',
+  paid: 'Paid',
+  paidOn: 'Paid {{date}}',
+  done: 'Done',
+  expired: 'Expired',
+  expiresToday: 'Expires today',
+  checkDate: 'Check the date',
+  daysLeft_one: '{{count}} day left',
+  daysLeft_other: '{{count}} days left',
+  monthsLeft_one: '{{count}} month left',
+  monthsLeft_other: '{{count}} months left',
+  yearsLeft_one: '{{count}} year left',
+  yearsLeft_other: '{{count}} years left',
+};
