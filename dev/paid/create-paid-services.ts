@@ -1,6 +1,6 @@
 import type { InMemoryFileSystem } from '../files/in-memory-file-system';
-import type { Clock } from '../../src/domain/time';
 
-export function createDevPaidServices(_options: { clock: Clock; fileSystem: InMemoryFileSystem }) {
-  return {};
+export function createDevPaidServices(_options: { fileSystem: InMemoryFileSystem }) {
+  const copyText = (text: string) => navigator.clipboard.writeText(text);
+  return { textSharing: { copyText, shareText: copyText } };
 }

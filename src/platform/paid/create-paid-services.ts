@@ -1,5 +1,6 @@
 import type { PaidServices } from '../../services/paid/paid-services';
+import { platformTextSharing } from './platform-text-sharing';
 
 export function createPlatformPaidServices(): PaidServices {
-  return {};
+  return { textSharing: platformTextSharing };
 }

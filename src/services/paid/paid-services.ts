@@ -1,1 +1,5 @@
-export interface PaidServices {}
+import type { TextSharing } from './text-sharing';
+
+export interface PaidServices {
+  textSharing: TextSharing;
+}

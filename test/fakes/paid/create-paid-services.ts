@@ -1,6 +1,6 @@
 import type { InMemoryFileSystem } from '../../../dev/files/in-memory-file-system';
-import type { Clock } from '../../../src/domain/time';
+import { createFakeTextSharing } from './fake-text-sharing';
 
-export function createFakePaidServices(_options: { clock: Clock; fileSystem: InMemoryFileSystem }) {
-  return {};
+export function createFakePaidServices(_options: { fileSystem: InMemoryFileSystem }) {
+  return { textSharing: createFakeTextSharing() };
 }

@@ -1,0 +1,14 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Share } from 'react-native';
+
+import type { TextSharing } from '../../services/paid/text-sharing';
+
+export const platformTextSharing: TextSharing = {
+  async copyText(text) {
+    await setStringAsync(text);
+  },
+
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+};
