@@ -1,5 +1,5 @@
 import type { SyncServices } from '../../services/sync/sync-services';
 
 export function createPlatformSyncServices(): SyncServices {
-  return {};
+  return { cloudStore: null };
 }

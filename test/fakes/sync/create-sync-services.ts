@@ -2,5 +2,5 @@ import type { InMemoryFileSystem } from '../../../dev/files/in-memory-file-syste
 import type { Clock } from '../../../src/domain/time';
 
 export function createFakeSyncServices(_options: { clock: Clock; fileSystem: InMemoryFileSystem }) {
-  return {};
+  return { cloudStore: null };
 }
