@@ -15,6 +15,7 @@ import {
   NO_DETAILS_SUMMARY,
   SUMMARY_CLAUSES,
   type SummaryClause,
+  UNCONFIRMED_VALUE,
 } from './wording/summary-templates';
 
 type Fields = readonly FieldFacts[];
@@ -44,11 +45,23 @@ function writeTitle(type: DocumentType, fields: Fields, language: Language): str
   return title.length > MAX_TITLE_LENGTH ? `${title.slice(0, MAX_TITLE_LENGTH - 1).trimEnd()}…` : title;
 }
 
+function fillTemplate(template: string, value: string): string {
+  return template.split('{}').join(value);
+}
+
+function markIfFlagged(text: string, field: FieldFacts, language: Language): string {
+  return field.reviewReasons?.length ? fillTemplate(UNCONFIRMED_VALUE[language], text) : text;
+}
+
+function writeDate(field: FieldFacts | undefined, language: Language): string | null {
+  return field?.dateValue ? markIfFlagged(formatDateValue(field.dateValue)[language], field, language) : null;
+}
+
 function getAmountClause(fields: Fields, language: Language): ClauseValues {
-  const { amountMinor = null, currency = null } = findField(fields, 'amount') ?? {};
-  if (amountMinor === null) return {};
-  const amount = formatAmountValue(Math.abs(amountMinor), currency)[language];
-  return amountMinor < 0 ? { credit: amount } : { amount };
+  const field = findField(fields, 'amount');
+  if (!field || field.amountMinor === null) return {};
+  const amount = formatAmountValue(Math.abs(field.amountMinor), field.currency)[language];
+  return { [field.amountMinor < 0 ? 'credit' : 'amount']: markIfFlagged(amount, field, language) };
 }
 
 /** Returns the clause for the first deadline of `type` that `fields` have, or else for the issue date. */
@@ -56,28 +69,20 @@ function getDateClause(type: DocumentType, fields: Fields, language: Language): 
   const deadlineKeys = type.fields
     .flatMap((rule) => DEADLINE_KEYS.filter((key) => key === rule.key))
     .filter((key) => !(key === 'due_date' && hasNothingToPay(fields)));
-  for (const key of [...deadlineKeys, 'issue_date'] as const) {
-    const date = findField(fields, key)?.dateValue;
-    if (date) return { [key]: formatDateValue(date)[language] };
-  }
-  return {};
-}
-
-function fillTemplate(template: string, value: string): string {
-  return template.split('{}').join(value);
+  const key = deadlineKeys.find((deadlineKey) => findField(fields, deadlineKey)?.dateValue) ?? 'issue_date';
+  return { [key]: writeDate(findField(fields, key), language) };
 }
 
 function writeSummary(type: DocumentType, fields: Fields, language: Language): string {
   const issuer = getName(fields, 'issuing_authority', language);
   const omitsHolder = issuer !== undefined && (type.category === 'bill' || type.category === 'letter');
-  const insuranceExpiry = findField(fields, 'expiry_date', 'insurance')?.dateValue;
   const values: ClauseValues = {
     issuer,
     holder: omitsHolder ? null : getName(fields, 'holder_name', language),
     subject: findField(fields, 'custom', 'subject')?.value[language],
     ...getAmountClause(fields, language),
     ...getDateClause(type, fields, language),
-    insurance_expiry: insuranceExpiry && formatDateValue(insuranceExpiry)[language],
+    insurance_expiry: writeDate(findField(fields, 'expiry_date', 'insurance'), language),
   };
   const templates = { ...SUMMARY_CLAUSES, ...CATEGORY_CLAUSES[type.category] };
   const clauses = (Object.keys(values) as SummaryClause[]).flatMap((clause) => {

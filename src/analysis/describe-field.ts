@@ -1,6 +1,7 @@
 import type { Category } from '../domain/document';
 import type { FieldKey } from '../domain/extracted-field';
 import { mapLanguages } from '../domain/language';
+import { getDefaultCalendar } from '../domain/settings';
 import type { IsoDate } from '../domain/time';
 import type { LocalizedText } from '../domain/trilingual';
 import { formatAmount } from '../i18n/format-amount';
@@ -22,9 +23,7 @@ export function getFieldLabel(
 
 /** Writes `date` in the default calendar of each language: Solar Hijri in Persian, otherwise Gregorian. */
 export function formatDateValue(date: IsoDate): LocalizedText {
-  return mapLanguages((language) =>
-    formatDate(date, { language, calendar: language === 'fa' ? 'solar_hijri' : 'gregorian' }),
-  );
+  return mapLanguages((language) => formatDate(date, { language, calendar: getDefaultCalendar(language) }));
 }
 
 export function formatAmountValue(amountMinor: number, currency: string | null): LocalizedText {

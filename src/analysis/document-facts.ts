@@ -8,6 +8,7 @@ export interface FieldFacts extends Pick<
   'key' | 'qualifier' | 'dateValue' | 'amountMinor' | 'currency'
 > {
   value: Record<Language, string | null>;
+  reviewReasons?: ExtractedField['reviewReasons'];
 }
 
 export interface DocumentFacts {

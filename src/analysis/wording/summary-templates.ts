@@ -33,6 +33,13 @@ export const CATEGORY_CLAUSES: Partial<Record<Category, Partial<Record<SummaryCl
   letter: { due_date: { en: ', with a deadline of {}', ar: '، وآخر موعد {}', fa: '، با مهلت {}' } },
 };
 
+/** Wraps a date or an amount that is flagged for review. */
+export const UNCONFIRMED_VALUE: LocalizedText = {
+  en: '{} (unconfirmed)',
+  ar: '{} (غير مؤكد)',
+  fa: '{} (تأییدنشده)',
+};
+
 export const NO_DETAILS_SUMMARY: LocalizedText = {
   en: '{} with no recorded details.',
   ar: '{} بلا تفاصيل مسجّلة.',

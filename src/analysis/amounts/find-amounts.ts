@@ -1,0 +1,77 @@
+import { getMatchRange, type TextRange } from '../text/words';
+import { CURRENCY_UNIT_PATTERN, type CurrencyUnit, getCurrencyUnit } from './currencies';
+
+/** A number that may be an amount. The range includes its unit and sign. */
+export interface AmountToken extends TextRange {
+  /** ASCII digits and the separators between them. */
+  numberText: string;
+  unit: CurrencyUnit | undefined;
+  /** The power of ten of a word such as "million". */
+  scaleExponent: number;
+  isNegative: boolean;
+}
+
+const SCALE_EXPONENTS: Record<string, number> = {
+  هزار: 3,
+  الف: 3,
+  ميليون: 6,
+  مليون: 6,
+  million: 6,
+  ميليارد: 9,
+};
+const LETTER = 'a-z\\u0621-\\u064a\\u066e-\\u06d3';
+/** Units and signs are looked for within this many characters of the number. */
+const CONTEXT_LENGTH = 28;
+
+const NUMBER = new RegExp(
+  [
+    // 12 345.50, but not the quantity and the price in "total 2 450.00"
+    String.raw`(?<![${LETTER}]{4} |\d )\d{1,3}(?: \d{3}){1,4}(?:[.,]\d{2})?(?![\d.,])`,
+    // 1,234.50, 1.234,50, 1٬234٫50, 1/250/000, "1, 234.50" and "12 .50"
+    String.raw`\d+(?:[.,٫٬،/']\d+|[,٬،] \d{3}(?!\d)|(?: \.|\. )\d{2}(?![\d.,]))*`,
+  ].join('|'),
+  'g',
+);
+
+/** `aed `, `-rm `, `dhs. -`, `(` */
+const PREFIX = new RegExp(
+  String.raw`(?:(?<![\d${LETTER}-])([-−(]))?(?:(?<![${LETTER}])(${CURRENCY_UNIT_PATTERN})[.:]? {0,2}([-−(])?)?$`,
+);
+/** ` aed`, ` ميليون تومان`, `/- dhs`, `-`, ` cr` */
+const SUFFIX = new RegExp(
+  String.raw`^(?:/[-=]|([-−)])(?![\d-]))?(?: ?(${Object.keys(SCALE_EXPONENTS).join('|')}))?` +
+    String.raw`(?: {0,2}(${CURRENCY_UNIT_PATTERN})(?![${LETTER}]))?( ?\(?(?:cr|in credit|داين|بستانكار)(?![${LETTER}]))?`,
+);
+/** What follows a percentage, a time or a measurement: `%`, `:30`, ` kwh` */
+const NON_MONETARY_SUFFIX = /^(?: ?[%٪]|:\d| ?(?:kwh|days?|months?|years?)\b| (?:يوم|روز))/;
+
+function readToken(foldedText: string, match: RegExpExecArray): AmountToken[] {
+  const { start, end } = getMatchRange(match);
+  const textBefore = foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start);
+  const textAfter = foldedText.slice(end, end + CONTEXT_LENGTH);
+  if (NON_MONETARY_SUFFIX.test(textAfter) || /(?:\d:|[%٪]|• )$/.test(textBefore)) return [];
+
+  const [prefix = '', outerSign, prefixUnit, innerSign] = PREFIX.exec(textBefore) ?? [];
+  const [suffix = '', trailingSign, scaleWord = '', suffixUnit, creditMark] = SUFFIX.exec(textAfter) ?? [];
+  const signs = [outerSign, innerSign, trailingSign].join('');
+  return [
+    {
+      start: start - prefix.length,
+      end: end + suffix.length,
+      numberText: match[0].replace(/ ?([.,٬،]) ?/g, '$1'),
+      unit: getCurrencyUnit(prefixUnit ?? suffixUnit ?? ''),
+      scaleExponent: SCALE_EXPONENTS[scaleWord] ?? 0,
+      isNegative: creditMark !== undefined || /[-−]|\(\)/.test(signs),
+    },
+  ];
+}
+
+/** Returns the numbers in `foldedText` with their units and signs, except percentages, times and measurements. */
+export function findAmounts(foldedText: string): AmountToken[] {
+  return [...foldedText.matchAll(NUMBER)].flatMap((match) => readToken(foldedText, match));
+}
+
+/** Returns whether `token` has a unit or separators, unlike a count or a code. */
+export function looksLikeMoney(token: AmountToken): boolean {
+  return (token.unit !== undefined && !token.unit.isRegional) || /\D/.test(token.numberText);
+}

@@ -1,0 +1,114 @@
+import type { FieldReviewReason } from '../../domain/extracted-field';
+import type { Calendar } from '../../domain/time';
+import type { DateConventions } from './date-conventions';
+import type { DateToken } from './find-dates';
+
+/** One way to assign the parts of a printed date. It may be no valid date. */
+export interface Interpretation {
+  /** Two or four digits, or null when no year is printed. */
+  year: string | null;
+  month: number;
+  /** Null for the last day of the month. */
+  day: number | null;
+  calendar: Calendar;
+  /** Set when the document's conventions speak against this interpretation. */
+  doubt?: FieldReviewReason;
+  /** True when the interpretation counts only if no earlier one is valid. */
+  isFallback?: boolean;
+}
+
+const MIN_GREGORIAN_YEAR = 1900;
+const HIJRI_CALENDARS = ['solar_hijri', 'umm_al_qura'] as const;
+
+function interpret(calendar: Calendar, year: string, month: string, day: string | null): Interpretation {
+  return { calendar, year, month: Number(month), day: day === null ? null : Number(day) };
+}
+
+function withDoubt(interpretation: Interpretation, doubt: FieldReviewReason): Interpretation {
+  return { ...interpretation, doubt, isFallback: true };
+}
+
+function listCalendars(year: string, month: string, day: string | null, hijriCalendar: Calendar | null) {
+  if (Number(year) >= MIN_GREGORIAN_YEAR) return [interpret('gregorian', year, month, day)];
+  const interpretations = HIJRI_CALENDARS.map((calendar) => interpret(calendar, year, month, day));
+  if (hijriCalendar === null) return interpretations;
+  return [
+    interpret(hijriCalendar, year, month, day),
+    ...interpretations
+      .filter(({ calendar }) => calendar !== hijriCalendar)
+      .map((interpretation) => withDoubt(interpretation, 'ambiguous_calendar')),
+  ];
+}
+
+/** `03/04/2027` */
+function listGregorianOrders(first: string, second: string, year: string, conventions: DateConventions) {
+  const [day, month] = conventions.order === 'day_first' ? [first, second] : [second, first];
+  return [
+    interpret('gregorian', year, month, day),
+    { ...interpret('gregorian', year, day, month), isFallback: conventions.isOrderCertain },
+  ];
+}
+
+/** `05/11/14`: year first in Iran, year last elsewhere. */
+function listShortDates(first: string, second: string, third: string, conventions: DateConventions) {
+  const gregorianOrders = listGregorianOrders(first, second, third, conventions);
+  if (conventions.hijriCalendar === 'solar_hijri') {
+    return [
+      interpret('solar_hijri', first, second, third),
+      withDoubt(interpret('solar_hijri', third, second, first), 'ambiguous_date_order'),
+      ...gregorianOrders.map((interpretation) => withDoubt(interpretation, 'ambiguous_calendar')),
+    ];
+  }
+  const lunarOrders =
+    conventions.hijriCalendar === 'umm_al_qura'
+      ? [interpret('umm_al_qura', first, second, third), interpret('umm_al_qura', third, second, first)]
+      : [];
+  return [
+    ...gregorianOrders,
+    withDoubt(interpret('gregorian', first, second, third), 'ambiguous_date_order'),
+    ...lunarOrders.map((interpretation) => withDoubt(interpretation, 'ambiguous_calendar')),
+  ];
+}
+
+/** `10/28`, `1407/09` */
+function listMonthEnds(first: string, second: string, { hijriCalendar }: DateConventions) {
+  if (first.length === 4) return listCalendars(first, second, null, hijriCalendar);
+  if (second.length === 4) return listCalendars(second, first, null, hijriCalendar);
+  const gregorian = interpret('gregorian', second, first, null);
+  if (hijriCalendar !== 'solar_hijri') return [gregorian];
+  return [
+    interpret('solar_hijri', first, second, null),
+    interpret('solar_hijri', second, first, null),
+    withDoubt(gregorian, 'ambiguous_calendar'),
+  ];
+}
+
+function listNumericDates([first = '', second = '', third]: readonly string[], conventions: DateConventions) {
+  if (third === undefined) return listMonthEnds(first, second, conventions);
+  if (first.length === 4) return listCalendars(first, second, third, conventions.hijriCalendar);
+  if (third.length !== 4) return listShortDates(first, second, third, conventions);
+  return Number(third) >= MIN_GREGORIAN_YEAR
+    ? listGregorianOrders(first, second, third, conventions)
+    : listCalendars(third, second, first, conventions.hijriCalendar);
+}
+
+/** Returns the ways to read `token`, likeliest first. */
+export function listInterpretations(
+  { shape, era }: DateToken,
+  documentConventions: DateConventions,
+): Interpretation[] {
+  if (shape.type === 'named') return [shape];
+  if (shape.groups.some((group) => group.length === 3)) return [];
+  const conventions = { ...documentConventions, hijriCalendar: era ?? documentConventions.hijriCalendar };
+  const interpretations = listNumericDates(shape.groups, conventions);
+  if (!shape.groups.some((group) => group.length === 4)) return interpretations;
+
+  // Some engines return a right-to-left number with its digits reversed: 52/10/7202.
+  const reversedGroups = shape.groups.map((group) => [...group].reverse().join('')).reverse();
+  return [
+    ...interpretations,
+    ...listNumericDates(reversedGroups, conventions).map((reversed) =>
+      withDoubt(reversed, 'unverified_digits'),
+    ),
+  ];
+}

@@ -1,0 +1,149 @@
+import type { Category } from '../../domain/document';
+import { looksLikeMoney } from '../amounts/find-amounts';
+import type { TextLine } from '../layout/lay-out-pages';
+import type { ParsedDocument } from '../parse-pages';
+import { findMaskedCardNumbers } from '../redaction/masked-card-numbers';
+import { PhraseIndex } from '../text/phrase-index';
+import { rangesOverlap, type TextRange } from '../text/words';
+import type { DocumentType } from './document-type';
+import { DOCUMENT_TYPES, getDocumentType } from './document-types';
+
+function createIndex(property: 'titles' | 'cues' | 'topics'): PhraseIndex<DocumentType> {
+  return new PhraseIndex(DOCUMENT_TYPES.map((type) => [type, type[property] ?? '']));
+}
+
+const titleIndex = createIndex('titles');
+const cueIndex = createIndex('cues');
+const topicIndex = createIndex('topics');
+
+const SCORES = {
+  heading: 4,
+  /** Added to a heading of several words, which is more specific than one word. */
+  longHeading: 1,
+  /** Added to a heading among the first lines. */
+  topHeading: 1,
+  titleInText: 1,
+  cue: 1.5,
+  country: 1,
+  cardNumber: 5,
+  timeOfSale: 3,
+  unreadableMrz: 6,
+};
+const MIN_CATEGORY_SCORE = 3;
+const MAX_COUNTED_CUES = 7;
+const TOP_LINE_COUNT = 8;
+const MAX_EXTRA_HEADING_WORDS = 3;
+const MAX_CARD_LINE_COUNT = 40;
+/** Shops print "tax invoice" on receipts too, so that heading counts for less than others. */
+const INVOICE_HEADING_FACTOR = 0.5;
+
+/** `18:42` */
+const TIME_OF_DAY = /(?<!\d)[0-2]?\d:[0-5]\d/;
+
+type Scores = Map<DocumentType, number>;
+
+function scoreTitle(title: TextRange, line: TextLine, lineIndex: number, document: ParsedDocument): number {
+  const isPartOfLabel = document.labels
+    .get(line)
+    ?.some((label) => rangesOverlap(label, title) && (label.start < title.start || label.end > title.end));
+  if (isPartOfLabel) return 0;
+  const titleWords = line.words.filter((word) => rangesOverlap(word, title));
+  const wordCount = line.words.filter((word) => word.script === titleWords[0]?.script).length;
+  if (wordCount - titleWords.length > Math.min(titleWords.length + 1, MAX_EXTRA_HEADING_WORDS)) {
+    return SCORES.titleInText;
+  }
+  return (
+    SCORES.heading +
+    (titleWords.length > 1 ? SCORES.longHeading : 0) +
+    (lineIndex < TOP_LINE_COUNT ? SCORES.topHeading : 0)
+  );
+}
+
+/** Returns the score of the best title of each type. */
+function scoreTitles(document: ParsedDocument): Scores {
+  const scores: Scores = new Map();
+  document.lines.forEach((line, lineIndex) => {
+    for (const match of titleIndex.findPhrases(line)) {
+      const score = scoreTitle(match, line, lineIndex, document);
+      for (const type of match.values) {
+        const factor = type.subtype === 'invoice' ? INVOICE_HEADING_FACTOR : 1;
+        scores.set(type, Math.max(scores.get(type) ?? 0, score * factor));
+      }
+    }
+  });
+  return scores;
+}
+
+/** Scores each type by how many different phrases of `index` occur. */
+function scorePhrases(index: PhraseIndex<DocumentType>, lines: readonly TextLine[]): Scores {
+  const typesByKey = new Map(
+    lines.flatMap((line) => index.findPhrases(line)).map(({ key, values }) => [key, values]),
+  );
+  const scores: Scores = new Map();
+  for (const type of [...typesByKey.values()].flat()) {
+    scores.set(type, Math.min((scores.get(type) ?? 0) + SCORES.cue, MAX_COUNTED_CUES * SCORES.cue));
+  }
+  return scores;
+}
+
+/** Scores the evidence that is no phrase: a card number, the time of a sale, a damaged MRZ. */
+function scoreStructure({ lines, amounts, dates, mrz }: ParsedDocument): Partial<Record<Category, number>> {
+  const hasPrices = amounts.some((amount) => looksLikeMoney(amount) && /[.,٫٬]/.test(amount.numberText));
+  const isCard = !hasPrices && lines.length <= MAX_CARD_LINE_COUNT && findMaskedCardNumbers(lines).length > 0;
+  const hasTimeOfSale = hasPrices && dates.length > 0 && lines.some((line) => TIME_OF_DAY.test(line.folded));
+  return {
+    bank_card: isCard ? SCORES.cardNumber : hasPrices ? -SCORES.cardNumber : 0,
+    receipt: hasTimeOfSale ? SCORES.timeOfSale : 0,
+    ...(mrz && { [mrz.documentKind === 'passport' ? 'passport' : 'id_card']: SCORES.unreadableMrz }),
+  };
+}
+
+function findBestType(
+  types: readonly DocumentType[],
+  getScore: (type: DocumentType) => number,
+  minScore: number,
+) {
+  return types
+    .map((type) => ({ type, score: getScore(type) }))
+    .filter(({ score }) => score >= minScore)
+    .sort((first, second) => second.score - first.score)[0]?.type;
+}
+
+/** Returns the type of `document`. A valid MRZ decides the category; otherwise `chosenCategory` does, if given. */
+export function classifyDocument(document: ParsedDocument, chosenCategory?: Category): DocumentType {
+  const { lines, mrz, origin } = document;
+  const mrzKind = mrz?.documentNumber?.isValid ? mrz.documentKind : undefined;
+  if (mrzKind === 'visa') return getDocumentType('id_card', 'residence_visa');
+
+  const titles = scoreTitles(document);
+  const cues = scorePhrases(cueIndex, lines);
+  const structure = scoreStructure(document);
+  const getCategoryScore = (type: DocumentType) => {
+    const types = [...new Set([type, getDocumentType(type.category)])];
+    const titleScore = Math.max(...types.map((entry) => titles.get(entry) ?? 0));
+    return types.reduce(
+      (sum, entry) => sum + (cues.get(entry) ?? 0),
+      titleScore + (structure[type.category] ?? 0),
+    );
+  };
+  const category =
+    mrzKind ??
+    chosenCategory ??
+    findBestType(DOCUMENT_TYPES, getCategoryScore, MIN_CATEGORY_SCORE)?.category ??
+    'other';
+
+  const subtypes = DOCUMENT_TYPES.filter(
+    (type) =>
+      type.category === category &&
+      type.subtype !== null &&
+      (!type.country || type.country === origin.country),
+  );
+  const topics = scorePhrases(topicIndex, subtypes.some((type) => type.topics) ? lines : []);
+  const getSubtypeScore = (type: DocumentType) =>
+    [titles, cues, topics].reduce(
+      (sum, scores) => sum + (scores.get(type) ?? 0),
+      type.country ? SCORES.country : 0,
+    );
+  const minSubtypeScore = category === 'other' ? MIN_CATEGORY_SCORE : SCORES.country;
+  return findBestType(subtypes, getSubtypeScore, minSubtypeScore) ?? getDocumentType(category);
+}

@@ -1,0 +1,105 @@
+import type { DateFieldKey, FieldReviewReason } from '../../../domain/extracted-field';
+import { countDaysBetween } from '../../../domain/time';
+import { readDate, type ResolvedDate } from '../../dates/read-date';
+import type { FieldRule } from '../../document-types/document-type';
+import type { ParsedDocument } from '../../parse-pages';
+import { type FoundDate, getRecognitionDoubts, listReasons } from '../found-value';
+import type { DateCandidate } from './collect-date-candidates';
+
+export interface DateRule extends FieldRule {
+  key: DateFieldKey;
+}
+
+export interface ReadCandidate extends DateCandidate {
+  reading: ResolvedDate;
+}
+
+/** Published lunar tables differ by up to this many days. */
+const MAX_CALENDAR_DIFFERENCE_DAYS = 2;
+
+export function readCandidates(
+  candidates: readonly DateCandidate[],
+  key: DateFieldKey,
+  { dateConventions, today }: ParsedDocument,
+): ReadCandidate[] {
+  return candidates.flatMap((candidate) => {
+    const reading = readDate(candidate.span, key, dateConventions, today);
+    return reading ? { ...candidate, reading } : [];
+  });
+}
+
+export function isPlausible({ reading }: ReadCandidate): boolean {
+  return !reading.reviewReasons.includes('implausible_date');
+}
+
+function isSameDay(first: ResolvedDate, second: ResolvedDate): boolean {
+  const tolerance = first.calendar === second.calendar ? 0 : MAX_CALENDAR_DIFFERENCE_DAYS;
+  return Math.abs(countDaysBetween(first.date, second.date)) <= tolerance;
+}
+
+/**
+ * Returns the first of `equals`, the candidates with equally good evidence, or the first Gregorian one. Those that
+ * disagree with it become its alternatives.
+ */
+export function chooseAmongEquals(
+  rule: DateRule,
+  equals: readonly ReadCandidate[],
+  extraReasons: readonly FieldReviewReason[],
+): FoundDate | undefined {
+  const contenders = equals.some(isPlausible) ? equals.filter(isPlausible) : equals;
+  const chosen = contenders.find(({ reading }) => reading.calendar === 'gregorian') ?? contenders[0];
+  if (!chosen) return undefined;
+  const { reviewReasons, ...reading } = chosen.reading;
+  const rivals = contenders
+    .map((other) => other.reading)
+    .filter((other) => !isSameDay(other, chosen.reading));
+  const isConfirmed = contenders.some(
+    (other) => other.reading.calendar !== reading.calendar && isSameDay(other.reading, chosen.reading),
+  );
+  const alternatives = [...(isConfirmed ? [] : reading.alternatives), ...rivals];
+  return {
+    rule,
+    content: { type: 'date', ...reading, alternatives },
+    span: chosen.span,
+    reviewReasons: [
+      ...(isConfirmed ? [] : [...reviewReasons, ...getRecognitionDoubts(chosen.span)]),
+      ...listReasons({ conflicting_values: rivals.length > 0 }),
+      ...extraReasons,
+    ],
+  };
+}
+
+/** Returns a lower number for better evidence: any direct label beats context, and then the rule's order counts. */
+function rankEvidence({ evidence }: DateCandidate, { roles }: DateRule): number {
+  const ranks = evidence
+    .filter(({ role }) => roles.includes(role))
+    .map(({ role, source }) => roles.indexOf(role) + (source === 'label' ? 0 : roles.length));
+  return Math.min(...ranks);
+}
+
+/** Returns the date whose labels fit `rule` best. Context alone is doubted when another date could be meant. */
+export function chooseLabelledDate(
+  rule: DateRule,
+  candidates: readonly DateCandidate[],
+  document: ParsedDocument,
+): FoundDate | undefined {
+  const fitting = candidates.filter((candidate) => rankEvidence(candidate, rule) < Infinity);
+  const readable = readCandidates(fitting, rule.key, document);
+  const bestRank = Math.min(...readable.map((candidate) => rankEvidence(candidate, rule)));
+  const equals = readable.filter((candidate) => rankEvidence(candidate, rule) === bestRank);
+
+  const hasUnreadableBetter = fitting.some(
+    (candidate) => !candidate.span.needsLabel && rankEvidence(candidate, rule) < bestRank,
+  );
+  const isDeadline = rule.key === 'due_date' || rule.key === 'expiry_date';
+  const unlabelled = candidates.filter(({ evidence }) =>
+    evidence.every(({ source }) => source === 'context'),
+  );
+  const hasRival = () =>
+    readCandidates(unlabelled, rule.key, document).some(
+      ({ reading }) =>
+        reading.date > document.today && !equals.some((equal) => isSameDay(equal.reading, reading)),
+    );
+  const isDoubtful = hasUnreadableBetter || (isDeadline && bestRank >= rule.roles.length && hasRival());
+  return chooseAmongEquals(rule, equals, listReasons({ missing_label: isDoubtful }));
+}

@@ -1,0 +1,107 @@
+import { type DateFieldKey, type FieldReviewReason, isDateFieldKey } from '../../../domain/extracted-field';
+import { countDaysBetween, type IsoDate } from '../../../domain/time';
+import type { DocumentType, FieldRule } from '../../document-types/document-type';
+import { getLineSpan } from '../../layout/span';
+import type { Mrz } from '../../mrz/read-mrz';
+import type { ParsedDocument } from '../../parse-pages';
+import { type FoundDate, listReasons } from '../found-value';
+import { chooseLabelledDate, type DateRule } from './choose-date';
+import { collectDateCandidates, type DateCandidate, hasRole } from './collect-date-candidates';
+import { type BaseDates, deriveDate } from './derive-date';
+import { guessDate } from './guess-date';
+
+/** A date may be derived from, and is checked against, those before it. */
+const EXTRACTION_ORDER: DateFieldKey[] = [
+  'birth_date',
+  'issue_date',
+  'payment_date',
+  'expiry_date',
+  'due_date',
+];
+
+/** The longest usual time from a bill or letter to its deadline. */
+const MAX_DAYS_TO_DEADLINE = 200;
+/** A deadline further in the past than this, with no issue date to support it, probably has a misread year. */
+const MAX_DAYS_OVERDUE = 300;
+
+function isDateRule(rule: FieldRule): rule is DateRule {
+  return isDateFieldKey(rule.key);
+}
+
+/** A valid MRZ date replaces the printed one. An invalid one is used, flagged, only when nothing else was read. */
+function mergeMrzDate(
+  rule: DateRule,
+  printed: FoundDate | undefined,
+  mrz: Mrz | null,
+): FoundDate | undefined {
+  const mrzDates = { birth_date: mrz?.birthDate, expiry_date: mrz?.expiryDate };
+  const mrzDate =
+    (rule.key === 'birth_date' || rule.key === 'expiry_date') && !rule.qualifier && mrzDates[rule.key];
+  if (!mrzDate) return printed;
+  const mrzReading = { date: mrzDate.value, calendar: 'gregorian' } as const;
+  const agrees = printed?.content.date === mrzDate.value;
+  if (printed && (agrees || !mrzDate.isValid)) {
+    const content = { ...printed.content, alternatives: agrees ? [] : [mrzReading] };
+    return { ...printed, content, reviewReasons: listReasons({ checksum_failed: !mrzDate.isValid }) };
+  }
+  const rivals = printed?.reviewReasons.length === 0 ? [printed.content] : [];
+  return {
+    rule,
+    content: { type: 'date', ...mrzReading, alternatives: rivals },
+    span: getLineSpan(mrzDate.line),
+    printedText: mrzDate.printedText,
+    reviewReasons: listReasons({ checksum_failed: !mrzDate.isValid, conflicting_values: rivals.length > 0 }),
+  };
+}
+
+function checkChronology(
+  { rule, content: { date } }: FoundDate,
+  bases: BaseDates,
+  today: IsoDate,
+): FieldReviewReason[] {
+  if (rule.qualifier) return [];
+  const start = bases.start ?? bases.issue;
+  if (rule.key === 'expiry_date')
+    return listReasons({ expiry_before_issue: start !== undefined && date <= start.date });
+  if (rule.key !== 'due_date') return [];
+  const dayCount = countDaysBetween(bases.issue?.date ?? today, date);
+  const minDayCount = bases.issue ? 0 : -MAX_DAYS_OVERDUE;
+  return listReasons({ implausible_date: dayCount < minDayCount || dayCount > MAX_DAYS_TO_DEADLINE });
+}
+
+function getBaseDates(dates: readonly FoundDate[]): BaseDates {
+  const find = (key: DateFieldKey, qualifier?: string) =>
+    dates.find(({ rule }) => rule.key === key && rule.qualifier === qualifier)?.content;
+  return { issue: find('issue_date'), start: find('issue_date', 'start'), expiry: find('expiry_date') };
+}
+
+/** A first-issue date can be decades older than the current term, so nothing is derived from it. */
+function isFirstIssue(date: FoundDate, candidates: readonly DateCandidate[]): boolean {
+  return candidates.some((candidate) => candidate.span === date.span && hasRole(candidate, 'first_issue'));
+}
+
+/** Returns the dates of `document`: labelled or from the MRZ, else calculated from a term, else guessed and flagged. */
+export function extractDates(document: ParsedDocument, { category, fields }: DocumentType): FoundDate[] {
+  const candidates = collectDateCandidates(document);
+  const rules = EXTRACTION_ORDER.flatMap((key) =>
+    fields.filter(isDateRule).filter((rule) => rule.key === key),
+  );
+  const labelledDates = rules.map((rule) => chooseLabelledDate(rule, candidates, document));
+
+  const dates: FoundDate[] = [];
+  rules.forEach((rule, index) => {
+    const bases = getBaseDates(dates);
+    const usedSpans = [...labelledDates, ...dates].map((date) => date?.span);
+    const unusedCandidates = candidates.filter(({ span }) => !usedSpans.includes(span));
+    const date =
+      mergeMrzDate(rule, labelledDates[index], document.mrz) ??
+      deriveDate(rule, getBaseDates(dates.filter((other) => !isFirstIssue(other, candidates))), document) ??
+      guessDate(rule, unusedCandidates, { category, issueDate: bases.issue?.date, document });
+    if (!date) return;
+    dates.push({
+      ...date,
+      reviewReasons: [...date.reviewReasons, ...checkChronology(date, bases, document.today)],
+    });
+  });
+  return dates;
+}

@@ -1,0 +1,20 @@
+import type { LabelRole } from './labels/label-roles';
+import type { ParsedDocument } from './parse-pages';
+import { findMaskedCardNumbers } from './redaction/masked-card-numbers';
+
+const SENSITIVE_ROLES: readonly LabelRole[] = ['id_number', 'passport_number'];
+/** `784-1990-1234567-6`, the only national number that can be told without a label */
+const EMIRATES_ID_NUMBER = /\b784[ -]?\d{4}[ -]?\d{7}[ -]?\d\b/;
+
+/** Returns whether `document` has an MRZ, an ID number or a card number, whatever its category. */
+export function hasSensitiveContent({ lines, labels, mrz }: ParsedDocument): boolean {
+  return (
+    mrz !== null ||
+    findMaskedCardNumbers(lines).length > 0 ||
+    lines.some(
+      (line) =>
+        EMIRATES_ID_NUMBER.test(line.folded) ||
+        labels.get(line)?.some(({ role }) => SENSITIVE_ROLES.includes(role)),
+    )
+  );
+}

@@ -1,0 +1,95 @@
+import type { TextLine } from '../layout/lay-out-pages';
+import type { Span } from '../layout/span';
+import { expandPhrases } from '../text/expand-phrases';
+import { PhraseIndex } from '../text/phrase-index';
+import { detectScript, type Script } from '../text/script';
+import { rangesOverlap, splitWords, type TextRange, type Word } from '../text/words';
+import { DATE_PREPOSITIONS } from './date-labels';
+import { type LabelRole, LABELS_BY_VALUE_KIND, type ValueKind } from './label-roles';
+
+interface LabelMeaning {
+  role: LabelRole;
+  kind: ValueKind;
+}
+
+export interface Label extends Span, LabelMeaning {
+  script: Script;
+  /** True when an unknown word may change the meaning, as "offer" does in "offer end date". */
+  isQualified: boolean;
+  /** True when the label only continues the one before it, as "VAT" does in "total with 5% VAT". */
+  isSubordinate: boolean;
+}
+
+export type LabelsByLine = ReadonlyMap<TextLine, readonly Label[]>;
+
+function listEntries(kind: string, phraseLists: Record<string, string>) {
+  return Object.entries(phraseLists).map(([role, list]) => [{ role, kind } as LabelMeaning, list] as const);
+}
+
+const labelIndex = new PhraseIndex(
+  Object.entries(LABELS_BY_VALUE_KIND).flatMap(([kind, phraseLists]) => listEntries(kind, phraseLists)),
+);
+const prepositionIndex = new PhraseIndex(listEntries('date', DATE_PREPOSITIONS));
+
+const FILLER_WORDS = new Set(
+  expandPhrases(`
+    the, your, this, and, are, was, will, for, from, please, midnight, noon, hrs, hours, yyyy, gregorian, hijri
+    {mon|tues|wednes|thurs|fri|satur|sun}day, mon, tue, wed, thu, fri, sat, sun, before, until, till
+    يوم, الموافق, الساعة, ميلادي, هجري, بالميلادي, بالهجري, وقدره, الأحد, الاثنين, الثلاثاء, الأربعاء, الخميس, الجمعة, السبت
+    ساعت, روز, مورخ, تاریخ, پایان, وقت, اداری, {یک|دو|سه|چهار|پنج|}شنبه`).flatMap((phrase) =>
+    splitWords(phrase).map((word) => word.key),
+  ),
+);
+const MIN_CONTENT_WORD_LENGTH = 3;
+
+/** Returns whether `word` can change what a nearby label refers to. */
+export function isContentWord(word: Word): boolean {
+  return word.end - word.start >= MIN_CONTENT_WORD_LENGTH && !FILLER_WORDS.has(word.key);
+}
+
+/** An English modifier precedes its noun; an Arabic or Persian one follows it. */
+function hasUnknownModifier(
+  line: TextLine,
+  range: TextRange,
+  script: Script,
+  labelRanges: TextRange[],
+): boolean {
+  const modifier = line.words.find((word) =>
+    script === 'latin' ? word.end === range.start - 1 : word.start === range.end + 1,
+  );
+  return (
+    modifier?.script === script &&
+    isContentWord(modifier) &&
+    !labelRanges.some((labelRange) => rangesOverlap(labelRange, modifier))
+  );
+}
+
+/** A colon, or a number other than a percentage. */
+const LABEL_END = /:|\d(?![\d.]{0,5} ?[%٪])/;
+
+function findLineLabels(line: TextLine, index: PhraseIndex<LabelMeaning>): Label[] {
+  const matches = index.findPhrases(line);
+  const labels: Label[] = [];
+  for (const { start, end, key, values } of matches) {
+    const [meaning] = values;
+    if (!meaning) continue;
+    const script = detectScript(key);
+    const previous = labels.at(-1);
+    const isSubordinate =
+      (meaning.kind === 'amount' || meaning.role === 'date' || meaning.role === 'number') &&
+      previous?.script === script &&
+      previous.kind === meaning.kind &&
+      !LABEL_END.test(line.folded.slice(previous.end, start));
+    const isQualified = hasUnknownModifier(line, { start, end }, script, matches);
+    labels.push({ line, start, end, ...meaning, script, isQualified, isSubordinate });
+  }
+  return labels;
+}
+
+export function findLabels(lines: readonly TextLine[]): LabelsByLine {
+  return new Map(lines.map((line) => [line, findLineLabels(line, labelIndex)]));
+}
+
+export function findDatePrepositions(lines: readonly TextLine[]): LabelsByLine {
+  return new Map(lines.map((line) => [line, findLineLabels(line, prepositionIndex)]));
+}

@@ -1,0 +1,97 @@
+import { foldText } from '../../domain/fold-text';
+import type { RecognizedLine, RecognizedPage } from '../../domain/recognized-line';
+import { splitWords, type Word } from '../text/words';
+import { estimateSkew } from './estimate-skew';
+
+export interface HorizontalRange {
+  left: number;
+  right: number;
+}
+
+/** A recognized line with its folded text, and its position after the page's rotation is undone. */
+export interface TextLine extends HorizontalRange {
+  source: RecognizedLine;
+  pageIndex: number;
+  folded: string;
+  words: Word[];
+  isRightToLeft: boolean;
+  centreY: number;
+  height: number;
+  /** This line and those beside it, from left to right. */
+  row: TextLine[];
+  /** The nearby lines under this one in any column, nearest first. */
+  linesBelow: TextLine[];
+}
+
+/** Distances between the centres of two lines, in text heights. */
+const MAX_ROW_OFFSET = 0.7;
+const MIN_STACKED_OFFSET = 0.4;
+const MAX_BELOW_OFFSET = 4;
+
+/** A line is compared with this many lines after it, which keeps the cost linear. */
+const NEIGHBOUR_COUNT = 24;
+
+/** Returns the distance from the centre of `first` down to that of `second`, in text heights. */
+export function getVerticalOffset(first: TextLine, second: TextLine): number {
+  return (second.centreY - first.centreY) / ((first.height + second.height) / 2);
+}
+
+/** Returns the width that `first` and `second` share. A gap between them is negative. */
+export function getHorizontalOverlap(first: HorizontalRange, second: HorizontalRange): number {
+  return Math.min(first.right, second.right) - Math.max(first.left, second.left);
+}
+
+/** Returns the nearest line under `line` in the same column. */
+export function findLineBelow(line: TextLine): TextLine | undefined {
+  return line.linesBelow.find((lowerLine) => getHorizontalOverlap(line, lowerLine) > 0);
+}
+
+function createTextLine(source: RecognizedLine, pageIndex: number, slope: number): TextLine {
+  const { x, y, width, height } = source.boundingBox;
+  const folded = foldText(source.text);
+  const words = splitWords(folded);
+  return {
+    source,
+    pageIndex,
+    folded,
+    words,
+    isRightToLeft: words[0]?.script === 'arabic',
+    left: x,
+    right: x + width,
+    centreY: y + height / 2 - slope * (x + width / 2 - 0.5),
+    height: Math.max(height - Math.abs(slope) * width, height / 3),
+    row: [],
+    linesBelow: [],
+  };
+}
+
+function linkNeighbours(lines: readonly TextLine[]): void {
+  lines.forEach((line, index) => {
+    line.row.push(line);
+    for (const other of lines.slice(index + 1, index + 1 + NEIGHBOUR_COUNT)) {
+      const offset = getVerticalOffset(line, other);
+      if (offset > MAX_BELOW_OFFSET) continue;
+      const narrowerWidth = Math.min(line.right - line.left, other.right - other.left);
+      const isStacked = getHorizontalOverlap(line, other) > narrowerWidth / 2;
+      if (offset >= (isStacked ? MIN_STACKED_OFFSET : MAX_ROW_OFFSET)) {
+        line.linesBelow.push(other);
+      } else {
+        line.row.push(other);
+        other.row.push(line);
+      }
+    }
+    line.row.sort((first, second) => first.left + first.right - second.left - second.right);
+  });
+}
+
+/** Returns the lines of all `pages` from top to bottom, each linked to its neighbours. */
+export function layOutPages(pages: readonly RecognizedPage[]): TextLine[] {
+  return pages.flatMap((page, pageIndex) => {
+    const slope = estimateSkew(page.lines.map((line) => line.boundingBox));
+    const lines = page.lines
+      .map((line) => createTextLine(line, pageIndex, slope))
+      .sort((first, second) => first.centreY - second.centreY);
+    linkNeighbours(lines);
+    return lines;
+  });
+}

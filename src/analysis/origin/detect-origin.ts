@@ -1,0 +1,64 @@
+import { findNamedCurrencies } from '../amounts/currencies';
+import type { AmountToken } from '../amounts/find-amounts';
+import type { TextLine } from '../layout/lay-out-pages';
+import { PhraseIndex } from '../text/phrase-index';
+import { COUNTRIES, type Country, type CountryCode } from './countries';
+import { detectLanguages, type DocumentLanguages } from './detect-language';
+
+export interface Origin extends DocumentLanguages {
+  country: CountryCode | null;
+  /** The currency of an amount that is printed without one. */
+  currency: string | null;
+}
+
+const countryEntries = Object.entries(COUNTRIES) as [CountryCode, Country][];
+const nameIndex = new PhraseIndex(countryEntries.map(([code, country]) => [code, country.names]));
+
+/** The issuer's country is in the first lines; a later one may be a nationality or a customer's address. */
+const HEADER_LINE_COUNT = 6;
+const EVIDENCE_WEIGHTS = { header: 3, body: 1, currency: 4, persianText: 5 };
+/** These are billed all over the world, so they do not tell the country. */
+const INTERNATIONAL_CURRENCIES = ['USD'];
+
+/** Returns the key with the highest total weight. Of equals, the first wins. */
+function findHeaviest<Key>(votes: readonly (readonly [Key, number])[]): Key | null {
+  const totals = new Map<Key, number>();
+  for (const [key, weight] of votes) totals.set(key, (totals.get(key) ?? 0) + weight);
+  return [...totals].sort((first, second) => second[1] - first[1])[0]?.[0] ?? null;
+}
+
+function findMentionedCountries(line: TextLine): CountryCode[] {
+  return [
+    ...nameIndex.findPhrases(line).flatMap((match) => match.values),
+    ...countryEntries.filter(([, country]) => country.pattern?.test(line.folded)).map(([code]) => code),
+  ];
+}
+
+/** Returns where a document comes from, which decides its calendar, its date order and what "rial" means. */
+export function detectOrigin(lines: readonly TextLine[], amounts: readonly AmountToken[]): Origin {
+  const languages = detectLanguages(lines);
+  const printedCurrency = findHeaviest(
+    [
+      ...amounts.flatMap(({ unit }) =>
+        unit?.currencies.length === 1 && !unit.isRegional ? unit.currencies : [],
+      ),
+      ...lines.flatMap((line) => findNamedCurrencies(line.folded)),
+    ].map((currency) => [currency, 1] as const),
+  );
+
+  const votes = lines.flatMap((line, index) => {
+    const weight = index < HEADER_LINE_COUNT ? EVIDENCE_WEIGHTS.header : EVIDENCE_WEIGHTS.body;
+    return findMentionedCountries(line).map((code) => [code, weight] as const);
+  });
+  for (const [code, { currency }] of countryEntries) {
+    if (currency === printedCurrency && !INTERNATIONAL_CURRENCIES.includes(currency)) {
+      votes.push([code, EVIDENCE_WEIGHTS.currency]);
+    }
+  }
+  if (languages.arabicScriptLanguage === 'fa') {
+    votes.push(['IR', languages.language === 'fa' ? EVIDENCE_WEIGHTS.persianText : EVIDENCE_WEIGHTS.body]);
+  }
+
+  const country = findHeaviest(votes);
+  return { ...languages, country, currency: printedCurrency ?? (country && COUNTRIES[country].currency) };
+}

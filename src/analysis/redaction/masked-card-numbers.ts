@@ -1,0 +1,15 @@
+import type { TextLine } from '../layout/lay-out-pages';
+import type { Span } from '../layout/span';
+import { getMatchRange } from '../text/words';
+
+/** `•••• 4242` */
+const MASKED_CARD_NUMBER = /•••• \d{4}/g;
+
+/** Returns where redaction, in this analysis or an earlier one, has masked a card number. */
+export function findMaskedCardNumbers(lines: readonly TextLine[]): Span[] {
+  return lines
+    .filter((line) => line.folded.includes('•'))
+    .flatMap((line) =>
+      [...line.folded.matchAll(MASKED_CARD_NUMBER)].map((match) => ({ line, ...getMatchRange(match) })),
+    );
+}
