@@ -1,16 +1,32 @@
-import { NavigationHeader } from '../../ui/layout/headers';
-import { ScrollScreen } from '../../ui/layout/screen';
-import { useLocale } from '../../ui/locale-scope';
-import { Text } from '../../ui/text';
-import { goBack } from '../shared/go-back';
+import { Stack, useLocalSearchParams } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 
+import { UPGRADE_REASONS } from '../../domain/plan';
+import { Button } from '../../ui/controls/button';
+import { useLocale } from '../../ui/locale-scope';
+import { goBack } from '../shared/go-back';
+import { useIsPaid } from '../shared/use-database-query';
+import { UpgradeLayout } from './upgrade-layout';
+import { UpgradeOffer } from './upgrade-offer';
+
+/** Going back with the paid plan continues the action that opened this screen: see `useAction`. */
 export function UpgradeScreen() {
+  const parameters = useLocalSearchParams();
+  const isPaid = useIsPaid();
   const { t } = useLocale();
   return (
-    <ScrollScreen header={<NavigationHeader onBack={goBack} />}>
-      <Text role="heading" variant="screenTitle" centered>
-        {t('upgrade.title')}
-      </Text>
-    </ScrollScreen>
+    <>
+      <Stack.Screen options={{ animation: 'slide_from_bottom' }} />
+      {isPaid ? (
+        <UpgradeLayout
+          icon={Check}
+          title={t('upgrade.bought.title')}
+          message={t('upgrade.bought.message')}
+          footer={<Button label={t('upgrade.bought.continue')} onPress={goBack} />}
+        />
+      ) : (
+        <UpgradeOffer reason={UPGRADE_REASONS.find((reason) => reason === parameters.reason)} />
+      )}
+    </>
   );
 }
