@@ -28,6 +28,16 @@ export const tasks = sqliteTable(
   },
   (table) => [
     index('tasks_document').on(table.documentId),
+    // Covers the counts and the order of every list.
+    index('tasks_state').on(
+      table.deleted,
+      table.completedAt,
+      table.dueDate,
+      table.dueAt,
+      table.documentId,
+      table.createdAt,
+      table.id,
+    ),
     check('tasks_one_deadline', sql`${table.dueAt} is null or ${table.dueDate} is null`),
   ],
 );

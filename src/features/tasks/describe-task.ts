@@ -1,0 +1,71 @@
+import type { TaskListItem } from '../../database/queries/task-lists';
+import type { Locale } from '../../domain/settings';
+import { getLocalDueDate, getTaskState, isDueSoon } from '../../domain/task-state';
+import { countDaysBetween, type IsoDate, toZonedTime, type ZonedTime } from '../../domain/time';
+import { getText } from '../../domain/trilingual';
+import { formatAmount } from '../../i18n/format-amount';
+import { formatShortDate, formatTime } from '../../i18n/format-date';
+import { joinDetails } from '../../i18n/join-details';
+import { getTranslator, type Translate } from '../../i18n/translator';
+import type { Tone } from '../../ui/theme/tokens';
+
+/** Above this, the badge of a late task omits the number of days. */
+const MAX_LATE_DAY_COUNT = 99;
+
+interface TaskBadge {
+  label: string;
+  tone: Tone;
+}
+
+interface TaskDescription {
+  details: string;
+  badge: TaskBadge | null;
+}
+
+/** Returns the time left of a task that is late or due soon, and null for any other. */
+function describeUrgency(
+  task: TaskListItem,
+  dueDate: IsoDate,
+  now: ZonedTime,
+  t: Translate,
+): TaskBadge | null {
+  const dayCount = Math.abs(countDaysBetween(now.date, dueDate));
+  if (getTaskState(task, now) === 'late') {
+    const hasDayCount = dayCount > 0 && dayCount <= MAX_LATE_DAY_COUNT;
+    return {
+      label: hasDayCount ? t('tasks.row.daysLate', { count: dayCount }) : t('tasks.row.late'),
+      tone: 'danger',
+    };
+  }
+  if (!isDueSoon(task, now)) return null;
+  if (dayCount === 0) return { label: t('tasks.row.today'), tone: 'warning' };
+  if (dayCount === 1) return { label: t('tasks.row.tomorrow'), tone: 'warning' };
+  return { label: t('tasks.row.inDays', { count: dayCount }), tone: 'warning' };
+}
+
+/** Returns the second line and the badge of a task's row. The due date appears in exactly one of them. */
+export function describeTask(task: TaskListItem, locale: Locale, now: ZonedTime): TaskDescription {
+  const { language } = locale;
+  const t = getTranslator(language);
+  const subject =
+    task.amountMinor === null
+      ? [task.documentTitle && getText(task.documentTitle, language), task.personName]
+      : [formatAmount(task.amountMinor, task.currency, language)];
+  const formatDetails = (...deadline: (string | null)[]) => joinDetails([...subject, ...deadline], language);
+
+  const dueDate = getLocalDueDate(task, now.timeZone);
+  if (dueDate === null) return { details: formatDetails(), badge: null };
+  const date = formatShortDate(dueDate, locale, now.date);
+  const time = task.dueAt === null ? null : formatTime(toZonedTime(task.dueAt, now.timeZone), language);
+  const isCompleted = task.completedAt !== null;
+
+  if (task.isDateUnconfirmed) {
+    return {
+      details: formatDetails(t('tasks.row.unconfirmedDate', { date })),
+      badge: isCompleted ? null : { label: t('deadline.checkDate'), tone: 'warning' },
+    };
+  }
+  const urgency = describeUrgency(task, dueDate, now, t);
+  if (isCompleted || urgency) return { details: formatDetails(date, time), badge: urgency };
+  return { details: formatDetails(time), badge: { label: date, tone: 'neutral' } };
+}
