@@ -25,6 +25,7 @@ export function createBrowserFileDialogs(fileSystem: InMemoryFileSystem): FileDi
     async shareFile(uri, mimeType) {
       const href = URL.createObjectURL(new Blob([fileSystem.readFile(uri)], { type: mimeType }));
       Object.assign(document.createElement('a'), { href, download: fileSystem.getFileName(uri) }).click();
+      fileSystem.deleteFile(uri);
     },
     async pickFile(mimeType) {
       const [uri] = await chooseBrowserFiles(fileSystem, { accept: mimeType, multiple: false });

@@ -101,7 +101,14 @@ const REMOVE_CONTENT: { [Type in RecordType]: (record: RecordByType[Type]) => Re
   Document: ({ id }) => ({ ...EMPTY_DOCUMENT, id }),
   PageImage: ({ id, documentId }) => ({ ...EMPTY_PAGE_IMAGE, id, documentId }),
   // `valueEdited` records that the user removed the row, so that analysis does not restore it.
-  ExtractedField: ({ id, documentId, valueEdited }) => ({ ...EMPTY_FIELD, id, documentId, valueEdited }),
+  ExtractedField: ({ id, documentId, key, qualifier, valueEdited }) => ({
+    ...EMPTY_FIELD,
+    id,
+    documentId,
+    key,
+    qualifier,
+    valueEdited,
+  }),
   Task: ({ id }) => ({ ...EMPTY_TASK, id }),
 };
 

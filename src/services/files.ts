@@ -23,7 +23,10 @@ export interface TemporaryFiles {
 }
 
 export interface FileDialogs {
-  /** Opens the share sheet and resolves when it closes. The system does not report whether the user shared. */
+  /**
+   * Opens the share sheet for the temporary file at `uri` and resolves when it closes; the system does not report
+   * whether the user shared. Deletes the file once the receiving app has had time to read it, also on failure.
+   */
   shareFile(uri: string, mimeType: string): Promise<void>;
   /** Opens the file picker. Returns the URI of a temporary copy, or null when the user cancels. */
   pickFile(mimeType: string): Promise<string | null>;

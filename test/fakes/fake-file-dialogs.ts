@@ -17,6 +17,7 @@ export function createFakeFileDialogs(fileSystem: InMemoryFileSystem): FakeFileD
         mimeType,
         bytes: fileSystem.readFile(uri),
       });
+      fileSystem.deleteFile(uri);
     },
     pickFile: async () => dialogs.pickedBytes && fileSystem.addFile('picked-file', dialogs.pickedBytes),
   };

@@ -1,3 +1,38 @@
+CREATE TABLE `backup_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`last_backup_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `document_index` (
+	`document_id` text PRIMARY KEY NOT NULL,
+	`category` text NOT NULL,
+	`person_key` text,
+	`is_archived` integer NOT NULL,
+	`needs_review` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`key_date` text,
+	`is_expiry_date` integer NOT NULL,
+	`title_search_key` text NOT NULL,
+	`key_date_field_id` text,
+	`amount_minor` integer,
+	`currency` text,
+	`flagged_field_count` integer NOT NULL,
+	`thumbnail_file_name` text,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `document_passages` (
+	`document_id` text PRIMARY KEY NOT NULL,
+	`passages` text NOT NULL,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `document_search_keys` (
+	`document_id` text PRIMARY KEY NOT NULL,
+	`search_key` text NOT NULL,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
@@ -54,6 +89,10 @@ CREATE TABLE `extracted_fields` (
 );
 --> statement-breakpoint
 CREATE INDEX `extracted_fields_document` ON `extracted_fields` (`document_id`);--> statement-breakpoint
+CREATE TABLE `image_downloads` (
+	`page_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `page_images` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
@@ -70,6 +109,14 @@ CREATE TABLE `page_images` (
 --> statement-breakpoint
 CREATE INDEX `page_images_document` ON `page_images` (`document_id`);--> statement-breakpoint
 CREATE INDEX `page_images_file_name` ON `page_images` (`file_name`);--> statement-breakpoint
+CREATE TABLE `server_records` (
+	`record_name` text PRIMARY KEY NOT NULL,
+	`system_fields` text NOT NULL,
+	`image_file_name` text,
+	`staged_payload` text
+);
+--> statement-breakpoint
+CREATE INDEX `server_records_staged` ON `server_records` (`record_name`) WHERE staged_payload is not null;--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`language` text NOT NULL,
@@ -84,6 +131,18 @@ CREATE TABLE `sync_outbox` (
 	`record_type` text NOT NULL,
 	`record_id` text NOT NULL,
 	PRIMARY KEY(`record_type`, `record_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`account_id` text,
+	`has_zone` integer NOT NULL,
+	`change_token` text,
+	`pause_reason` text,
+	`last_synced_at` integer,
+	`failure` text,
+	`failing_since` integer,
+	`has_newer_records` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `tasks` (
@@ -109,4 +168,5 @@ CREATE TABLE `tasks` (
 	CONSTRAINT "tasks_one_deadline" CHECK("tasks"."due_at" is null or "tasks"."due_date" is null)
 );
 --> statement-breakpoint
-CREATE INDEX `tasks_document` ON `tasks` (`document_id`);
+CREATE INDEX `tasks_document` ON `tasks` (`document_id`);--> statement-breakpoint
+CREATE INDEX `tasks_state` ON `tasks` (`deleted`,`completed_at`,`due_date`,`due_at`,`document_id`,`created_at`,`id`);
