@@ -6,6 +6,7 @@ export const browserDevice: Device = {
   getLanguageCodes: () => navigator.languages.map((tag) => tag.slice(0, 2)),
   openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
   playHaptic: () => undefined,
+  setAppSwitcherProtection: async () => undefined,
 };
 
 const getState = (): AppState => (document.hidden ? 'background' : 'active');

@@ -17,4 +17,6 @@ export interface Device {
   /** Opens this app's page in the system settings. */
   openSystemSettings(): Promise<void>;
   playHaptic(effect: HapticEffect): void;
+  /** While enabled, the app switcher shows none of the app's content. */
+  setAppSwitcherProtection(isEnabled: boolean): Promise<void>;
 }

@@ -5,6 +5,7 @@ interface FakeDevice extends Device {
   languageCodes: string[];
   systemSettingsOpenCount: number;
   playedHaptics: HapticEffect[];
+  isAppSwitcherProtected: boolean;
 }
 
 export function createFakeDevice(): FakeDevice {
@@ -13,9 +14,13 @@ export function createFakeDevice(): FakeDevice {
     languageCodes: ['en'],
     systemSettingsOpenCount: 0,
     playedHaptics: [],
+    isAppSwitcherProtected: false,
     getLanguageCodes: () => device.languageCodes,
     async openSystemSettings() {
       device.systemSettingsOpenCount += 1;
+    },
+    async setAppSwitcherProtection(isEnabled) {
+      device.isAppSwitcherProtected = isEnabled;
     },
     playHaptic(effect) {
       device.playedHaptics.push(effect);

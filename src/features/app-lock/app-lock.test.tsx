@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/create-test-services';
-import { advanceTimers, pressControl, renderApp } from '../../../test/render-app';
+import { pressControl, renderApp } from '../../../test/render-app';
 import { getSettings } from '../../database/queries/settings';
 
 const LOCK_TITLE = 'Your documents are locked';
@@ -10,11 +10,6 @@ async function createLockedServices(authenticationResult) {
   const services = await createTestServices({ settings: { appLockEnabled: true } });
   services.authenticator.result = authenticationResult;
   return services;
-}
-
-async function setLockSwitch(value) {
-  fireEvent(screen.getByLabelText('App lock'), 'valueChange', value);
-  await advanceTimers();
 }
 
 it('hides the screen that a link opens until the user authenticates', async () => {
@@ -54,7 +49,7 @@ it('explains that the lock needs a screen lock on the device', async () => {
   services.authenticator.result = 'unavailable';
   await renderApp(services, '/settings');
 
-  await setLockSwitch(true);
+  await pressControl('App lock', 'switch');
 
   expect(screen.getByText(/Set a screen lock/)).toBeOnTheScreen();
   expect(getSettings(services.database).appLockEnabled).toBe(false);
@@ -65,7 +60,7 @@ it('keeps the lock on when the user fails to authenticate while turning it off',
   await renderApp(services, '/settings');
 
   services.authenticator.result = 'rejected';
-  await setLockSwitch(false);
+  await pressControl('App lock', 'switch');
 
   expect(getSettings(services.database).appLockEnabled).toBe(true);
 });

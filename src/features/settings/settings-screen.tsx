@@ -3,6 +3,7 @@ import { ScrollScreen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
 import { Text } from '../../ui/text';
 import { useServices } from '../shared/services-context';
+import { PlanSection } from '../upgrade/plan-section';
 import { LanguageSection } from './language-section';
 import { PrivacySection } from './privacy-section';
 
@@ -12,6 +13,7 @@ export function SettingsScreen() {
   return (
     <ScrollScreen header={<LargeHeader title={t('common.tabs.settings')} />}>
       <LanguageSection />
+      <PlanSection />
       <PrivacySection />
       <Text variant="caption" color="textSecondary" centered>
         {t('settings.version', { appName: t('common.appName'), version: device.appVersion })}

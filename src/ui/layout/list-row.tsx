@@ -16,6 +16,7 @@ export interface ListRowProps extends AccessibilityProps {
   /** Defaults to a chevron when the row has `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
+  disabled?: boolean;
 }
 
 export function ListRow({
@@ -26,6 +27,7 @@ export function ListRow({
   leading,
   trailing,
   onPress,
+  disabled,
   ...accessibilityProps
 }: ListRowProps) {
   const hasChevron = onPress !== undefined && trailing === undefined;
@@ -46,7 +48,7 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable {...accessibilityProps} onPress={() => onPress()} style={styles.row}>
+    <Touchable {...accessibilityProps} disabled={disabled} onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   ) : (

@@ -1,8 +1,19 @@
 import { combineSubscriptions, type Unsubscribe } from '../../domain/event-emitter';
 import type { Services } from '../../services/services';
+import { startEntitlementUpdates } from '../plan/start-entitlement-updates';
+
+function startAppSwitcherProtection({ device, logger }: Services): Unsubscribe {
+  const setProtection = (isEnabled: boolean) => {
+    device
+      .setAppSwitcherProtection(isEnabled)
+      .catch((error: unknown) => logger.logError('setAppSwitcherProtection', error));
+  };
+  setProtection(true);
+  return () => setProtection(false);
+}
 
 /** Starts the work that runs for as long as the app is open. Returns a function that stops it. */
 export function startApp(services: Services): Unsubscribe {
   services.temporaryFiles.deleteStaleFiles();
-  return combineSubscriptions();
+  return combineSubscriptions(startAppSwitcherProtection(services), startEntitlementUpdates(services));
 }
