@@ -22,6 +22,7 @@ export const ar: ArabicCatalog<typeof en> = {
   },
   ai: {
     title: 'التحليل بالذكاء الاصطناعي',
+    genericTaskTitle: 'متابعة المستند',
     available: 'للمستندات الإنجليزية، وعلى هذا الجهاز فقط',
     disabled: 'يتطلب تفعيل Apple Intelligence على هذا الجهاز',
     downloading: 'ما زال تنزيل Apple Intelligence جاريًا',

@@ -20,6 +20,7 @@ export const en = {
   },
   ai: {
     title: 'AI analysis',
+    genericTaskTitle: 'Follow up on document',
     available: 'For documents in English, on this device only',
     disabled: 'Needs Apple Intelligence, which is off on this device',
     downloading: 'Apple Intelligence is still downloading',

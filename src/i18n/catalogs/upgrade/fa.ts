@@ -23,6 +23,7 @@ export const fa: PersianCatalog<typeof en> = {
   },
   ai: {
     title: 'تحلیل با هوش مصنوعی',
+    genericTaskTitle: 'پیگیری مدرک',
     available: 'برای مدارک انگلیسی، فقط روی همین دستگاه',
     disabled: 'باید Apple Intelligence روی این دستگاه روشن باشد',
     downloading: 'دانلود Apple Intelligence هنوز تمام نشده است',
