@@ -19,8 +19,9 @@ const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export interface Reminder {
   /** The notification id. It starts with the id of `task` and is the same in every time zone. */
   id: string;
-  /** A stored task, or a later occurrence of one. */
+  /** The task `storedTaskId`, or one of its later occurrences. */
   task: Task;
+  storedTaskId: string;
   triggerAt: Timestamp;
 }
 
@@ -45,11 +46,16 @@ function getFallbackTriggerTime(task: Task, timeZone: string): Timestamp | null 
 }
 
 /** Returns the past and future reminders of the single occurrence `task`. */
-export function listOccurrenceReminders(task: Task, timeZone: string): Reminder[] {
+function listOccurrenceReminders(task: Task, storedTaskId: string, timeZone: string): Reminder[] {
   const reminders: Reminder[] = [];
   function addReminder(name: string, triggerAt: Timestamp | null): void {
     if (triggerAt === null) return;
-    reminders.push({ id: `${task.id}_${task.dueDate ?? task.dueAt ?? 'undated'}_${name}`, task, triggerAt });
+    reminders.push({
+      id: `${task.id}_${task.dueDate ?? task.dueAt ?? 'undated'}_${name}`,
+      task,
+      storedTaskId,
+      triggerAt,
+    });
   }
 
   for (const offsetMin of new Set([...task.earlyReminderOffsetsMin, task.remindOffsetMin])) {
@@ -64,7 +70,7 @@ export function listOccurrenceReminders(task: Task, timeZone: string): Reminder[
   return reminders;
 }
 
-export interface ReminderSelection {
+interface ReminderSelection {
   timeZone: string;
   limit: number;
   isEligible: (reminder: Reminder) => boolean;
@@ -78,7 +84,7 @@ export function mergeEarliestReminders(
 ): readonly Reminder[] {
   let earliest = selected;
   for (const occurrence of iterateOccurrences(task, timeZone)) {
-    const reminders = listOccurrenceReminders(occurrence, timeZone);
+    const reminders = listOccurrenceReminders(occurrence, task.id, timeZone);
     const cutoffTime = earliest[limit - 1]?.triggerAt ?? Infinity;
     if (reminders.every(({ triggerAt }) => triggerAt > cutoffTime)) break;
     // After a sync conflict, two open occurrences of one series yield the same later reminders.

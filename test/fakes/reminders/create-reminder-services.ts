@@ -1,6 +1,1 @@
-import type { InMemoryFileSystem } from '../../../dev/files/in-memory-file-system';
-import type { Clock } from '../../../src/domain/time';
-
-export function createFakeReminderServices(_options: { clock: Clock; fileSystem: InMemoryFileSystem }) {
-  return {};
-}
+export { createDevReminderServices as createFakeReminderServices } from '../../../dev/reminders/create-reminder-services';

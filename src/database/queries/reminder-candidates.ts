@@ -1,0 +1,43 @@
+import { and, sql } from 'drizzle-orm';
+
+import type { Task } from '../../domain/task';
+import { MS_PER_DAY, MS_PER_MINUTE, type Timestamp, type ZonedTime } from '../../domain/time';
+import type { Database } from '../database';
+import { tasks } from '../schema/tasks';
+import { estimateDeadline, IS_OPEN_TASK } from './task-conditions';
+
+/** From 09:00 to the end of the day, plus the largest daylight saving change. */
+const ALL_DAY_MARGIN_MIN = (15 + 2) * 60;
+
+export interface ReminderCandidate {
+  task: Task;
+  /** No reminder of `task` or of its later occurrences is earlier than this. */
+  lowerBound: Timestamp;
+}
+
+/** Returns, by `lowerBound`, the first `limit` open tasks that can have a reminder from one day before `now` on. */
+export function listReminderCandidates(
+  database: Database,
+  now: ZonedTime,
+  limit: number,
+): ReminderCandidate[] {
+  const windowStart = now.timestamp - MS_PER_DAY;
+  const deadline = estimateDeadline(now);
+  const isSnoozed = sql`${tasks.snoozedUntil} > ${windowStart}`;
+  const maxOffsetMin = sql`max(${tasks.remindOffsetMin},
+    (select coalesce(max(value), 0) from json_each(${tasks.earlyReminderOffsetsMin})))`;
+  const lowerBound = sql<Timestamp>`iif(${isSnoozed}, 0,
+    ${deadline} - (${maxOffsetMin} + ${ALL_DAY_MARGIN_MIN}) * ${MS_PER_MINUTE})`.as('lower_bound');
+  return database
+    .select({ task: tasks, lowerBound })
+    .from(tasks)
+    .where(
+      and(
+        IS_OPEN_TASK,
+        sql`(${deadline} > ${windowStart} or ${tasks.repeatRule} is not null or ${isSnoozed})`,
+      ),
+    )
+    .orderBy(lowerBound)
+    .limit(limit)
+    .all();
+}
