@@ -1,0 +1,42 @@
+/**
+ * A text matches a search term when the text's search key contains the term. A Latin term matches at the start of
+ * a word, so "Ali" does not find "Nationality". Digits and Arabic script match anywhere, because people search for
+ * the end of a number, and because Arabic and Persian attach prefixes and space compound words inconsistently.
+ */
+import { foldText } from './fold-text';
+
+const HYPHENS = /\p{Pd}/gu;
+const HYPHENATED_LATIN_WORD = /[a-z]\p{Pd}[a-z]/u;
+const WORD_SEPARATORS = /[\s\p{Cc}]+/u;
+/** A Latin word, or characters that keys omit: spaces, hyphens, commas and thousands separators. */
+const LATIN_WORD_OR_SEPARATORS = /([a-z]+)|[\s\p{Cc}\p{Pd},،٬]+/gu;
+
+/** Separates the alternative forms of one text within a key. No term contains it. */
+export const KEY_FORM_SEPARATOR = '\t';
+
+/** In the result, a space marks the start of a Latin word and occurs nowhere else. */
+function compactText(foldedText: string): string {
+  return foldedText
+    .replace(LATIN_WORD_OR_SEPARATORS, (_match, latinWord?: string) => (latinWord ? ` ${latinWord}` : ''))
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”«»]/g, '"')
+    .replace(/٫/g, '.')
+    .replace(/٪/g, '%');
+}
+
+export function createSearchKey(text: string): string {
+  const foldedText = foldText(text);
+  // `POL-MTR-26` must match both "mtr" and "polmtr26".
+  const forms = HYPHENATED_LATIN_WORD.test(foldedText)
+    ? [foldedText, foldedText.replace(HYPHENS, '')]
+    : [foldedText];
+  return forms.map(compactText).join(KEY_FORM_SEPARATOR);
+}
+
+/** Returns the distinct terms of `searchText`. A hyphen separates words, except within a number or code. */
+export function parseSearchTerms(searchText: string): string[] {
+  const words = foldText(searchText)
+    .split(WORD_SEPARATORS)
+    .flatMap((word) => (/\d/.test(word) ? word.replace(HYPHENS, '') : word.split(HYPHENS)));
+  return [...new Set(words.map(compactText))].filter((term) => term !== '');
+}

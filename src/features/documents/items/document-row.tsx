@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '../../../ui/controls/touchable';
+import { IconTile } from '../../../ui/icon-tile';
+import { useLocale } from '../../../ui/locale-scope';
+import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme/tokens';
+import { getDocumentAppearance } from '../../shared/document-appearance';
+import { CheckMark } from './check-mark';
+import { describeListItem } from './describe-list-item';
+import { DocumentBadge } from './document-badge';
+import type { DocumentItemProps } from './document-item-props';
+
+/** The badge wraps onto its own line before the text gets narrower than this. */
+const MIN_TEXT_WIDTH = 104;
+
+/** `children` are shown below the title and the badge. */
+export function DocumentRow({
+  item,
+  isChecked,
+  children,
+  ...pressHandlers
+}: DocumentItemProps & { children?: ReactNode }) {
+  const { language } = useLocale();
+  const { title, subtitle } = describeListItem(item, language);
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
+      {...pressHandlers}
+      style={styles.row}
+    >
+      {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
+      <IconTile {...getDocumentAppearance(item)} />
+      <View style={styles.content}>
+        <View style={styles.summary}>
+          <View style={styles.text}>
+            <Text variant="rowTitle" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          </View>
+          <DocumentBadge item={item} />
+        </View>
+        {children}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  content: { flex: 1, gap: SPACING.xs },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+});

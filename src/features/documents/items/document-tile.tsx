@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '../../../ui/controls/touchable';
+import { useLocale } from '../../../ui/locale-scope';
+import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme/tokens';
+import { CheckMark } from './check-mark';
+import { describeListItem } from './describe-list-item';
+import { DocumentBadge } from './document-badge';
+import type { DocumentItemProps } from './document-item-props';
+import { DocumentThumbnail } from './document-thumbnail';
+
+export function DocumentTile({ item, isChecked, ...pressHandlers }: DocumentItemProps) {
+  const { language } = useLocale();
+  const { title, subtitle } = describeListItem(item, language);
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
+      {...pressHandlers}
+      style={styles.tile}
+    >
+      <DocumentThumbnail item={item} />
+      <View style={styles.text}>
+        <Text variant="label" weight="semibold" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      </View>
+      <View style={styles.badge}>
+        <DocumentBadge item={item} />
+      </View>
+      {isChecked !== undefined && <CheckMark isChecked={isChecked} style={styles.checkMark} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1 },
+  text: { flexGrow: 1, padding: SPACING.md, paddingBottom: SPACING.sm },
+  badge: { flexDirection: 'row', paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  checkMark: { position: 'absolute', top: SPACING.sm, end: SPACING.sm },
+});
