@@ -4,6 +4,7 @@ import { createFakeAuthenticator } from '../dev/fake-authenticator';
 import { createInMemoryFileSystem } from '../dev/files/in-memory-file-system';
 import { createInMemoryImageStore } from '../dev/files/in-memory-image-store';
 import { createInMemoryTemporaryFiles } from '../dev/files/in-memory-temporary-files';
+import { createDevReminderServices } from '../dev/reminders/create-reminder-services';
 import type { ChangeEvent } from '../src/database/database';
 import { saveEntitlement } from '../src/database/queries/entitlement';
 import { updateSettings } from '../src/database/queries/settings';
@@ -17,7 +18,6 @@ import { createFakeFileDialogs } from './fakes/fake-file-dialogs';
 import { createFakeLogger } from './fakes/fake-logger';
 import { createFakePaidServices } from './fakes/paid/create-paid-services';
 import { createFakeRecognitionServices } from './fakes/recognition/create-recognition-services';
-import { createFakeReminderServices } from './fakes/reminders/create-reminder-services';
 import { createFakeSyncServices } from './fakes/sync/create-sync-services';
 import { createFakeWidgetServices } from './fakes/widgets/create-widget-services';
 import { openTestDatabase } from './open-test-database';
@@ -58,7 +58,7 @@ export async function createTestServices({
     fileDialogs: createFakeFileDialogs(fileSystem),
     ...createFakeCaptureServices(environment),
     ...createFakeRecognitionServices(),
-    ...createFakeReminderServices(environment),
+    ...createDevReminderServices(environment),
     ...createFakeWidgetServices(environment),
     ...createFakePaidServices(environment),
     ...createFakeSyncServices(environment),

@@ -54,6 +54,7 @@ CREATE TABLE `documents` (
 );
 --> statement-breakpoint
 CREATE INDEX `documents_status` ON `documents` (`deleted`,`status`);--> statement-breakpoint
+CREATE INDEX `documents_archived` ON `documents` (`id`) WHERE "documents"."archived_at" is not null;--> statement-breakpoint
 CREATE TABLE `entitlement` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`pro` integer NOT NULL,
@@ -109,14 +110,20 @@ CREATE TABLE `page_images` (
 --> statement-breakpoint
 CREATE INDEX `page_images_document` ON `page_images` (`document_id`);--> statement-breakpoint
 CREATE INDEX `page_images_file_name` ON `page_images` (`file_name`);--> statement-breakpoint
+CREATE TABLE `reminder_interactions` (
+	`key` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `server_records` (
 	`record_name` text PRIMARY KEY NOT NULL,
 	`system_fields` text NOT NULL,
-	`image_file_name` text,
-	`staged_payload` text
+	`has_image` integer NOT NULL,
+	`staged_payload` text,
+	`awaits_refetch` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `server_records_staged` ON `server_records` (`record_name`) WHERE staged_payload is not null;--> statement-breakpoint
+CREATE INDEX `server_records_awaiting_refetch` ON `server_records` (`awaits_refetch`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`language` text NOT NULL,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import {
@@ -29,5 +30,10 @@ export const documents = sqliteTable(
     reviewReasons: defineJsonColumn<DocumentReviewReason[]>('review_reasons').notNull(),
     createdAt: integer('created_at').notNull(),
   },
-  (table) => [index('documents_status').on(table.deleted, table.status)],
+  (table) => [
+    index('documents_status').on(table.deleted, table.status),
+    index('documents_archived')
+      .on(table.id)
+      .where(sql`${table.archivedAt} is not null`),
+  ],
 );

@@ -13,6 +13,7 @@ import { startApp } from '../../use-cases/launch/start-app';
 import { getLocale } from '../../use-cases/settings/get-locale';
 import { AppLock } from '../app-lock/app-lock';
 import { QueryProvider } from '../launch/query-provider';
+import { ReminderHost } from '../reminders/reminder-host';
 import { useServices } from '../shared/services-context';
 import { useDatabaseQuery } from '../shared/use-database-query';
 import { RootStack } from './root-stack';
@@ -41,7 +42,9 @@ function LocalizedApp() {
         <AppLock>
           <ToastHost>
             <PortalHost>
-              <RootStack />
+              <ReminderHost>
+                <RootStack />
+              </ReminderHost>
             </PortalHost>
           </ToastHost>
         </AppLock>

@@ -2,6 +2,7 @@ import { LargeHeader } from '../../ui/layout/headers';
 import { ScrollScreen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
 import { Text } from '../../ui/text';
+import { ReminderSettingsSection } from '../reminders/reminder-settings-section';
 import { useServices } from '../shared/services-context';
 import { PlanSection } from '../upgrade/plan-section';
 import { LanguageSection } from './language-section';
@@ -13,6 +14,7 @@ export function SettingsScreen() {
   return (
     <ScrollScreen header={<LargeHeader title={t('common.tabs.settings')} />}>
       <LanguageSection />
+      <ReminderSettingsSection />
       <PlanSection />
       <PrivacySection />
       <Text variant="caption" color="textSecondary" centered>

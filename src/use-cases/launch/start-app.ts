@@ -1,6 +1,7 @@
 import { combineSubscriptions, type Unsubscribe } from '../../domain/event-emitter';
 import type { Services } from '../../services/services';
 import { startEntitlementUpdates } from '../plan/start-entitlement-updates';
+import { startReminders } from '../reminders/start-reminders';
 
 function startAppSwitcherProtection({ device, logger }: Services): Unsubscribe {
   const setProtection = (isEnabled: boolean) => {
@@ -15,5 +16,9 @@ function startAppSwitcherProtection({ device, logger }: Services): Unsubscribe {
 /** Starts the work that runs for as long as the app is open. Returns a function that stops it. */
 export function startApp(services: Services): Unsubscribe {
   services.temporaryFiles.deleteStaleFiles();
-  return combineSubscriptions(startAppSwitcherProtection(services), startEntitlementUpdates(services));
+  return combineSubscriptions(
+    startAppSwitcherProtection(services),
+    startReminders(services),
+    startEntitlementUpdates(services),
+  );
 }
