@@ -2,7 +2,8 @@ import type { RecognizedPage } from '../domain/recognized-line';
 import type { IsoDate } from '../domain/time';
 import { type AmountToken, findAmounts } from './amounts/find-amounts';
 import { type DateConventions, detectDateConventions } from './dates/date-conventions';
-import { type DateToken, findDates } from './dates/find-dates';
+import type { DateToken } from './dates/find-dates';
+import { findLineDates } from './dates/find-line-dates';
 import { findLabels, type LabelsByLine } from './labels/find-labels';
 import { layOutPages, type TextLine } from './layout/lay-out-pages';
 import type { Span } from './layout/span';
@@ -30,7 +31,7 @@ export function parsePages(pages: readonly RecognizedPage[], today: IsoDate): Pa
   const dates: DateSpan[] = [];
   const amounts: AmountSpan[] = [];
   for (const line of lines) {
-    const lineDates = findDates(line.folded);
+    const lineDates = findLineDates(line);
     for (const date of lineDates) dates.push({ ...date, line });
     for (const amount of findAmounts(line.folded)) {
       const isPartOfDate = lineDates.some((date) => !date.needsLabel && rangesOverlap(date, amount));

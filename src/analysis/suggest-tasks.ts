@@ -4,7 +4,7 @@ import { type DocumentFacts, type FieldFacts, findField, hasNothingToPay } from 
 import type { TaskRule } from './document-types/document-type';
 import { getDocumentType } from './document-types/document-types';
 
-const MAX_SUGGESTED_TASK_COUNT = 2;
+export const MAX_SUGGESTED_TASK_COUNT = 2;
 
 function meetsCondition(rule: TaskRule, fields: readonly FieldFacts[], today: IsoDate): boolean {
   const date = findField(fields, rule.dateKey, rule.dateQualifier)?.dateValue ?? null;

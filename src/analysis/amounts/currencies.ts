@@ -1,11 +1,11 @@
 import { createAlternation, expandPhrases } from '../text/expand-phrases';
-import { splitWords, type Word } from '../text/words';
+import { LETTERS, splitWords, type Word } from '../text/words';
 
 export interface CurrencyUnit {
-  /** The ISO 4217 codes that the unit can mean. The document's origin chooses among several. */
+  /** The ISO 4217 codes that the unit can mean. The document's origin chooses; the first is the default. */
   currencies: readonly string[];
-  /** The currency when the origin does not choose. */
-  defaultCurrency?: string;
+  /** True when the default is only a guess. */
+  needsOrigin?: boolean;
   /** True for an abbreviation that means something else outside its country, such as the tax code "SR". */
   isRegional?: boolean;
   /** The unit is 10 to this power of the currency. */
@@ -73,15 +73,12 @@ const UNITS: [phraseList: string, unit: CurrencyUnit][] = [
   ['toman, tomans, تومان', { currencies: ['IRR'], exponent: 1 }],
   ['sr, s.r', { currencies: ['SAR'], isRegional: true }],
   ['r', { currencies: ['ZAR'], isRegional: true }],
-  ['rial, rials, riyal, riyals, ريال, ريالا, ريالات', { currencies: ['SAR', 'IRR', 'QAR', 'OMR'] }],
   [
-    'dinar, dinars, دينار, دينارا, دنانير',
-    { currencies: ['KWD', 'BHD', 'JOD', 'IQD'], defaultCurrency: 'KWD' },
+    'rial, rials, riyal, riyals, ريال, ريالا, ريالات',
+    { currencies: ['SAR', 'IRR', 'QAR', 'OMR'], needsOrigin: true },
   ],
-  [
-    '$, dollars, دولار, دلار',
-    { currencies: ['USD', 'AUD', 'CAD', 'NZD', 'SGD', 'HKD'], defaultCurrency: 'USD' },
-  ],
+  ['dinar, dinars, دينار, دينارا, دنانير', { currencies: ['KWD', 'BHD', 'JOD', 'IQD'], needsOrigin: true }],
+  ['$, dollars, دولار, دلار', { currencies: ['USD', 'AUD', 'CAD', 'NZD', 'SGD', 'HKD'] }],
 ];
 
 const unitsByName = new Map(
@@ -97,6 +94,7 @@ const currencyWordKeys = new Set(
 /** The source of a regular expression that matches any unit in folded text. */
 export const CURRENCY_UNIT_PATTERN = createAlternation(unitsByName.keys());
 
+const UNIT_WORD = new RegExp(`(?<![${LETTERS}])(?:${CURRENCY_UNIT_PATTERN})(?![${LETTERS}])`);
 const CURRENCY_NAME = new RegExp(
   `(?<![a-z])(?:${createAlternation(Object.values(CURRENCY_NAMES).flatMap(expandPhrases))})(?![a-z])`,
   'g',
@@ -104,6 +102,11 @@ const CURRENCY_NAME = new RegExp(
 
 export function getCurrencyUnit(foldedName: string): CurrencyUnit | undefined {
   return unitsByCompactName.get(foldedName.replaceAll(' ', ''));
+}
+
+/** Returns the first unit that stands as a word in `foldedText`, as in `total (qr)`. */
+export function findUnitInText(foldedText: string): CurrencyUnit | undefined {
+  return getCurrencyUnit(UNIT_WORD.exec(foldedText)?.[0] ?? '');
 }
 
 export function isCurrencyWord(word: Word): boolean {
@@ -123,5 +126,5 @@ export function resolveCurrency(
   if (!unit) return documentCurrency;
   if (documentCurrency && (unit.isRegional || unit.currencies.includes(documentCurrency)))
     return documentCurrency;
-  return (unit.currencies.length === 1 ? unit.currencies[0] : unit.defaultCurrency) ?? null;
+  return unit.currencies[0] ?? null;
 }

@@ -1,4 +1,4 @@
-import { getMatchRange, type TextRange } from '../text/words';
+import { getMatchRange, LETTERS, type TextRange } from '../text/words';
 import { CURRENCY_UNIT_PATTERN, type CurrencyUnit, getCurrencyUnit } from './currencies';
 
 /** A number that may be an amount. The range includes its unit and sign. */
@@ -19,14 +19,13 @@ const SCALE_EXPONENTS: Record<string, number> = {
   million: 6,
   ميليارد: 9,
 };
-const LETTER = 'a-z\\u0621-\\u064a\\u066e-\\u06d3';
 /** Units and signs are looked for within this many characters of the number. */
 const CONTEXT_LENGTH = 28;
 
 const NUMBER = new RegExp(
   [
     // 12 345.50, but not the quantity and the price in "total 2 450.00"
-    String.raw`(?<![${LETTER}]{4} |\d )\d{1,3}(?: \d{3}){1,4}(?:[.,]\d{2})?(?![\d.,])`,
+    String.raw`(?<![${LETTERS}]{4} |\d )\d{1,3}(?: \d{3}){1,4}(?:[.,]\d{2})?(?![\d.,])`,
     // 1,234.50, 1.234,50, 1٬234٫50, 1/250/000, "1, 234.50" and "12 .50"
     String.raw`\d+(?:[.,٫٬،/']\d+|[,٬،] \d{3}(?!\d)|(?: \.|\. )\d{2}(?![\d.,]))*`,
   ].join('|'),
@@ -35,12 +34,12 @@ const NUMBER = new RegExp(
 
 /** `aed `, `-rm `, `dhs. -`, `(` */
 const PREFIX = new RegExp(
-  String.raw`(?:(?<![\d${LETTER}-])([-−(]))?(?:(?<![${LETTER}])(${CURRENCY_UNIT_PATTERN})[.:]? {0,2}([-−(])?)?$`,
+  String.raw`(?:(?<![\d${LETTERS}-])([-−(]))?(?:(?<![${LETTERS}])(${CURRENCY_UNIT_PATTERN})[.:]? {0,2}([-−(])?)?$`,
 );
 /** ` aed`, ` ميليون تومان`, `/- dhs`, `-`, ` cr` */
 const SUFFIX = new RegExp(
   String.raw`^(?:/[-=]|([-−)])(?![\d-]))?(?: ?(${Object.keys(SCALE_EXPONENTS).join('|')}))?` +
-    String.raw`(?: {0,2}(${CURRENCY_UNIT_PATTERN})(?![${LETTER}]))?( ?\(?(?:cr|in credit|داين|بستانكار)(?![${LETTER}]))?`,
+    String.raw`(?: {0,2}(${CURRENCY_UNIT_PATTERN})(?![${LETTERS}]))?( ?\(?(?:cr|in credit|داين|بستانكار)(?![${LETTERS}]))?`,
 );
 /** What follows a percentage, a time or a measurement: `%`, `:30`, ` kwh` */
 const NON_MONETARY_SUFFIX = /^(?: ?[%٪]|:\d| ?(?:kwh|days?|months?|years?)\b| (?:يوم|روز))/;

@@ -63,6 +63,9 @@ export function readAmount(token: AmountToken, documentCurrency: string | null):
   return {
     amountMinor: token.isNegative && magnitude > 0 ? -magnitude : magnitude,
     currency,
-    isAmbiguous: isAmbiguous || hasIrregularGroups || (token.unit !== undefined && currency === null),
+    isAmbiguous:
+      isAmbiguous ||
+      hasIrregularGroups ||
+      (token.unit?.needsOrigin === true && currency !== documentCurrency),
   };
 }

@@ -1,5 +1,5 @@
 import type { Calendar } from '../../domain/time';
-import { getMatchRange, rangesOverlap, type TextRange } from '../text/words';
+import { getMatchRange, LETTERS, rangesOverlap, type TextRange } from '../text/words';
 import { DAY_WORD_PATTERN, parseDay } from './day-words';
 import { getNamedMonth, MONTH_NAME_PATTERN } from './month-names';
 
@@ -24,10 +24,9 @@ interface DatePattern {
   needsLabel?: boolean;
 }
 
-const LETTER = 'a-z\\u0621-\\u064a\\u066e-\\u06d3';
-const MONTH = `(?<![${LETTER}])(${MONTH_NAME_PATTERN})(?: ?ماه)?(?![${LETTER}])`;
+const MONTH = `(?<![${LETTERS}])(${MONTH_NAME_PATTERN})(?: ?ماه)?(?![${LETTERS}])`;
 /** Passports repeat the month in a second language: `mar/mars`. */
-const BILINGUAL_MONTH = `${MONTH}(?: ?/ ?[${LETTER}]{3,9})?`;
+const BILINGUAL_MONTH = `${MONTH}(?: ?/ ?[${LETTERS}]{3,9})?`;
 const DAY = String.raw`(?<!\d)(\d{1,2})(?:st|nd|rd|th| ?ام)?`;
 const YEAR = String.raw`(?:(?:of|سال|سنه|عام|لعام) )?(\d{4}|\d{2}(?![:.]\d))(?!\d)`;
 const OF = '(?:of |من (?:شهر )?)?';
@@ -69,7 +68,7 @@ const NAMED_PATTERNS: DatePattern[] = [
   },
   {
     // بيست و سوم دي 1405
-    pattern: compile(`(?<![${LETTER}])(${DAY_WORD_PATTERN}) ${OF}${MONTH}${GAP}${YEAR}`),
+    pattern: compile(`(?<![${LETTERS}])(${DAY_WORD_PATTERN}) ${OF}${MONTH}${GAP}${YEAR}`),
     getShape: ([day = '', month, year]) => createNamedShape(day, month, year),
   },
   {
@@ -114,8 +113,8 @@ const ALL_PATTERNS = [...NAMED_PATTERNS, ...NUMERIC_PATTERNS].sort(
 
 /** A lone `ه` is left out: it abbreviates "Hijri" in either calendar. */
 const ERA_MARKS: [Calendar, RegExp][] = [
-  ['solar_hijri', new RegExp(`^ ?(?:ه[. ]{0,2}ش|(?:هجري )?(?:شمسي|خورشيدي)|sh)(?![\\d${LETTER}])`)],
-  ['umm_al_qura', new RegExp(`^ ?(?:ه[. ]{0,2}ق|(?:هجري )?قمري|a\\.?h)(?![\\d${LETTER}])`)],
+  ['solar_hijri', new RegExp(`^ ?(?:ه[. ]{0,2}ش|(?:هجري )?(?:شمسي|خورشيدي)|sh)(?![\\d${LETTERS}])`)],
+  ['umm_al_qura', new RegExp(`^ ?(?:ه[. ]{0,2}ق|(?:هجري )?قمري|a\\.?h)(?![\\d${LETTERS}])`)],
 ];
 
 /** Returns the parts of `foldedText` that have the shape of a date, from first to last. */

@@ -31,8 +31,8 @@ const OTHER_SPELLINGS: Record<Calendar, readonly string[]> = {
     "sha'ban",
     '',
     '',
-    '{dhu al|dhul} {qadah|qidah}',
-    '{dhu al|dhul} hijjah',
+    'ذي القعدة, {dhu al|dhul} {qadah|qidah}',
+    'ذي الحجة, {dhu al|dhul} hijjah',
   ],
 };
 

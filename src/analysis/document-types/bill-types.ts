@@ -1,6 +1,10 @@
 import { defineSubtype, type DocumentType, type FieldRule } from './document-type';
 
-const DUE_DATE: FieldRule = { key: 'due_date', roles: ['due', 'last_payment', 'before'], isRequired: true };
+const DUE_DATE: FieldRule = {
+  key: 'due_date',
+  roles: ['due', 'last_payment', 'payment', 'before'],
+  isRequired: true,
+};
 
 export const BILL: DocumentType = {
   category: 'bill',
@@ -22,13 +26,22 @@ export const BILL: DocumentType = {
     { key: 'issuing_authority', roles: ['seller', 'authority'] },
     {
       key: 'amount',
-      roles: ['amount_due', 'grand_total', 'total_with_tax', 'total', 'amount', 'current_charges'],
+      roles: [
+        'amount_due',
+        'grand_total',
+        'total_with_tax',
+        'total',
+        'balance',
+        'amount',
+        'credit',
+        'current_charges',
+      ],
       isRequired: true,
     },
     { key: 'amount', qualifier: 'minimum_payment', roles: ['minimum_payment'] },
     DUE_DATE,
     { key: 'issue_date', roles: ['issue', 'date'] },
-    { key: 'reference', qualifier: 'invoice_number', roles: ['invoice_number'] },
+    { key: 'reference', qualifier: 'invoice_number', roles: ['invoice_number', 'invoice_title'] },
     { key: 'reference', qualifier: 'bill_id', roles: ['bill_id'] },
     { key: 'reference', qualifier: 'account_number', roles: ['account_number', 'contract_number'] },
     { key: 'reference', qualifier: 'payment_id', roles: ['payment_id'] },

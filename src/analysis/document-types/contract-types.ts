@@ -5,10 +5,13 @@ const CONTRACT_NUMBER: FieldRule = {
   key: 'document_number',
   roles: ['contract_number', 'reference', 'number'],
 };
-const END_DATE: FieldRule = { key: 'expiry_date', roles: ['end', 'period', 'expiry', 'until', 'renewal'] };
+const END_DATE: FieldRule = {
+  key: 'expiry_date',
+  roles: ['contract_end', 'end', 'period', 'expiry', 'range_end', 'until', 'renewal'],
+};
 const OTHER_DATES: FieldRule[] = [
   { key: 'issue_date', roles: ['issue', 'date'] },
-  { key: 'issue_date', qualifier: 'start', roles: ['start', 'from'] },
+  { key: 'issue_date', qualifier: 'start', roles: ['start', 'range_start', 'from'] },
   { key: 'due_date', roles: ['due'] },
   { key: 'due_date', qualifier: 'notice', roles: ['notice'] },
 ];

@@ -8,7 +8,11 @@ function defineIdentityFields(numberRules: readonly FieldRule[], ownExpiryRole: 
   return [
     { key: 'holder_name', roles: ['name'] },
     ...numberRules,
-    { key: 'expiry_date', roles: ['expiry', ownExpiryRole, 'end', 'period', 'until'], isRequired: true },
+    {
+      key: 'expiry_date',
+      roles: ['expiry', ownExpiryRole, 'end', 'period', 'range_end', 'until'],
+      isRequired: true,
+    },
     { key: 'issue_date', roles: ['issue', 'start', 'first_issue'] },
     { key: 'birth_date', roles: ['birth'] },
     { key: 'issuing_authority', roles: ['authority'] },

@@ -22,7 +22,14 @@ export const LETTER: DocumentType = {
     },
     {
       key: 'expiry_date',
-      roles: ['expiry', 'end', 'insurance_expiry', 'licence_expiry', 'residence_expiry', 'passport_expiry'],
+      roles: [
+        'expiry',
+        'contract_end',
+        'insurance_expiry',
+        'licence_expiry',
+        'residence_expiry',
+        'passport_expiry',
+      ],
     },
     { key: 'issue_date', roles: ['issue', 'date'] },
     { key: 'amount', roles: ['amount_due', 'grand_total', 'total', 'amount'] },

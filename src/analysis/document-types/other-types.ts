@@ -12,7 +12,16 @@ export const OTHER: DocumentType = {
     { key: 'document_number', roles: ['licence_number', 'policy_number', 'member_number', 'id_number'] },
     {
       key: 'expiry_date',
-      roles: ['expiry', 'end', 'licence_expiry', 'residence_expiry', 'insurance_expiry', 'period', 'renewal'],
+      roles: [
+        'expiry',
+        'contract_end',
+        'end',
+        'licence_expiry',
+        'residence_expiry',
+        'insurance_expiry',
+        'period',
+        'renewal',
+      ],
     },
     { key: 'due_date', roles: ['due', 'before', 'appointment'] },
     { key: 'issue_date', roles: ['issue', 'date', 'start'] },
@@ -123,7 +132,11 @@ export const OTHER_SUBTYPES = [
     fields: [
       { key: 'issuing_authority', roles: ['seller'] },
       { key: 'holder_name', roles: ['customer', 'name'] },
-      { key: 'expiry_date', roles: ['end', 'expiry', 'period', 'until'], isRequired: true },
+      {
+        key: 'expiry_date',
+        roles: ['contract_end', 'end', 'expiry', 'period', 'range_end', 'until'],
+        isRequired: true,
+      },
       { key: 'issue_date', roles: ['start', 'payment', 'issue', 'date'] },
       { key: 'reference', roles: ['reference', 'invoice_number', 'number'] },
     ],

@@ -21,7 +21,7 @@ export const RECEIPT: DocumentType = {
     { key: 'issuing_authority', roles: ['seller'] },
     {
       key: 'amount',
-      roles: ['amount_due', 'grand_total', 'total_with_tax', 'total', 'paid', 'amount'],
+      roles: ['amount_due', 'grand_total', 'total_with_tax', 'total', 'paid', 'amount', 'subtotal'],
       isRequired: true,
     },
     { key: 'payment_date', roles: ['payment', 'issue', 'date'], isRequired: true },
@@ -43,7 +43,7 @@ export const BANK_CARD: DocumentType = {
   fields: [
     { key: 'card_number', roles: [] },
     { key: 'holder_name', roles: ['name'] },
-    { key: 'expiry_date', roles: ['expiry', 'end', 'until'], isRequired: true },
+    { key: 'expiry_date', roles: ['expiry', 'end', 'range_end', 'until'], isRequired: true },
     { key: 'issuing_authority', roles: ['authority'] },
   ],
   tasks: [

@@ -42,6 +42,7 @@ function createIdentifier(rule: FieldRule, span: Span, hasLabel: boolean): Found
 
 /** A bare "No." counts only when it and its value fill the line, unlike in "No. 12, Corniche Road". */
 function isUsablePair(pair: IdentifierPair): boolean {
+  if (pair.label.role === 'invoice_title' && pair.position !== 'later_in_line') return false;
   if (pair.label.role !== 'number') return pair.gapWordCount === 0;
   const wordsAfter = getWords(getLineSpan(pair.value.line, pair.value.end));
   return (

@@ -1,8 +1,8 @@
 import type { DocumentType } from '../document-types/document-type';
 import type { ParsedDocument } from '../parse-pages';
+import { extractAmounts } from './amounts/extract-amounts';
 import { checkIranianBill } from './check-iranian-bill';
 import { extractDates } from './dates/extract-dates';
-import { extractAmounts } from './extract-amounts';
 import { extractIdentifiers } from './extract-identifiers';
 import type { FoundValue } from './found-value';
 import { extractNames } from './names/extract-names';

@@ -1,7 +1,7 @@
 /** The labels of amounts by role, as phrase lists (see `expandPhrases`). */
 export const AMOUNT_LABELS = {
   amount_due: `
-    {total|net|nett|} {amount|amt|balance} {now|} {due|payable|to pay|to be paid|outstanding|owed|owing}
+    {total|net|nett|} {invoice amount|bill amount|amount|amt|balance} {now|} {due|payable|to pay|to be paid|outstanding|owed|owing}
     {total|net} {due|payable|to pay|to be paid|outstanding|payment due|dues} {amount|balance|}
     {due|payable|outstanding} {amount|balance}, please pay, pay this amount, you owe, to pay
     {new|closing|statement|total} balance
@@ -16,7 +16,7 @@ export const AMOUNT_LABELS = {
     {جمع|مبلغ} {کل|نهایی} {فاکتور|}, جمع فاکتور`,
   total_with_tax: `
     total {sales|amount|amt|} {incl|inc|including|inclusive|inclusive of|incl of|with|after} {vat|gst|tax|}
-    {amount|amt} {incl|inc|including|inclusive of} {vat|gst|tax}, gross total
+    {amount|amt} {incl|inc|including|inclusive of} {vat|gst|tax}, total {vat|gst|tax} {incl|inclusive}, gross total
     {الإجمالي|المجموع|المبلغ|المبلغ الإجمالي|إجمالي المبلغ} {شامل|شاملا|مع|بعد} {الضريبة|ضريبة القيمة المضافة}
     {جمع|مبلغ|جمع کل} با {احتساب|} مالیات`,
   total: `
@@ -27,6 +27,8 @@ export const AMOUNT_LABELS = {
     amount, amt, {sum|fee|fine|payment} of, {cheque|check|fine} amount
     المبلغ, بمبلغ, {مبلغ|مبلغا} وقدره, {مبلغ|قيمة} {الشيك|المخالفة|الغرامة}
     به مبلغ, مبلغ {چک|جریمه|قسط}`,
+  balance: `payable, outstanding, {current|account|} balance, المستحق, المطلوب, المستحقات, الرصيد {الحالي|}, بدهی, مانده`,
+  credit: `credit balance, {amount|balance|account} in credit, {رصيد|مبلغ} دائن, {مبلغ|مانده} بستانکاری`,
   paid: `
     {total|} {amount|amt|} {paid|received}, {paid|received|payment|purchase|transaction} amount, {total|} payment
     visa, master, mastercard, amex, mada, knet, {credit|debit} card, card
@@ -36,7 +38,7 @@ export const AMOUNT_LABELS = {
   change: `{cash|} change {due|amt|amount|}, الباقي, المتبقي, المبلغ المتبقي, باقیمانده, باقی مانده`,
   subtotal: `
     sub total, {total|} {sales|amount|amt|} {excl|excluding|exclusive|exclusive of|before|without|ex} {vat|gst|tax}
-    {total|} taxable {amount|amt|value|}, total {excl|excluding|gross}, gross amount
+    {total|} taxable {amount|amt|value|}, total {excl|excluding|exclusive|gross}, gross amount
     {المجموع|الإجمالي} {الفرعي|الجزئي}, {المجموع|الإجمالي|المبلغ} {قبل|بدون|غير شامل} {الضريبة|الخصم}
     {الإجمالي|المبلغ} الخاضع للضريبة
     جمع جزء, {جمع|مبلغ} {قبل از|بدون} {مالیات|تخفیف}`,
@@ -46,8 +48,8 @@ export const AMOUNT_LABELS = {
     {جمع|مبلغ|} مالیات {بر ارزش افزوده|و عوارض|}, عوارض`,
   rounding: `{rounding|round} {adj|adjustment|off|amount|}, التقريب, کسر هزار ریال`,
   current_charges: `
-    {total|} {current|new|monthly|this month s|current month|current month s} {charges|bill amount|bill}
-    {إجمالي|} {رسوم|فاتورة|مستحقات} {الشهر الحالي|هذا الشهر|الفترة الحالية}, {إجمالي|} الرسوم {الحالية|الشهرية}
+    {total|} {current|new|monthly|this month s|current month|current month s} {charges|bill amount|bill|amount|total}
+    {إجمالي|} {رسوم|فاتورة|مستحقات} {الشهر الحالي|هذا الشهر|الفترة الحالية}, {إجمالي|} الرسوم {الحالية|الشهرية}, المبلغ الحالي
     {مبلغ|صورتحساب|هزینه|جمع} {دوره|این دوره|دوره جاری}`,
   minimum_payment: `
     {minimum|min} {amount|payment|} due, {minimum|min} payment
@@ -76,7 +78,7 @@ export const AMOUNT_LABELS = {
     {مبلغ|قيمة} {التأمين|الضمان}, الوديعة, العربون
     {مبلغ|} {ودیعه|رهن|قرض الحسنه|پیش پرداخت}`,
   other_amount: `
-    {previous|prev|last|opening|past|previous month} {balance|bill|amount|bill amount|amount due|balance due|due|dues}
+    {previous|prev|last|opening|past|previous month|last month s} {balance|bill|bill balance|amount|bill amount|amount due|balance due|due|dues}
     {balance|} {brought|carried} forward, arrears, overdue amount, payments {received|}, received payments, adjustments
     {total|} {discount|disc|savings|saving|qty|quantity|item|items|pcs|points|units|consumption|usage} {amount|}
     {credit|annual|cash|cover} limit, available {credit|balance}, {total|} sum {insured|assured}, excess, deductible

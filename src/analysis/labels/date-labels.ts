@@ -26,7 +26,7 @@ export const DATE_LABELS = {
     تاریخ {شروع|آغاز}, {تاریخ|} {شروع|آغاز} {قرارداد|بیمه|بیمه نامه|اعتبار|اجاره|پوشش}`,
   expiry: `
     {card|id|document|} {expiry|expiration} {date|}, {exp|expire|expiring|validity} date, exp, d o e
-    date of {expiry|expiration}, {expires|expire|expiring|expired} on, expires, expires end, validity
+    date of {expiry|expiration}, {expires|expire|expiring|expired} on, expires, expires end, validity, thru
     {valid|good} {until|till|thru|through|to|up to}, {end of validity|validity end} {date|}
     تاريخ {الانتهاء|الصلاحية|النفاد}, الانتهاء, الصلاحية, ت الانتهاء
     {تاريخ|} {انتهاء|نهاية} {الصلاحية|البطاقة|الهوية|السريان|صلاحية البطاقة}
@@ -35,11 +35,15 @@ export const DATE_LABELS = {
     {تاریخ|} {پایان|اتمام|خاتمه|انقضای} اعتبار {کارت|}, تاریخ {انقضا|انقضاء|اعتبار|انقضای کارت}, انقضا, انقضاء
     {معتبر|اعتبار|اعتبار کارت} {تا|لغایت} {تاریخ|پایان|}, مهلت اعتبار`,
   end: `
+    {end|ending|termination|maturity} date, {ends|ending|terminates} on, ends, to date
+    تاريخ النهاية, ينتهي, تنتهي
+    تاریخ {پایان|خاتمه|اتمام}`,
+  contract_end: `
     {contract|lease|tenancy|agreement|warranty|membership|subscription} {end|ends|expiry|expires|expiration} {date|on|}
-    {end|ending|termination} date, {ends|ending|terminates} on, to date, end of {contract|lease|tenancy|term}
-    تاريخ النهاية, {تاريخ|} {نهاية|انتهاء} {العقد|الإيجار|مدة الإيجار|عقد الإيجار|المدة|الضمان|الاشتراك|العضوية}
+    end of {contract|lease|tenancy}
+    {تاريخ|} {نهاية|انتهاء} {العقد|الإيجار|مدة الإيجار|عقد الإيجار|المدة|الضمان|الاشتراك|العضوية}
     ينتهي {العقد|الضمان|الاشتراك} {في|بتاريخ}
-    تاریخ {پایان|خاتمه|اتمام|تخلیه}, {تاریخ|} {پایان|خاتمه|اتمام|انقضای} {قرارداد|اجاره|گارانتی|ضمانت|اشتراک}`,
+    تاریخ تخلیه, {تاریخ|} {پایان|خاتمه|اتمام|انقضای} {قرارداد|اجاره|گارانتی|ضمانت|اشتراک}`,
   renewal: `
     {next|} renewal {date|due|due date|due on}, renew {by|before}, renews on
     {تاريخ|موعد} التجديد {القادم|}

@@ -1,3 +1,4 @@
+import { isCurrencyWord } from '../amounts/currencies';
 import type { TextLine } from '../layout/lay-out-pages';
 import type { Span } from '../layout/span';
 import { expandPhrases } from '../text/expand-phrases';
@@ -5,6 +6,7 @@ import { PhraseIndex } from '../text/phrase-index';
 import { detectScript, type Script } from '../text/script';
 import { rangesOverlap, splitWords, type TextRange, type Word } from '../text/words';
 import { DATE_PREPOSITIONS } from './date-labels';
+import { findNumberedLabels, hasNumberedFields } from './find-numbered-labels';
 import { type LabelRole, LABELS_BY_VALUE_KIND, type ValueKind } from './label-roles';
 
 interface LabelMeaning {
@@ -47,20 +49,19 @@ export function isContentWord(word: Word): boolean {
   return word.end - word.start >= MIN_CONTENT_WORD_LENGTH && !FILLER_WORDS.has(word.key);
 }
 
-/** An English modifier precedes its noun; an Arabic or Persian one follows it. */
-function hasUnknownModifier(
-  line: TextLine,
-  range: TextRange,
-  script: Script,
-  labelRanges: TextRange[],
-): boolean {
-  const modifier = line.words.find((word) =>
-    script === 'latin' ? word.end === range.start - 1 : word.start === range.end + 1,
-  );
-  return (
-    modifier?.script === script &&
-    isContentWord(modifier) &&
-    !labelRanges.some((labelRange) => rangesOverlap(labelRange, modifier))
+/** An English modifier precedes its noun, and an Arabic or Persian one follows it. "Dated" follows what it dates. */
+function hasUnknownModifier(label: Omit<Label, 'isQualified'>, labelRanges: readonly TextRange[]): boolean {
+  const { line, start, end, script, role } = label;
+  const isModifierPosition = (word: Word) =>
+    (word.end === start - 1 && (script === 'latin' || role === 'date')) ||
+    (word.start === end + 1 && script === 'arabic');
+  return line.words.some(
+    (word) =>
+      isModifierPosition(word) &&
+      word.script === script &&
+      isContentWord(word) &&
+      !isCurrencyWord(word) &&
+      !labelRanges.some((range) => rangesOverlap(range, word)),
   );
 }
 
@@ -80,14 +81,20 @@ function findLineLabels(line: TextLine, index: PhraseIndex<LabelMeaning>): Label
       previous?.script === script &&
       previous.kind === meaning.kind &&
       !LABEL_END.test(line.folded.slice(previous.end, start));
-    const isQualified = hasUnknownModifier(line, { start, end }, script, matches);
-    labels.push({ line, start, end, ...meaning, script, isQualified, isSubordinate });
+    const label = { line, start, end, ...meaning, script, isSubordinate };
+    labels.push({ ...label, isQualified: hasUnknownModifier(label, matches) });
   }
   return labels;
 }
 
 export function findLabels(lines: readonly TextLine[]): LabelsByLine {
-  return new Map(lines.map((line) => [line, findLineLabels(line, labelIndex)]));
+  const isNumbered = hasNumberedFields(lines);
+  return new Map(
+    lines.map((line) => {
+      const labels = [...findLineLabels(line, labelIndex), ...(isNumbered ? findNumberedLabels(line) : [])];
+      return [line, labels.sort((first, second) => first.start - second.start)];
+    }),
+  );
 }
 
 export function findDatePrepositions(lines: readonly TextLine[]): LabelsByLine {

@@ -27,6 +27,8 @@ export const IDENTIFIER_LABELS = {
     {tax|} {invoice|inv|bill|statement} {no|number|num|nr|#|ref|reference}, invoice id
     {رقم|مرجع} {الفاتورة|الفاتورة الضريبية|الكشف}, فاتورة رقم
     شماره {فاکتور|صورتحساب|قبض}`,
+  /** A heading too, so it labels only a number in its own line. */
+  invoice_title: `invoice, inv`,
   receipt_number: `
     {receipt|rcpt|transaction|trans|txn|voucher|slip} {no|number|#|id}
     رقم {الإيصال|السند|العملية|المعاملة}, {إيصال|سند} رقم

@@ -16,6 +16,8 @@ export type ValueKind = keyof typeof LABELS_BY_VALUE_KIND;
 export type LabelRole =
   | keyof typeof DATE_LABELS
   | keyof typeof DATE_PREPOSITIONS
+  | 'range_start'
+  | 'range_end'
   | keyof typeof AMOUNT_LABELS
   | keyof typeof IDENTIFIER_LABELS
   | keyof typeof TEXT_LABELS;

@@ -1,4 +1,5 @@
 import { isCurrencyWord } from '../amounts/currencies';
+import { groupBy } from '../group-by';
 import type { TextLine } from '../layout/lay-out-pages';
 import { getWords, type Span } from '../layout/span';
 import { rangesOverlap } from '../text/words';
@@ -13,6 +14,7 @@ export interface LabelledValue<Value extends Span> extends Placement<Value> {
 }
 
 const MAX_GAP_WORD_COUNT = 8;
+const MAX_GAP_LENGTH = 120;
 const COST_PER_GAP_WORD = 0.1;
 const COST_PER_FOREIGN_LABEL = 1;
 const SUBORDINATE_LABEL_COST = 2;
@@ -23,6 +25,7 @@ function assessGap<Value extends Span>(
   placement: Placement<Value>,
   labels: LabelsByLine,
 ): LabelledValue<Value>[] {
+  if (placement.gap.some(({ start, end }) => end - start > MAX_GAP_LENGTH)) return [];
   let gapWordCount = 0;
   let cost = placement.cost + (label.isSubordinate ? SUBORDINATE_LABEL_COST : 0);
   for (const span of placement.gap) {
@@ -63,8 +66,7 @@ export function pairLabels<Value extends Span>(
   values: readonly Value[],
   getValueCost: (value: Value) => number = () => 0,
 ): LabelledValue<Value>[] {
-  const valuesByLine = new Map<TextLine, Value[]>(values.map((value) => [value.line, []]));
-  for (const value of values) valuesByLine.get(value.line)?.push(value);
+  const valuesByLine = groupBy(values, (value) => value.line);
   const context = { labels, getValues: (line: TextLine) => valuesByLine.get(line) ?? [] };
 
   const candidates = [...labels.values()]

@@ -9,7 +9,7 @@ export const TEXT_LABELS = {
   customer: `
     {customer|client|consumer|subscriber|account holder|buyer|payer} {name|}, account name
     {bill|billed|invoice|invoiced|sold|issued} to, received from
-    {اسم|} {العميل|المشترك|المستهلك|المتعامل|الزبون|المشتري|صاحب الحساب}, استلمنا من
+    {اسم|} {العميل|المشترك|المستهلك|المتعامل|الزبون|المشتري|صاحب الحساب}, اسم المستفيد, استلمنا من
     {نام|} {مشترک|مشتری|خریدار|صاحب حساب|پرداخت کننده}`,
   insured: `
     {insured|policyholder|member|participant|insured person|insured s} name, {the|named|life|} insured, policyholder

@@ -27,7 +27,8 @@ export const COUNTRIES = {
     names: `
       {kingdom of|} saudi {arabia|}, ksa, riyadh, jeddah, dammam, khobar, makkah, madinah, iqama, sadad
       المملكة العربية السعودية, السعودية, سعودي, الرياض, جدة, الدمام, مكة المكرمة, المدينة المنورة, أبشر, رقم النسخة`,
-    pattern: /\+966|\w\.sa\b/,
+    // The last is a VAT number: 300000000000003
+    pattern: /\+966|\w\.sa\b|\b3\d{13}3\b/,
   },
   QA: {
     currency: 'QAR',

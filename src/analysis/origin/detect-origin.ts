@@ -20,6 +20,9 @@ const EVIDENCE_WEIGHTS = { header: 3, body: 1, currency: 4, persianText: 5 };
 /** These are billed all over the world, so they do not tell the country. */
 const INTERNATIONAL_CURRENCIES = ['USD'];
 
+/** `139386`, which is no price even after a legal form that looks like a currency code */
+const REGISTRATION_NUMBER = /^\d{5,}$/;
+
 /** Returns the key with the highest total weight. Of equals, the first wins. */
 function findHeaviest<Key>(votes: readonly (readonly [Key, number])[]): Key | null {
   const totals = new Map<Key, number>();
@@ -34,29 +37,38 @@ function findMentionedCountries(line: TextLine): CountryCode[] {
   ];
 }
 
+/** Returns the currency that is printed most. A regional abbreviation counts only in `mentionedCountry`. */
+function findPrintedCurrency(
+  lines: readonly TextLine[],
+  amounts: readonly AmountToken[],
+  mentionedCountry: CountryCode | null,
+): string | null {
+  const localCurrency = mentionedCountry && COUNTRIES[mentionedCountry].currency;
+  const unitCurrencies = amounts.flatMap(({ unit, numberText }) => {
+    if (!unit || REGISTRATION_NUMBER.test(numberText)) return [];
+    if (localCurrency && unit.currencies.includes(localCurrency)) return localCurrency;
+    return unit.currencies.length === 1 && !unit.isRegional ? unit.currencies : [];
+  });
+  const currencies = [...unitCurrencies, ...lines.flatMap((line) => findNamedCurrencies(line.folded))];
+  return findHeaviest(currencies.map((currency) => [currency, 1]));
+}
+
 /** Returns where a document comes from, which decides its calendar, its date order and what "rial" means. */
 export function detectOrigin(lines: readonly TextLine[], amounts: readonly AmountToken[]): Origin {
   const languages = detectLanguages(lines);
-  const printedCurrency = findHeaviest(
-    [
-      ...amounts.flatMap(({ unit }) =>
-        unit?.currencies.length === 1 && !unit.isRegional ? unit.currencies : [],
-      ),
-      ...lines.flatMap((line) => findNamedCurrencies(line.folded)),
-    ].map((currency) => [currency, 1] as const),
-  );
-
   const votes = lines.flatMap((line, index) => {
     const weight = index < HEADER_LINE_COUNT ? EVIDENCE_WEIGHTS.header : EVIDENCE_WEIGHTS.body;
     return findMentionedCountries(line).map((code) => [code, weight] as const);
   });
+  if (languages.arabicScriptLanguage === 'fa') {
+    votes.push(['IR', languages.language === 'fa' ? EVIDENCE_WEIGHTS.persianText : EVIDENCE_WEIGHTS.body]);
+  }
+
+  const printedCurrency = findPrintedCurrency(lines, amounts, findHeaviest(votes));
   for (const [code, { currency }] of countryEntries) {
     if (currency === printedCurrency && !INTERNATIONAL_CURRENCIES.includes(currency)) {
       votes.push([code, EVIDENCE_WEIGHTS.currency]);
     }
-  }
-  if (languages.arabicScriptLanguage === 'fa') {
-    votes.push(['IR', languages.language === 'fa' ? EVIDENCE_WEIGHTS.persianText : EVIDENCE_WEIGHTS.body]);
   }
 
   const country = findHeaviest(votes);

@@ -37,7 +37,7 @@ const LETTER_SHAPES = new Map(
 
 const MIN_LENGTH_FOR_SIMILAR_LETTERS = 5;
 const MIN_LENGTH_FOR_ONE_EDIT = 7;
-const MIN_LENGTH_FOR_TWO_EDITS = 14;
+const MIN_LENGTH_FOR_TWO_EDITS = 18;
 const MAX_PHRASE_WORD_COUNT = 7;
 /** A misspelt phrase is looked up by this many letters from its start and from its end. */
 const AFFIX_LENGTH = 3;

@@ -12,6 +12,9 @@ export interface Word extends TextRange {
   script: Script;
 }
 
+/** The letters of folded text, as the content of a character class. */
+export const LETTERS = 'a-z\\u0621-\\u064a\\u066e-\\u06d3';
+
 /** `expiry`, `t0tal` (a digit read for a letter), `تاريخ`, `#` */
 const WORD = /[a-z]+(?:[015][a-z]+)?|[\u0621-\u064a\u066e-\u06d3]+|#/g;
 

@@ -27,6 +27,7 @@ export const QUALIFIER_LABELS = {
   deposit: { en: 'Deposit', ar: 'مبلغ التأمين', fa: 'ودیعه' },
   id_number: { en: 'ID number', ar: 'رقم الهوية', fa: 'شماره شناسایی' },
   insurance: { en: 'Insurance expiry', ar: 'تاريخ انتهاء التأمين', fa: 'تاریخ انقضای بیمه' },
+  insured_birth: { en: 'Insured’s date of birth', ar: 'تاريخ ميلاد المؤمَّن له', fa: 'تاریخ تولد بیمه‌شده' },
   invoice_number: { en: 'Invoice number', ar: 'رقم الفاتورة', fa: 'شماره صورت‌حساب' },
   member_number: { en: 'Member number', ar: 'رقم العضوية', fa: 'شماره عضویت' },
   minimum_payment: { en: 'Minimum payment', ar: 'الحد الأدنى للسداد', fa: 'حداقل پرداخت' },

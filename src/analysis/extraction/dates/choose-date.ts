@@ -1,10 +1,10 @@
 import type { DateFieldKey, FieldReviewReason } from '../../../domain/extracted-field';
-import { countDaysBetween } from '../../../domain/time';
+import { countDaysBetween, type IsoDate } from '../../../domain/time';
 import { readDate, type ResolvedDate } from '../../dates/read-date';
 import type { FieldRule } from '../../document-types/document-type';
 import type { ParsedDocument } from '../../parse-pages';
 import { type FoundDate, getRecognitionDoubts, listReasons } from '../found-value';
-import type { DateCandidate } from './collect-date-candidates';
+import type { DateCandidate } from './date-candidate';
 
 export interface DateRule extends FieldRule {
   key: DateFieldKey;
@@ -71,10 +71,21 @@ export function chooseAmongEquals(
 
 /** Returns a lower number for better evidence: any direct label beats context, and then the rule's order counts. */
 function rankEvidence({ evidence }: DateCandidate, { roles }: DateRule): number {
-  const ranks = evidence
+  const directEvidence = evidence.filter(({ isDirect }) => isDirect);
+  const ranks = (directEvidence.length > 0 ? directEvidence : evidence)
     .filter(({ role }) => roles.includes(role))
-    .map(({ role, source }) => roles.indexOf(role) + (source === 'label' ? 0 : roles.length));
+    .map(({ role, isDirect }) => roles.indexOf(role) + (isDirect ? 0 : roles.length));
   return Math.min(...ranks);
+}
+
+/** Of several instalments the next one counts. Later pages may be other letters, or be about other people. */
+function narrowEquals(equals: ReadCandidate[], key: DateFieldKey, today: IsoDate): ReadCandidate[] {
+  if (key === 'due_date') {
+    const isPast = ({ reading }: ReadCandidate) => Number(reading.date < today);
+    return [...equals].sort((first, second) => isPast(first) - isPast(second));
+  }
+  if (key === 'expiry_date') return equals;
+  return equals.filter(({ span }) => span.line.pageIndex === equals[0]?.span.line.pageIndex);
 }
 
 /** Returns the date whose labels fit `rule` best. Context alone is doubted when another date could be meant. */
@@ -86,15 +97,14 @@ export function chooseLabelledDate(
   const fitting = candidates.filter((candidate) => rankEvidence(candidate, rule) < Infinity);
   const readable = readCandidates(fitting, rule.key, document);
   const bestRank = Math.min(...readable.map((candidate) => rankEvidence(candidate, rule)));
-  const equals = readable.filter((candidate) => rankEvidence(candidate, rule) === bestRank);
+  const best = readable.filter((candidate) => rankEvidence(candidate, rule) === bestRank);
+  const equals = narrowEquals(best, rule.key, document.today);
 
   const hasUnreadableBetter = fitting.some(
     (candidate) => !candidate.span.needsLabel && rankEvidence(candidate, rule) < bestRank,
   );
   const isDeadline = rule.key === 'due_date' || rule.key === 'expiry_date';
-  const unlabelled = candidates.filter(({ evidence }) =>
-    evidence.every(({ source }) => source === 'context'),
-  );
+  const unlabelled = candidates.filter(({ evidence }) => !evidence.some(({ isDirect }) => isDirect));
   const hasRival = () =>
     readCandidates(unlabelled, rule.key, document).some(
       ({ reading }) =>

@@ -5,8 +5,9 @@ import { getLineSpan } from '../../layout/span';
 import type { Mrz } from '../../mrz/read-mrz';
 import type { ParsedDocument } from '../../parse-pages';
 import { type FoundDate, listReasons } from '../found-value';
-import { chooseLabelledDate, type DateRule } from './choose-date';
-import { collectDateCandidates, type DateCandidate, hasRole } from './collect-date-candidates';
+import { chooseLabelledDate, type DateRule, readCandidates } from './choose-date';
+import { collectDateCandidates } from './collect-date-candidates';
+import { type DateCandidate, hasRole } from './date-candidate';
 import { type BaseDates, deriveDate } from './derive-date';
 import { guessDate } from './guess-date';
 
@@ -80,28 +81,46 @@ function isFirstIssue(date: FoundDate, candidates: readonly DateCandidate[]): bo
   return candidates.some((candidate) => candidate.span === date.span && hasRole(candidate, 'first_issue'));
 }
 
+/** On a bill, a "payment date" is the deadline only when it is still to come on the day of issue. */
+function omitPastPayments(
+  candidates: readonly DateCandidate[],
+  issueDate: IsoDate,
+  document: ParsedDocument,
+) {
+  const payments = candidates.filter(
+    (candidate) => hasRole(candidate, 'payment', 'last_payment') && !hasRole(candidate, 'due'),
+  );
+  const pastSpans = readCandidates(payments, 'due_date', document)
+    .filter(({ reading }) => reading.date <= issueDate)
+    .map(({ span }) => span);
+  return candidates.filter(({ span }) => !pastSpans.includes(span));
+}
+
 /** Returns the dates of `document`: labelled or from the MRZ, else calculated from a term, else guessed and flagged. */
 export function extractDates(document: ParsedDocument, { category, fields }: DocumentType): FoundDate[] {
-  const candidates = collectDateCandidates(document);
+  const allCandidates = collectDateCandidates(document);
   const rules = EXTRACTION_ORDER.flatMap((key) =>
     fields.filter(isDateRule).filter((rule) => rule.key === key),
   );
-  const labelledDates = rules.map((rule) => chooseLabelledDate(rule, candidates, document));
 
   const dates: FoundDate[] = [];
-  rules.forEach((rule, index) => {
+  for (const rule of rules) {
     const bases = getBaseDates(dates);
-    const usedSpans = [...labelledDates, ...dates].map((date) => date?.span);
-    const unusedCandidates = candidates.filter(({ span }) => !usedSpans.includes(span));
+    const issueDate = bases.issue?.date;
+    const candidates =
+      rule.key === 'due_date'
+        ? omitPastPayments(allCandidates, issueDate ?? document.today, document)
+        : allCandidates;
+    const unusedCandidates = candidates.filter(({ span }) => !dates.some((date) => date.span === span));
     const date =
-      mergeMrzDate(rule, labelledDates[index], document.mrz) ??
+      mergeMrzDate(rule, chooseLabelledDate(rule, candidates, document), document.mrz) ??
       deriveDate(rule, getBaseDates(dates.filter((other) => !isFirstIssue(other, candidates))), document) ??
-      guessDate(rule, unusedCandidates, { category, issueDate: bases.issue?.date, document });
-    if (!date) return;
+      guessDate(rule, unusedCandidates, { category, issueDate, document });
+    if (!date) continue;
     dates.push({
       ...date,
       reviewReasons: [...date.reviewReasons, ...checkChronology(date, bases, document.today)],
     });
-  });
+  }
   return dates;
 }

@@ -11,7 +11,7 @@ import {
   type ReadCandidate,
   readCandidates,
 } from './choose-date';
-import { type DateCandidate, hasRole } from './collect-date-candidates';
+import { type DateCandidate, hasRole } from './date-candidate';
 
 export interface GuessContext {
   category: Category;
@@ -54,7 +54,7 @@ export function guessDate(
   const unlabelled = unusedCandidates.filter(
     (candidate) =>
       !candidate.span.needsLabel &&
-      !hasRole(candidate, 'birth', 'issue', 'first_issue', 'start', 'from', 'passport_expiry'),
+      !hasRole(candidate, 'birth', 'issue', 'first_issue', 'start', 'range_start', 'from', 'passport_expiry'),
   );
   const candidates = readCandidates(unlabelled, rule.key, document).filter(isPlausible);
   if (rule.key === 'payment_date') {

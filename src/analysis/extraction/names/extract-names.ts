@@ -4,10 +4,11 @@ import type { ParsedDocument } from '../../parse-pages';
 import { detectScript } from '../../text/script';
 import type { ScriptQualifier } from '../../wording/field-labels';
 import { translatePlaceName } from '../../wording/place-names';
-import type { FoundValue } from '../found-value';
-import { findHolderNames, findLabelledNames, type Name } from './find-holder-names';
+import { type FoundValue, listReasons } from '../found-value';
+import { findHolderNames } from './find-holder-names';
 import { findLetterheadNames } from './find-letterhead';
 import { pairTextValues, type TextPair } from './pair-text-values';
+import { findLabelledNames, type Name } from './read-name';
 
 function getScriptQualifier(name: Name, { origin }: ParsedDocument): ScriptQualifier {
   if (detectScript(name.text) === 'latin') return 'in_english';
@@ -18,12 +19,12 @@ function getScriptQualifier(name: Name, { origin }: ParsedDocument): ScriptQuali
 function createNameRows(rule: FieldRule, names: readonly Name[], document: ParsedDocument): FoundValue[] {
   const [primary] = names;
   if (!primary) return [];
-  const createRow = ({ text, span }: Name): FoundValue => ({
+  const createRow = ({ text, span, isGuess }: Name): FoundValue => ({
     rule,
     content: { type: 'verbatim', text },
     span,
     printedText: text,
-    reviewReasons: [],
+    reviewReasons: listReasons({ missing_label: isGuess }),
   });
   const secondary = names.find(({ text }) => detectScript(text) !== detectScript(primary.text));
   if (!secondary || rule.qualifier) return [createRow(primary)];

@@ -1,73 +1,76 @@
 import type { Category } from '../../../domain/document';
 import type { FieldRule } from '../../document-types/document-type';
 import { BANK_CARD } from '../../document-types/payment-types';
-import type { LabelRole } from '../../labels/label-roles';
-import { getFoldedText, getLineSpan, getPrintedText, getWords, type Span } from '../../layout/span';
+import { findLineBelow, type TextLine } from '../../layout/lay-out-pages';
+import { getLineSpan, getWords } from '../../layout/span';
 import type { ParsedDocument } from '../../parse-pages';
 import { findMaskedCardNumbers } from '../../redaction/masked-card-numbers';
-import { createAlternation, expandPhrases } from '../../text/expand-phrases';
 import { createPhraseTest } from '../../text/phrase-index';
 import { detectScript } from '../../text/script';
+import { findNameVocabulary } from './name-vocabulary';
 import type { TextPair } from './pair-text-values';
+import { findLabelledNames, LEADING_HONORIFIC, type Name, readName } from './read-name';
 
-export interface Name {
-  text: string;
-  span: Span;
-}
-
-const HONORIFICS = expandPhrases(`
-  mr, mrs, ms, miss, dr, eng
-  السيد, السيدة, الآنسة, الفاضل, الفاضلة, الدكتور, الأستاذ
-  {جناب|} آقای, {سرکار|} خانم, جناب`);
-/** `mr. `, `dear ms `, `السيد/ ` */
-const HONORIFIC = new RegExp(`^(?:dear )?(?:${createAlternation(HONORIFICS)})[ ./]+`);
-/** What follows a name in a sentence: a comma, `المحترم`, `فرزند` */
-const NAME_END = /[,،]| (?:المحترم|فرزند|به شماره|با كد|به كد)/;
-const MAX_NAME_WORD_COUNT = 8;
+const MIN_WRAPPED_NAME_WORD_COUNT = 4;
+const MIN_UNLABELLED_NAME_WORD_COUNT = 3;
 
 const hasCardWording = createPhraseTest(
-  `${BANK_CARD.cues}, credit, card, gold, classic, signature, infinite, world, rewards, valid, electronic use, کارت, انقضا`,
+  `${BANK_CARD.cues}, credit, gold, classic, signature, infinite, world, rewards, valid, electronic use, کارت`,
 );
 
-function readName(span: Span): Name[] {
-  const text = getFoldedText(span);
-  const start = span.start + (HONORIFIC.exec(text)?.[0].length ?? 0);
-  const nameSpan = getLineSpan(span.line, start, span.start + (NAME_END.exec(text)?.index ?? text.length));
-  const wordCount = getWords(nameSpan).length;
-  const name = getPrintedText(nameSpan);
-  // A Latin name is capitalized, unlike the rest of a sentence that starts with a label word.
-  const isName = wordCount > 0 && wordCount <= MAX_NAME_WORD_COUNT && !/^[a-z]|[\d@]/.test(name);
-  return isName ? [{ text: name, span: nameSpan }] : [];
+/** Returns the name in `line` when the line has no label and no word of an organization, address or heading. */
+function readPlainName(line: TextLine, { labels }: ParsedDocument): Name[] {
+  const span = getLineSpan(line);
+  const isPlain =
+    !labels.get(line)?.length && !line.folded.includes(':') && findNameVocabulary(span).kinds.length === 0;
+  return isPlain ? readName(span) : [];
 }
 
-export function findLabelledNames(pairs: readonly TextPair[], roles: readonly LabelRole[]): Name[] {
-  return roles
-    .flatMap((role) => pairs.filter(({ label }) => label.role === role))
-    .filter(({ label }) => !(label.script === 'latin' && label.isQualified))
-    .flatMap((pair) => readName(pair.value));
+function joinNames(first: Name, candidates: readonly Name[]): Name | undefined {
+  const second = candidates.find(({ text }) => detectScript(text) === detectScript(first.text));
+  return second && { ...first, text: `${first.text} ${second.text}` };
 }
 
 /** Joins a given name and a surname that are printed in separate rows. */
-function joinNameParts(pairs: readonly TextPair[]): Name[] {
+function findTwoRowNames(pairs: readonly TextPair[]): Name[] {
   const surnames = findLabelledNames(pairs, ['surname']);
-  return findLabelledNames(pairs, ['given_name', 'name']).flatMap((givenName) => {
-    const surname = surnames.find(({ text }) => detectScript(text) === detectScript(givenName.text));
-    return surname ? { ...givenName, text: `${givenName.text} ${surname.text}` } : [];
-  });
+  return findLabelledNames(pairs, ['given_name', 'name']).flatMap(
+    (givenName) => joinNames(givenName, surnames) ?? [],
+  );
 }
 
-/** The holder of a bank card is the line of plain words nearest after its number. */
-function findCardholder({ lines, labels }: ParsedDocument): Name[] {
+/** Adds the end of a long name that wraps to the next line. */
+function completeWrappedName(name: Name, document: ParsedDocument): Name {
+  const nextLine = findLineBelow(name.span.line);
+  if (nextLine?.row.length !== 1 || getWords(name.span).length < MIN_WRAPPED_NAME_WORD_COUNT) return name;
+  return joinNames(name, readPlainName(nextLine, document)) ?? name;
+}
+
+/** The holder of a bank card is the first plain name after its number. */
+function findCardholder(document: ParsedDocument): Name[] {
+  const { lines } = document;
   const numberLine = findMaskedCardNumbers(lines)[0]?.line;
-  if (!numberLine) return [];
-  return lines
-    .slice(lines.indexOf(numberLine))
-    .filter((line) => line.words.length > 1 && labels.get(line)?.length === 0 && !hasCardWording(line))
-    .flatMap((line) => readName(getLineSpan(line)));
+  return (numberLine ? lines.slice(lines.indexOf(numberLine)) : [])
+    .filter((line) => line.words.length > 1 && !hasCardWording(line))
+    .flatMap((line) => readPlainName(line, document))
+    .slice(0, 1);
+}
+
+function findIdentityHolder(labelledNames: readonly Name[], document: ParsedDocument): Name[] {
+  const names = labelledNames.map((name) => completeWrappedName(name, document));
+  const mrzName = document.mrz?.name;
+  if (mrzName) names.push({ text: mrzName.value, span: getLineSpan(mrzName.line) });
+  if (names.length > 0) return names;
+  return document.lines
+    .filter((line) => line.words.length >= MIN_UNLABELLED_NAME_WORD_COUNT)
+    .flatMap((line) => readPlainName(line, document))
+    .map((name) => ({ ...name, isGuess: true }));
 }
 
 function findAddressee({ lines }: ParsedDocument): Name[] {
-  return lines.filter((line) => HONORIFIC.test(line.folded)).flatMap((line) => readName(getLineSpan(line)));
+  return lines
+    .filter((line) => LEADING_HONORIFIC.test(line.folded))
+    .flatMap((line) => readName(getLineSpan(line)));
 }
 
 /** Returns the candidates for the holder's name, best first. */
@@ -78,13 +81,16 @@ export function findHolderNames(
   document: ParsedDocument,
 ): Name[] {
   if (rule.qualifier) return findLabelledNames(pairs, rule.roles);
-  const mrzName = document.mrz?.name;
-  return [
-    ...joinNameParts(pairs),
-    ...findLabelledNames(pairs, rule.roles),
-    ...(mrzName ? [{ text: mrzName.value, span: getLineSpan(mrzName.line) }] : []),
-    ...findLabelledNames(pairs, ['given_name', 'surname']),
-    ...(category === 'bank_card' ? findCardholder(document).slice(0, 1) : []),
-    ...(category === 'letter' ? findAddressee(document) : []),
-  ];
+  const partialNames = document.mrz?.name ? [] : findLabelledNames(pairs, ['given_name', 'surname']);
+  const names = [...findTwoRowNames(pairs), ...findLabelledNames(pairs, rule.roles), ...partialNames];
+  switch (category) {
+    case 'passport':
+    case 'id_card':
+    case 'driving_licence':
+      return findIdentityHolder(names, document);
+    case 'bank_card':
+      return [...names, ...findCardholder(document)];
+    default:
+      return names.length > 0 ? names : findAddressee(document);
+  }
 }

@@ -7,23 +7,55 @@ import type { ParsedDocument } from '../../parse-pages';
 export type TextPair = LabelledValue<Span>;
 
 const MIN_TEXT_LENGTH = 2;
+/** Makes a label prefer real text to the few letters that recognition returns for a speck or a misread translation. */
+const SHORT_TEXT = { maxLength: 3, cost: 2 };
+
+/** The unknown rest of a label: ` of applicant:`, `(s) / prénoms` */
+const LABEL_REMAINDER = /^(?:(?: [^\s\d:]+){1,2} ?:|\)? ?\/[^\d:]*(?::|$))/;
+/** Without its article, the Arabic for "name" is always followed by whose name it is. */
+const ARABIC_NAME_OF = /^اسم \S+/;
 
 /** Returns whether `label` introduces a value, unlike the same word inside a name or a sentence. */
 function isCaption(label: Label): boolean {
   const { line, script } = label;
-  if (/^[ .]*:/.test(line.folded.slice(label.end))) return true;
-  const hasOwnScript = (span: Span) => getWords(span).some((word) => word.script === script);
+  const textAfter = getLineSpan(line, label.end);
+  if (/^[ .]*:/.test(getFoldedText(textAfter))) return true;
   const wordBefore = getWords(getLineSpan(line, 0, label.start)).at(-1);
   const startsPhrase =
     wordBefore?.script !== script || /[\d/|]/.test(line.folded.slice(wordBefore.end, label.start));
-  const textAfter = getLineSpan(line, label.end);
+  if (label.kind === 'text') return startsPhrase;
   return (
-    startsPhrase && (label.kind === 'text' || !hasOwnScript(textAfter) || /\d/.test(getFoldedText(textAfter)))
+    /^[ .#]*\d/.test(getFoldedText(textAfter)) || (startsPhrase && getWords(textAfter)[0]?.script !== script)
   );
 }
 
+/** Extends a text label over the unknown words that belong to it. */
+function extendCaption(label: Label, nextLabel: Label | undefined): Label {
+  const { line, start, end } = label;
+  const remainder = LABEL_REMAINDER.exec(line.folded.slice(end, nextLabel?.start))?.[0] ?? '';
+  const nameOf = ARABIC_NAME_OF.exec(line.folded.slice(start))?.[0] ?? '';
+  const extendedEnd = Math.max(end + remainder.length, start + nameOf.length);
+  // The word after an Arabic text label is its value, and no modifier, unless it is part of the label.
+  const isQualified = label.script === 'latin' ? label.isQualified : extendedEnd > end;
+  return { ...label, end: extendedEnd, isQualified };
+}
+
+function findCaptions(labels: readonly Label[]): Label[] {
+  return labels.flatMap((label, index) => {
+    if (!isCaption(label)) return [];
+    if (label.kind !== 'text') return label;
+    const nextLabel = labels[index + 1];
+    // In "supplier tax number", the first label only modifies the second.
+    const isModifier =
+      nextLabel?.kind === 'identifier' &&
+      nextLabel.script === label.script &&
+      nextLabel.start === label.end + 1;
+    return isModifier ? { ...nextLabel, start: label.start } : extendCaption(label, nextLabel);
+  });
+}
+
 /** Returns the runs of words in one script in `span`, with a closing bracket or full stop that ends a run. */
-export function splitByScript(span: Span): Span[] {
+function splitByScript(span: Span): Span[] {
   const { line } = span;
   const runs: Span[] = [];
   getWords(span).forEach((word, index, words) => {
@@ -38,23 +70,17 @@ export function splitByScript(span: Span): Span[] {
 function findTextSpans(line: TextLine, captions: readonly Label[]): Span[] {
   if (line.folded.includes('<<')) return [];
   const starts = [0, ...captions.map((caption) => caption.end)];
-  return (
-    starts
-      .flatMap((start, index) => splitByScript(getLineSpan(line, start, captions[index]?.start)))
-      // Text before a colon is a label that the tables lack.
-      .filter(
-        (span) =>
-          !/:/.test(line.folded.slice(span.start, span.end + 2)) ||
-          captions.some((caption) => caption.start > span.end),
-      )
+  const spans = starts.flatMap((start, index) =>
+    splitByScript(getLineSpan(line, start, captions[index]?.start)),
   );
+  // Text before a colon is a label that the tables lack.
+  return spans.filter((span) => span.start > 0 || !line.folded.slice(0, span.end + 2).includes(':'));
 }
 
 /** Pairs the labels of names and other text with the text that follows them. */
 export function pairTextValues({ lines, labels }: ParsedDocument): TextPair[] {
-  const captions: LabelsByLine = new Map(
-    lines.map((line) => [line, (labels.get(line) ?? []).filter(isCaption)]),
-  );
+  const captions: LabelsByLine = new Map(lines.map((line) => [line, findCaptions(labels.get(line) ?? [])]));
   const spans = lines.flatMap((line) => findTextSpans(line, captions.get(line) ?? []));
-  return pairLabels(captions, 'text', spans).filter((pair) => pair.gapWordCount === 0);
+  const getSpanCost = ({ start, end }: Span) => (end - start <= SHORT_TEXT.maxLength ? SHORT_TEXT.cost : 0);
+  return pairLabels(captions, 'text', spans, getSpanCost).filter((pair) => pair.gapWordCount === 0);
 }

@@ -1,0 +1,85 @@
+import { looksLikeMoney } from '../../amounts/find-amounts';
+import type { AmountReading } from '../../amounts/read-amount';
+import type { FieldRule } from '../../document-types/document-type';
+import type { LabelRole } from '../../labels/label-roles';
+import { isDirectPair, type LabelledValue } from '../../labels/pair-labels';
+import type { AmountSpan } from '../../parse-pages';
+
+export type Amount = AmountSpan & AmountReading;
+export type AmountPair = LabelledValue<Amount>;
+
+export interface RankedAmount extends AmountPair {
+  score: number;
+}
+
+/** A direct label with the rule's first role scores 0. */
+const LABEL_SCORES = {
+  perRoleRank: -1,
+  indirectLabel: -3.5,
+  bareNumber: -3,
+  columnHeading: -3,
+  subtotal: -2,
+};
+const RECEIPT_SCORES = {
+  notPositive: -8,
+  paymentMinusChange: 5,
+  payment: 3,
+  roundedTotal: 3,
+  subtotalPlusTax: 1.5,
+};
+
+/** Above a number, these words head a column of item prices. */
+const COLUMN_HEADING_ROLES: readonly LabelRole[] = ['total', 'amount', 'subtotal'];
+/** In minor units: cash totals are rounded to a multiple of the smallest coin. */
+const ROUNDING_STEP = 5;
+
+function scoreLabel(pair: AmountPair, rule: FieldRule): number {
+  const isColumnHeading = pair.position === 'below' && COLUMN_HEADING_ROLES.includes(pair.label.role);
+  return (
+    rule.roles.indexOf(pair.label.role) * LABEL_SCORES.perRoleRank +
+    (isDirectPair(pair) ? 0 : LABEL_SCORES.indirectLabel) +
+    (looksLikeMoney(pair.value) ? 0 : LABEL_SCORES.bareNumber) +
+    (isColumnHeading ? LABEL_SCORES.columnHeading : 0) +
+    (pair.label.role === 'subtotal' ? LABEL_SCORES.subtotal : 0)
+  );
+}
+
+/** Returns a function that scores how well a total fits the other figures of a receipt, which often prints several. */
+function createReceiptScorer(pairs: readonly AmountPair[]): (total: number) => number {
+  const listAmounts = (...roles: LabelRole[]) =>
+    pairs.filter(({ label }) => roles.includes(label.role)).map(({ value }) => Math.abs(value.amountMinor));
+  const payments = listAmounts('tendered', 'paid');
+  const totals = listAmounts('amount_due', 'grand_total', 'total_with_tax', 'total');
+  const subtotals = listAmounts('subtotal');
+  const changes = new Set(listAmounts('change'));
+  const taxes = new Set(listAmounts('tax'));
+
+  return (total) => {
+    if (total <= 0) return RECEIPT_SCORES.notPositive;
+    const isSettled = payments.some((payment) => changes.has(payment - total));
+    const isRounded =
+      total % ROUNDING_STEP === 0 &&
+      totals.some((other) => other !== total && Math.abs(other - total) < ROUNDING_STEP);
+    return (
+      (isSettled ? RECEIPT_SCORES.paymentMinusChange : 0) +
+      (!isSettled && payments.includes(total) ? RECEIPT_SCORES.payment : 0) +
+      (isRounded ? RECEIPT_SCORES.roundedTotal : 0) +
+      (subtotals.some((subtotal) => taxes.has(total - subtotal)) ? RECEIPT_SCORES.subtotalPlusTax : 0)
+    );
+  };
+}
+
+/** Returns those of `pairs` that fit `rule`, best first. Of equals, the larger amount comes first. */
+export function rankAmounts(
+  pairs: readonly AmountPair[],
+  rule: FieldRule,
+  isReceipt: boolean,
+): RankedAmount[] {
+  const scoreArithmetic = isReceipt ? createReceiptScorer(pairs) : () => 0;
+  return pairs
+    .filter((pair) => rule.roles.includes(pair.label.role))
+    .map((pair) => ({ ...pair, score: scoreLabel(pair, rule) + scoreArithmetic(pair.value.amountMinor) }))
+    .sort(
+      (first, second) => second.score - first.score || second.value.amountMinor - first.value.amountMinor,
+    );
+}
