@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../features/navigation/not-found-screen';
+export { DocumentsScreen as default } from '../../features/documents/documents-screen';

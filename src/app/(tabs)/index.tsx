@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../features/navigation/not-found-screen';
+export { DashboardScreen as default } from '../../features/dashboard/dashboard-screen';

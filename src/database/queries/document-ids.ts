@@ -9,7 +9,8 @@ import { documentIndex, documentSearchKeys } from '../schema/document-index';
 import { tasks } from '../schema/tasks';
 import { IS_OPEN_TASK } from './task-conditions';
 
-export type DocumentScope = 'all' | 'expiring' | 'review' | 'archived';
+export const DOCUMENT_SCOPES = ['all', 'expiring', 'review', 'archived'] as const;
+export type DocumentScope = (typeof DOCUMENT_SCOPES)[number];
 
 export const DOCUMENT_SORT_ORDERS = ['next_date', 'newest'] as const;
 export type DocumentSortOrder = (typeof DOCUMENT_SORT_ORDERS)[number];
@@ -124,4 +125,8 @@ export function countDocumentsByScope(
 export function listUsedCategories(database: Database): Category[] {
   const rows = database.selectDistinct({ category: documentIndex.category }).from(documentIndex).all();
   return rows.map((row) => row.category);
+}
+
+export function hasListedDocuments(database: Database): boolean {
+  return database.select({ id: documentIndex.documentId }).from(documentIndex).limit(1).get() !== undefined;
 }

@@ -10,6 +10,9 @@ import { documents } from '../schema/documents';
 import { extractedFields } from '../schema/extracted-fields';
 import { tasks } from '../schema/tasks';
 
+/** A list holds only ids, and reads this many items at a time as they scroll into view. */
+export const DOCUMENT_BATCH_SIZE = 12;
+
 export interface DocumentListItem
   extends
     Pick<Document, 'id' | 'title' | 'category' | 'subtype' | 'sensitive' | 'personName'>,

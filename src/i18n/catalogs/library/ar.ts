@@ -76,6 +76,7 @@ export const ar: ArabicCatalog<typeof en> = {
     deleteTitle_few: 'حذف {{count}} مستندات؟',
     deleteTitle_many: 'حذف {{count}} مستندًا؟',
     deleteTitle_other: 'حذف {{count}} مستند؟',
+    confirmDelete: 'حذف نهائيًا',
     deleteMessage: 'ستُحذف أيضًا الصفحات والتفاصيل والمهام والتذكيرات. لا يمكن التراجع عن ذلك.',
   },
   picker: { title: 'ربط بمستند', none: 'بلا مستند', searchHint: 'ابحث للوصول إلى بقية مستنداتك.' },

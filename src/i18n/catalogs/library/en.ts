@@ -69,6 +69,7 @@ export const en = {
     unarchived_other: '{{count}} documents unarchived',
     deleteTitle_one: 'Delete {{count}} document?',
     deleteTitle_other: 'Delete {{count}} documents?',
+    confirmDelete: 'Delete permanently',
     deleteMessage: 'The pages, details, tasks and reminders are deleted too. This cannot be undone.',
   },
   picker: {

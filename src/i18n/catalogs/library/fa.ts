@@ -73,6 +73,7 @@ export const fa: PersianCatalog<typeof en> = {
     unarchived_other: '{{count}} مدرک از بایگانی درآمد',
     deleteTitle_one: '{{count}} مدرک حذف شود؟',
     deleteTitle_other: '{{count}} مدرک حذف شود؟',
+    confirmDelete: 'حذف همیشگی',
     deleteMessage: 'صفحه‌ها، جزئیات، کارها و یادآوری‌ها هم حذف می‌شوند. این کار برگشت‌پذیر نیست.',
   },
   picker: { title: 'پیوند به مدرک', none: 'بدون مدرک', searchHint: 'برای یافتن مدارک دیگر جست‌وجو کنید.' },
