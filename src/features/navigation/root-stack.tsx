@@ -3,6 +3,9 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { COLORS } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
 
+/** These slide up as modals do, but stay in the stack: a native modal would cover the lock screen. */
+const MODAL_ROUTE_NAMES = ['capture/index', 'capture/shared', 'upgrade'];
+
 export function RootStack() {
   const colors = useColors();
   const theme = {
@@ -21,6 +24,13 @@ export function RootStack() {
     <ThemeProvider value={theme}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
+        {MODAL_ROUTE_NAMES.map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+          />
+        ))}
       </Stack>
     </ThemeProvider>
   );

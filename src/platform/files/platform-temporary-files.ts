@@ -3,7 +3,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { TemporaryFiles } from '../../services/files';
 
-const OWN_DIRECTORY_NAME = 'Temporary';
+export const OWN_DIRECTORY_NAME = 'Temporary';
 
 /** The subdirectories of the cache directory that can hold a document's content. */
 const TEMPORARY_DIRECTORY_NAMES = [
@@ -12,6 +12,7 @@ const TEMPORARY_DIRECTORY_NAMES = [
   'DocumentPicker',
   'ImageManipulator',
   'Print',
+  'react-native-image-crop-picker',
 ];
 
 export const platformTemporaryFiles: TemporaryFiles = {

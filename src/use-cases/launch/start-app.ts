@@ -1,6 +1,8 @@
 import { combineSubscriptions, type Unsubscribe } from '../../domain/event-emitter';
 import type { Services } from '../../services/services';
+import { startImageCleanup } from '../images/start-image-cleanup';
 import { startEntitlementUpdates } from '../plan/start-entitlement-updates';
+import { recoverDrafts } from '../processing/recover-drafts';
 import { startReminders } from '../reminders/start-reminders';
 
 function startAppSwitcherProtection({ device, logger }: Services): Unsubscribe {
@@ -16,8 +18,10 @@ function startAppSwitcherProtection({ device, logger }: Services): Unsubscribe {
 /** Starts the work that runs for as long as the app is open. Returns a function that stops it. */
 export function startApp(services: Services): Unsubscribe {
   services.temporaryFiles.deleteStaleFiles();
+  recoverDrafts(services);
   return combineSubscriptions(
     startAppSwitcherProtection(services),
+    startImageCleanup(services),
     startReminders(services),
     startEntitlementUpdates(services),
   );
