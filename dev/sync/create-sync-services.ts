@@ -1,6 +1,12 @@
 import type { InMemoryFileSystem } from '../files/in-memory-file-system';
-import type { Clock } from '../../src/domain/time';
+import { createBrowserArchives } from './browser-archives';
+import { createFakeSystemBackup } from './fake-system-backup';
+import { createInMemoryCloudStore } from './in-memory-cloud-store';
 
-export function createDevSyncServices(_options: { clock: Clock; fileSystem: InMemoryFileSystem }) {
-  return { cloudStore: null };
+export function createDevSyncServices({ fileSystem }: { fileSystem: InMemoryFileSystem }) {
+  return {
+    cloudStore: createInMemoryCloudStore(fileSystem),
+    systemBackup: createFakeSystemBackup(),
+    encryptedArchives: createBrowserArchives(fileSystem),
+  };
 }

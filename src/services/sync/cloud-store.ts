@@ -43,7 +43,7 @@ export interface CloudSave {
 
 export type CloudSaveResult =
   | { status: 'saved'; systemFields: string }
-  | { status: 'conflict' }
+  | { status: 'conflict'; serverRecord: CloudRecord }
   | { status: 'failed'; error: CloudError };
 
 export interface CloudChanges {

@@ -34,6 +34,7 @@ export const en = {
     message: 'Some changes were made with a newer version. They will appear here after you update.',
   },
   paused: {
+    decline: 'Keep on this device only',
     account_changed: {
       title: 'Your iCloud account changed',
       message:
@@ -56,6 +57,7 @@ export const en = {
     message:
       'This device will hold the only copy of what you add or change, and your documents will be left out of its iCloud backup. If you lose it, only a backup file can bring them back.',
     confirm: 'Turn off sync',
+    cancel: 'Keep syncing',
   },
   removal: {
     row: 'Remove copies from iCloud',
@@ -65,6 +67,7 @@ export const en = {
       'Anything that is only in iCloud is downloaded to this device first. Your other devices keep what they have and stop syncing.',
     confirm: 'Remove from iCloud',
     cancel: 'Keep them',
+    running: 'Removing…',
     removed: 'The copies in iCloud were removed.',
     failed:
       'The copies could not be removed. Check your connection, free space and iCloud account, then try again.',
