@@ -2,8 +2,10 @@ import { LargeHeader } from '../../ui/layout/headers';
 import { ScrollScreen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
 import { Text } from '../../ui/text';
+import { BackupSection } from '../backup/backup-section';
 import { ReminderSettingsSection } from '../reminders/reminder-settings-section';
 import { useServices } from '../shared/services-context';
+import { SyncSection } from '../sync/sync-section';
 import { PlanSection } from '../upgrade/plan-section';
 import { LanguageSection } from './language-section';
 import { PrivacySection } from './privacy-section';
@@ -15,6 +17,8 @@ export function SettingsScreen() {
     <ScrollScreen header={<LargeHeader title={t('common.tabs.settings')} />}>
       <LanguageSection />
       <ReminderSettingsSection />
+      <SyncSection />
+      <BackupSection />
       <PlanSection />
       <PrivacySection />
       <Text variant="caption" color="textSecondary" centered>

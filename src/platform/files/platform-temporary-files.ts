@@ -9,6 +9,7 @@ export const OWN_DIRECTORY_NAME = 'Temporary';
 const TEMPORARY_DIRECTORY_NAMES = [
   OWN_DIRECTORY_NAME,
   'Camera',
+  'CloudDownloads',
   'DocumentPicker',
   'ImageManipulator',
   'Print',

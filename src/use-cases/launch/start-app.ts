@@ -4,6 +4,7 @@ import { startImageCleanup } from '../images/start-image-cleanup';
 import { startEntitlementUpdates } from '../plan/start-entitlement-updates';
 import { recoverDrafts } from '../processing/recover-drafts';
 import { startReminders } from '../reminders/start-reminders';
+import { startSync } from '../sync/start-sync';
 
 function startAppSwitcherProtection({ device, logger }: Services): Unsubscribe {
   const setProtection = (isEnabled: boolean) => {
@@ -23,6 +24,7 @@ export function startApp(services: Services): Unsubscribe {
     startAppSwitcherProtection(services),
     startImageCleanup(services),
     startReminders(services),
+    startSync(services),
     startEntitlementUpdates(services),
   );
 }
