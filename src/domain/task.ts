@@ -1,3 +1,4 @@
+import { deriveId } from './derive-id';
 import type { StoredRecord } from './stored-record';
 import { type Calendar, type IsoDate, MINUTES_PER_DAY, type Timestamp } from './time';
 import type { Trilingual } from './trilingual';
@@ -36,4 +37,11 @@ export interface Task extends StoredRecord {
   sourceFieldId: string | null;
   completedAt: Timestamp | null;
   createdAt: Timestamp;
+}
+
+/** The actions of the suggested tasks that end with a new document. */
+const RENEWAL_ACTIONS = ['renew', 'renew_insurance'];
+
+export function isRenewalTask({ id, documentId }: Pick<Task, 'id' | 'documentId'>): boolean {
+  return RENEWAL_ACTIONS.some((action) => id === deriveId(documentId, 'task', action));
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../features/navigation/not-found-screen';
+export { TaskListScreen as default } from '../../features/tasks/task-list-screen';

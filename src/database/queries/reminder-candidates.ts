@@ -1,4 +1,4 @@
-import { and, sql } from 'drizzle-orm';
+import { and, asc, sql } from 'drizzle-orm';
 
 import type { Task } from '../../domain/task';
 import { MS_PER_DAY, MS_PER_MINUTE, type Timestamp, type ZonedTime } from '../../domain/time';
@@ -37,7 +37,7 @@ export function listReminderCandidates(
         sql`(${deadline} > ${windowStart} or ${tasks.repeatRule} is not null or ${isSnoozed})`,
       ),
     )
-    .orderBy(lowerBound)
+    .orderBy(asc(lowerBound))
     .limit(limit)
     .all();
 }

@@ -1,1 +1,0 @@
-export { createDevReminderServices as createFakeReminderServices } from '../../../dev/reminders/create-reminder-services';
