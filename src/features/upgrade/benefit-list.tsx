@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import CopyCheck from 'lucide-react-native/icons/copy-check';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Share from 'lucide-react-native/icons/share';
@@ -15,8 +14,7 @@ import { useAnalyzerAvailability } from './use-analyzer-availability';
 const BENEFITS = [
   { name: 'unlimited', icon: InfinityIcon, tone: 'accent' },
   { name: 'export', icon: Share, tone: 'blue' },
-  { name: 'customRows', icon: ListPlus, tone: 'warning' },
-  { name: 'selection', icon: CopyCheck, tone: 'accent' },
+  { name: 'management', icon: ListPlus, tone: 'warning' },
 ] as const satisfies { name: string; icon: LucideIcon; tone: Tone }[];
 
 export function BenefitList() {

@@ -64,6 +64,8 @@ export function UpgradeOffer({ reason }: { reason: UpgradeReason | undefined }) 
   const notice = selectNotice(purchaseResult ?? ownership.data?.status, price.isLoadingError);
   return (
     <UpgradeLayout
+      // Resets the scroll position, so that a new notice is in view.
+      key={notice}
       icon={FileClock}
       title={t('upgrade.title')}
       message={reason ? t(`upgrade.reasons.${reason}`, FREE_LIMITS) : t('upgrade.introduction')}

@@ -1,4 +1,4 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 
 import { UPGRADE_REASONS } from '../../domain/plan';
@@ -14,19 +14,14 @@ export function UpgradeScreen() {
   const parameters = useLocalSearchParams();
   const isPaid = useIsPaid();
   const { t } = useLocale();
+  if (!isPaid)
+    return <UpgradeOffer reason={UPGRADE_REASONS.find((reason) => reason === parameters.reason)} />;
   return (
-    <>
-      <Stack.Screen options={{ animation: 'slide_from_bottom' }} />
-      {isPaid ? (
-        <UpgradeLayout
-          icon={Check}
-          title={t('upgrade.bought.title')}
-          message={t('upgrade.bought.message')}
-          footer={<Button label={t('upgrade.bought.continue')} onPress={goBack} />}
-        />
-      ) : (
-        <UpgradeOffer reason={UPGRADE_REASONS.find((reason) => reason === parameters.reason)} />
-      )}
-    </>
+    <UpgradeLayout
+      icon={Check}
+      title={t('upgrade.bought.title')}
+      message={t('upgrade.bought.message')}
+      footer={<Button label={t('upgrade.bought.continue')} onPress={goBack} />}
+    />
   );
 }

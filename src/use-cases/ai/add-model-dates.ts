@@ -1,8 +1,10 @@
 import { findMissingValueReasons } from '../../analysis/assess-document';
 import { describeDocument } from '../../analysis/describe-document';
+import { findField } from '../../analysis/document-facts';
 import { listPrintedDates } from '../../analysis/list-printed-dates';
 import { suggestTasks } from '../../analysis/suggest-tasks';
 import type { AnalyzedField, DocumentAnalysis } from '../../domain/document-analysis';
+import type { FieldReviewReason } from '../../domain/extracted-field';
 import { foldText } from '../../domain/fold-text';
 import type { IsoDate } from '../../domain/time';
 import type { ModelOutput } from './model-output';
@@ -30,23 +32,38 @@ function findPrintedDate(
   );
 }
 
+function addReviewReasons(field: AnalyzedField, reasons: readonly FieldReviewReason[]): AnalyzedField {
+  return { ...field, reviewReasons: [...new Set([...field.reviewReasons, ...reasons])] };
+}
+
+/** Adds `date`, or puts it in place of an unlabelled guess, which review then offers as an alternative. */
+function mergeDate(fields: AnalyzedField[], date: AnalyzedField): AnalyzedField[] {
+  if (fields.some((field) => field.dateValue === date.dateValue)) return fields;
+  const standardField = findField(fields, date.key);
+  if (!standardField) return [...fields, addReviewReasons(date, ['missing_label'])];
+
+  const { dateValue, sourceCalendar, reviewReasons } = standardField;
+  if (!reviewReasons.includes('missing_label') || dateValue === null) return fields;
+  const alternativeDates = [
+    ...date.alternativeDates,
+    { date: dateValue, calendar: sourceCalendar ?? 'gregorian' },
+  ];
+  const replacement = addReviewReasons({ ...date, alternativeDates }, reviewReasons);
+  return fields.map((field) => (field === standardField ? replacement : field));
+}
+
 /**
- * Adds each of `modelDates` that occurs in the text and that `analysis` lacks, and updates what derives from the
- * fields. An added date is flagged for review, because no known label confirms its meaning.
+ * Merges each of `modelDates` that occurs in the text, and updates what derives from the fields. A date that the
+ * model selects is always flagged for review, because no known label confirms its meaning.
  */
 export function addModelDates(
   analysis: DocumentAnalysis,
   modelDates: readonly ModelDate[],
   today: IsoDate,
 ): DocumentAnalysis {
-  const fields = [...analysis.fields];
-  for (const modelDate of modelDates) {
-    const date = findPrintedDate(analysis, modelDate, today);
-    if (!date || fields.some((field) => field.key === date.key || field.dateValue === date.dateValue))
-      continue;
-    fields.push({ ...date, reviewReasons: [...new Set([...date.reviewReasons, 'missing_label' as const])] });
-  }
-  if (fields.length === analysis.fields.length) return analysis;
+  const printedDates = modelDates.flatMap((modelDate) => findPrintedDate(analysis, modelDate, today) ?? []);
+  const fields = printedDates.reduce(mergeDate, analysis.fields);
+  if (fields === analysis.fields) return analysis;
 
   const facts = { ...analysis, fields };
   const isDateMissing = findMissingValueReasons(facts).includes('missing_date');

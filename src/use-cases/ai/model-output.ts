@@ -33,7 +33,7 @@ export function parseModelOutput(json: string): ModelOutput {
 
 /** Case-sensitive, so that the verbs "may" and "march" do not match. */
 const NUMBER_OR_DATE_WORD =
-  /\p{Nd}|\b(?:January|February|March|April|May|June|July|August|September|October|November|December|[A-Z][a-z]+day|today|tomorrow|next (?:week|month|year))\b/u;
+  /\p{Nd}|\b(?:January|February|March|April|May|June|July|August|September|October|November|December|(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day|today|tomorrow|next (?:week|month|year))\b/u;
 
 /** Prose cannot be checked against the page and does not follow a correction, so it may state no date or number. */
 export function statesDateOrNumber(prose: string): boolean {

@@ -17,8 +17,7 @@ export const ar: ArabicCatalog<typeof en> = {
   benefits: {
     unlimited: { title: 'مستندات ومهام بلا حدود', description: 'لكل أفراد الأسرة' },
     export: { title: 'نسخ ومشاركة وتصدير', description: 'نصًا أو بصيغة PDF أو JSON' },
-    selection: { title: 'عدة مستندات معًا', description: 'أرشفة أو تصدير أو حذف دفعة واحدة' },
-    customRows: { title: 'حقولك الخاصة', description: 'أضف أي معلومة إلى أي مستند' },
+    management: { title: 'تنظيم أسهل', description: 'حقولك الخاصة، وإدارة عدة مستندات معًا' },
   },
   ai: {
     title: 'التحليل بالذكاء الاصطناعي',

@@ -15,8 +15,7 @@ export const en = {
   benefits: {
     unlimited: { title: 'Unlimited documents and tasks', description: 'For the whole household' },
     export: { title: 'Copy, share and export', description: 'As text, PDF or JSON' },
-    selection: { title: 'Many at once', description: 'Archive, export or delete together' },
-    customRows: { title: 'Your own rows', description: 'Add any detail to any document' },
+    management: { title: 'More ways to organise', description: 'Your own rows, many documents at once' },
   },
   ai: {
     title: 'AI analysis',

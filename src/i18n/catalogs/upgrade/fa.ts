@@ -18,8 +18,7 @@ export const fa: PersianCatalog<typeof en> = {
   benefits: {
     unlimited: { title: 'مدارک و کارهای نامحدود', description: 'برای همهٔ خانواده' },
     export: { title: 'کپی، هم‌رسانی و خروجی', description: 'به‌صورت متن، PDF یا JSON' },
-    selection: { title: 'چند مدرک با هم', description: 'بایگانی، خروجی یا حذف یک‌جا' },
-    customRows: { title: 'ردیف‌های دلخواه', description: 'هر اطلاعاتی را به هر مدرکی اضافه کنید' },
+    management: { title: 'سامان‌دهی آسان‌تر', description: 'ردیف‌های دلخواه و کار با چند مدرک با هم' },
   },
   ai: {
     title: 'تحلیل با هوش مصنوعی',
