@@ -45,6 +45,12 @@ module.exports = defineConfig(
     ignores: TEST_FILES,
     rules: { ...hermesRules, ...importDirectionRules, 'no-console': 'error' },
   },
+  {
+    // The training tool is a package of its own, whose dependencies the root install omits.
+    files: ['scripts/digit-model/**'],
+    extends: [typescript.configs.disableTypeChecked],
+    rules: { 'import/no-unresolved': 'off' },
+  },
   { files: ['src/platform/platform-logger.ts'], rules: { 'no-console': 'off' } },
   {
     files: ['**/*.test.{ts,tsx}'],
