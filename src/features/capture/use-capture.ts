@@ -23,8 +23,8 @@ export function useCapture(): Capture {
 
   return {
     openCapture: () => openWithinLimit.run('/capture'),
-    startScan: () => openWithinLimit.run('/capture/scan'),
-    startImport: () => openWithinLimit.run('/capture'),
+    startScan: () => openWithinLimit.run('/capture?start=camera'),
+    startImport: () => openWithinLimit.run('/capture?start=photos'),
     startManualEntry: () => openWithinLimit.run('/document/new'),
     addPages: (documentId) => router.navigate({ pathname: '/capture', params: { documentId } }),
     analyzeAgain: (id) => router.navigate({ pathname: '/processing/[id]', params: { id } }),

@@ -1,17 +1,16 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 
 import type { ImageStore } from '../../services/image-store';
+import { detectFullStorage } from './detect-full-storage';
+import { saveManipulatedImage } from './save-manipulated-image';
 
 const THUMBNAIL_WIDTH = 360;
 const THUMBNAIL_QUALITY = 0.7;
 
 async function createThumbnail(image: File, destination: File): Promise<void> {
   const context = ImageManipulator.manipulate(image.uri).resize({ width: THUMBNAIL_WIDTH });
-  const thumbnail = await context.renderAsync();
-  const { uri } = await thumbnail.saveAsync({ format: SaveFormat.JPEG, compress: THUMBNAIL_QUALITY });
-  thumbnail.release();
-  context.release();
+  const { uri } = await saveManipulatedImage(context, THUMBNAIL_QUALITY);
   await new File(uri).move(destination, { overwrite: true });
 }
 
@@ -40,6 +39,8 @@ export function createPlatformImageStore(): ImageStore {
       await writeFile(getImage(partialFileName));
       await createThumbnail(getImage(partialFileName), getThumbnail(fileName));
       await getImage(partialFileName).move(getImage(fileName), { overwrite: true });
+    } catch (error) {
+      throw detectFullStorage(error);
     } finally {
       deleteImage(partialFileName);
     }
@@ -55,6 +56,9 @@ export function createPlatformImageStore(): ImageStore {
     getImageUri: (fileName) => getImage(fileName).uri,
     getThumbnailUri: (fileName) => getThumbnail(fileName).uri,
     deleteImage,
-    listFileNames: () => imageDirectory.list().map((entry) => entry.name),
+    // A restart just before the rename leaves a thumbnail without an image. Listing it lets the cleanup delete it.
+    listFileNames: () => [
+      ...new Set([...imageDirectory.list(), ...thumbnailDirectory.list()].map(({ name }) => name)),
+    ],
   };
 }

@@ -1,0 +1,1 @@
+export { SharedFilesScreen as default } from '../../features/capture/capture-screen';

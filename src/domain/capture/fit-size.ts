@@ -1,0 +1,10 @@
+interface Size {
+  width: number;
+  height: number;
+}
+
+/** Returns the largest size with the proportions of `content` that fits in `bounds`. */
+export function fitSize(content: Size, bounds: Size): Size {
+  const scale = Math.min(bounds.width / content.width, bounds.height / content.height);
+  return { width: content.width * scale, height: content.height * scale };
+}

@@ -1,0 +1,40 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '../../../ui/controls/button';
+import { EMPTY_STATE_ICON_SIZE, EmptyState } from '../../../ui/feedback/empty-state';
+import { IconTile } from '../../../ui/icon-tile';
+import { useLocale } from '../../../ui/locale-scope';
+import { DarkScreen } from '../dark-screen';
+import type { CaptureFlow } from '../use-capture-flow';
+
+interface CameraProblemProps {
+  flow: CaptureFlow;
+  problem: 'denied' | 'unavailable';
+  action: { label: string; onPress: () => void };
+}
+
+export function CameraProblem({ flow, problem, action }: CameraProblemProps) {
+  const { t } = useLocale();
+  const footer = (
+    <>
+      <Button {...action} />
+      <Button label={t('capture.camera.choosePhotos')} variant="secondary" onPress={flow.importPhotos} />
+    </>
+  );
+  return (
+    <DarkScreen title={t('capture.choices.scan')} onClose={flow.closeCamera} footer={footer}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          illustration={<IconTile icon={CameraOff} tone="accent" size={EMPTY_STATE_ICON_SIZE} isRound />}
+          title={t(`capture.camera.${problem}.title`)}
+          message={t(`capture.camera.${problem}.message`)}
+        />
+      </ScrollView>
+    </DarkScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import { type CaptureProblem, findCaptureProblem } from '../../domain/capture/capture-problem';
+import { useServices } from '../shared/services-context';
+import { useAction } from '../shared/use-action';
+
+/** Runs one operation at a time, and queues the problems that have a message of their own. */
+export function useCaptureOperations() {
+  const { device } = useServices();
+  const [problems, setProblems] = useState<CaptureProblem[]>([]);
+
+  function reportProblems(newProblems: CaptureProblem[]): void {
+    if (newProblems.length > 0) device.playHaptic('error');
+    setProblems(newProblems);
+  }
+
+  const action = useAction(async (operation: () => void | Promise<void>) => {
+    try {
+      await operation();
+    } catch (error) {
+      const problem = findCaptureProblem(error);
+      if (!problem) throw error;
+      reportProblems([problem]);
+    }
+  });
+
+  return {
+    runOperation: action.run,
+    reportProblems,
+    isBusy: action.isRunning,
+    problem: problems[0],
+    dismissProblem: () => setProblems(problems.slice(1)),
+  };
+}
