@@ -1,0 +1,101 @@
+import type { Database } from '../database/database';
+import { countTasks, listTasks, type TaskListItem } from '../database/queries/task-lists';
+import { listUpcomingDeadlines } from '../database/queries/upcoming-deadlines';
+import { getDirection } from '../domain/language';
+import { maskIdentifiers } from '../domain/mask-identifiers';
+import type { Locale } from '../domain/settings';
+import type { TaskFilter } from '../domain/task-state';
+import { toZonedTime, type ZonedTime } from '../domain/time';
+import { getText } from '../domain/trilingual';
+import { formatShortDate, formatTime } from '../i18n/format-date';
+import { localizeDigits } from '../i18n/format-number';
+import { isolateGroupedNumbers } from '../i18n/bidi';
+import { joinDetails } from '../i18n/join-details';
+import { getTranslator, type Translate } from '../i18n/translator';
+import { toEpochDay, toEpochSecond } from './epoch-time';
+import { SNAPSHOT_VERSION, type SnapshotTask, type WidgetSnapshot } from './widget-snapshot';
+
+const APP_URL_PREFIX = 'documentreminder://';
+// These two limits keep the snapshot under 200 KB with 10,000 tasks.
+const MAX_TASK_COUNT_PER_STATE = 24;
+const MAX_TEXT_LENGTH = 64;
+
+function sanitizeText(text: string): string {
+  const characters = Array.from(maskIdentifiers(text));
+  const suffix = characters.length > MAX_TEXT_LENGTH ? '…' : '';
+  return isolateGroupedNumbers(characters.slice(0, MAX_TEXT_LENGTH).join('') + suffix);
+}
+
+function getTaskUrl({ id, documentId }: TaskListItem): string {
+  return `${APP_URL_PREFIX}${documentId === null ? 'task' : 'document'}/${encodeURIComponent(documentId ?? id)}`;
+}
+
+function formatDueLabel(task: TaskListItem, locale: Locale, now: ZonedTime): string {
+  const t = getTranslator(locale.language);
+  const dueTime = task.dueAt === null ? null : toZonedTime(task.dueAt, now.timeZone);
+  const dueDate = dueTime?.date ?? task.dueDate;
+  if (dueDate === null) return t('widgets.noDate');
+  const date = formatShortDate(dueDate, locale, now.date);
+  if (task.isDateUnconfirmed) return t('tasks.row.unconfirmedDate', { date });
+  return joinDetails([date, dueTime && formatTime(dueTime, locale.language)], locale.language);
+}
+
+function createLabels(t: Translate): WidgetSnapshot['labels'] {
+  return {
+    filters: {
+      open: t('tasks.filters.open'),
+      late: t('tasks.filters.late'),
+      upcoming: t('tasks.filters.upcoming'),
+      undated: t('tasks.filters.undated'),
+      completed: t('tasks.filters.completed'),
+    },
+    pageSeparator: t('widgets.pageSeparator'),
+    empty: t('widgets.empty'),
+    more: t('widgets.more'),
+    changeFilter: t('widgets.changeFilter'),
+    previousPage: t('widgets.previousPage'),
+    nextPage: t('widgets.nextPage'),
+  };
+}
+
+export function createSnapshot(database: Database, locale: Locale, now: ZonedTime): WidgetSnapshot {
+  const { language } = locale;
+  const t = getTranslator(language);
+  const lateText = t('tasks.row.late');
+  const counts = countTasks(database, now);
+
+  function toSnapshotTask(task: TaskListItem): SnapshotTask {
+    const dueLabel = formatDueLabel(task, locale, now);
+    return {
+      url: getTaskUrl(task),
+      title: sanitizeText(getText(task.title, language)),
+      personName: task.personName && sanitizeText(task.personName),
+      dueLabel,
+      lateLabel: task.isDateUnconfirmed ? dueLabel : joinDetails([lateText, dueLabel], language),
+      dueEpochDay: task.dueDate === null ? null : toEpochDay(task.dueDate),
+      dueEpochSecond: task.dueAt === null ? null : toEpochSecond(task.dueAt),
+    };
+  }
+  const listSnapshotTasks = (filter: TaskFilter) =>
+    listTasks(database, filter, now, MAX_TASK_COUNT_PER_STATE).map(toSnapshotTask);
+
+  return {
+    version: SNAPSHOT_VERSION,
+    isRightToLeft: getDirection(language) === 'rtl',
+    digits: localizeDigits('0123456789', language),
+    taskListUrlPrefix: `${APP_URL_PREFIX}tasks?filter=`,
+    labels: createLabels(t),
+    totals: {
+      lateCount: counts.late,
+      undatedCount: counts.undated,
+      completedCount: counts.completed,
+      ...listUpcomingDeadlines(database, now),
+    },
+    openTasks: [
+      ...listSnapshotTasks('late'),
+      ...listSnapshotTasks('upcoming'),
+      ...listSnapshotTasks('undated'),
+    ],
+    completedTasks: listSnapshotTasks('completed'),
+  };
+}
