@@ -9,15 +9,17 @@ const HYPHENS = /\p{Pd}/gu;
 const HYPHENATED_LATIN_WORD = /[a-z]\p{Pd}[a-z]/u;
 const WORD_SEPARATORS = /[\s\p{Cc}]+/u;
 /** A Latin word, or characters that keys omit: spaces, hyphens, commas and thousands separators. */
-const LATIN_WORD_OR_SEPARATORS = /([a-z]+)|[\s\p{Cc}\p{Pd},،٬]+/gu;
+const LATIN_WORD_OR_SEPARATORS = /([a-z])([a-z]*)|[\s\p{Cc}\p{Pd},،٬]+/gu;
 
 /** Separates the alternative forms of one text within a key. No term contains it. */
 export const KEY_FORM_SEPARATOR = '\t';
 
-/** In the result, a space marks the start of a Latin word and occurs nowhere else. */
+/** In the result, a capital letter marks the start of a Latin word: `id no. 784-1990` becomes `IdNo.7841990`. */
 function compactText(foldedText: string): string {
   return foldedText
-    .replace(LATIN_WORD_OR_SEPARATORS, (_match, latinWord?: string) => (latinWord ? ` ${latinWord}` : ''))
+    .replace(LATIN_WORD_OR_SEPARATORS, (_match, initial?: string, remainder?: string) =>
+      initial ? `${initial.toUpperCase()}${remainder}` : '',
+    )
     .replace(/[‘’]/g, "'")
     .replace(/[“”«»]/g, '"')
     .replace(/٫/g, '.')

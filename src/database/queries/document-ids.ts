@@ -57,9 +57,10 @@ function buildAttributeCondition({ category, personName }: AttributeFilter): SQL
   );
 }
 
-/** Uses `instr` rather than `like`, so that no character of a term is a wildcard. */
+/** `glob` scans several times faster than `instr`. Brackets make its wildcards literal within a term. */
 function buildSearchCondition(searchKey: SQLWrapper, searchTerms: readonly string[]): SQL {
-  return sql`(${and(...searchTerms.map((term) => sql`instr(${searchKey}, ${term}) > 0`))})`;
+  const patterns = searchTerms.map((term) => `*${term.replace(/[*?[]/g, '[$&]')}*`);
+  return sql`(${and(...patterns.map((pattern) => sql`${searchKey} glob ${pattern}`))})`;
 }
 
 function buildSortKeys(sortOrder: DocumentSortOrder, today: IsoDate): SQL[] {
