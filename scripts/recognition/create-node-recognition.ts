@@ -4,10 +4,11 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { createTesseractRecognizer } from '../../dev/recognition/create-tesseract-recognizer';
+import { createTesseractJsRecognizer } from '../../dev/recognition/create-tesseract-js-recognizer';
 import type { RecognizedPage } from '../../src/domain/recognized-line';
 import { recognizePage } from '../../src/recognition/recognize-page';
 import { copyTesseractModels } from './copy-tesseract-models';
+import { sharpImageDecoder } from './sharp-image-decoder';
 
 export interface NodeRecognition {
   recognizeImageFile(imagePath: string): Promise<RecognizedPage>;
@@ -17,7 +18,7 @@ export interface NodeRecognition {
 export async function createNodeRecognition(): Promise<NodeRecognition> {
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'recognition-'));
   copyTesseractModels(temporaryDirectory);
-  const textRecognizer = createTesseractRecognizer({ langPath: temporaryDirectory });
+  const textRecognizer = createTesseractJsRecognizer({ langPath: temporaryDirectory });
   return {
     async recognizeImageFile(imagePath) {
       const uri = path.join(temporaryDirectory, 'page.jpg');
@@ -29,7 +30,7 @@ export async function createNodeRecognition(): Promise<NodeRecognition> {
         .catch((cause: unknown) => {
           throw new Error(`Cannot decode the image ${imagePath}`, { cause });
         });
-      return recognizePage({ textRecognizer }, { uri, width, height });
+      return recognizePage({ textRecognizer, imageDecoder: sharpImageDecoder }, { uri, width, height });
     },
     async close() {
       await textRecognizer.close();

@@ -1,0 +1,38 @@
+import type { GrayImage } from '../../services/recognition/gray-image';
+import type { Span } from '../image/box';
+import { applySoftmax, type ConvolutionLayer, convolve } from './convolution';
+import storedLayers from './digit-model.json';
+import { extractFrames } from './extract-frames';
+import { BLANK, FRAME_CLASSES, WEIGHT_STEP } from './frame-classes';
+
+/** A narrow column of a line's image, with its most probable member of `FRAME_CLASSES`. */
+export interface ClassifiedFrame extends Span {
+  label: string;
+  probability: number;
+}
+
+let digitModel: ConvolutionLayer[] | undefined;
+
+function loadDigitModel(): ConvolutionLayer[] {
+  digitModel ??= storedLayers.map(({ frameOffsets, weights, biases }) => ({
+    frameOffsets,
+    weights: Float64Array.from(weights, (weight) => weight * WEIGHT_STEP),
+    biases: Float64Array.from(biases, (bias) => bias * WEIGHT_STEP),
+  }));
+  return digitModel;
+}
+
+/** Runs the digit model along the image of one text line, from left to right. */
+export function classifyFrames(image: GrayImage, layers = loadDigitModel()): ClassifiedFrame[] {
+  const { frames, frameWidth } = extractFrames(image);
+  return layers.reduce(convolve, frames).map((logits, index) => {
+    const probabilities = applySoftmax(logits);
+    const probability = Math.max(...probabilities);
+    return {
+      label: FRAME_CLASSES[probabilities.indexOf(probability)] ?? BLANK,
+      probability,
+      left: index * frameWidth,
+      right: (index + 1) * frameWidth,
+    };
+  });
+}

@@ -1,0 +1,44 @@
+import type { GrayImage } from '../../services/recognition/gray-image';
+import { chainLetters } from './chain-letters';
+import { estimateSlope } from './estimate-slope';
+import { estimateTextStyle, findGlyphs, type Glyph, type TextStyle } from './find-glyphs';
+import { isLetter } from './group-glyphs';
+
+/** The letters of a word are nearer to each other than this many letter heights, and lines are not. */
+const MAX_LETTER_GAP = 0.4;
+const MIN_WORD_LENGTH = 3;
+/** About 14 degrees. */
+const MAX_SLOPE = 0.25;
+const MIN_SLOPE_GAIN = 1.02;
+
+export interface TextGeometry {
+  style: TextStyle;
+  /** The clockwise tilt of the lines. */
+  skewDegrees: number;
+  /** The number of letters in horizontal words, and in vertical ones. */
+  horizontalLetterCount: number;
+  verticalLetterCount: number;
+}
+
+function listWordLetters(glyphs: Glyph[]): Glyph[] {
+  const style = estimateTextStyle(glyphs);
+  const letters = glyphs.filter((glyph) => isLetter(glyph, style));
+  return chainLetters(letters, MAX_LETTER_GAP)
+    .filter((chain) => chain.length >= MIN_WORD_LENGTH)
+    .flat();
+}
+
+function transposeBox(glyph: Glyph): Glyph {
+  return { ...glyph, left: glyph.top, right: glyph.bottom, top: glyph.left, bottom: glyph.right };
+}
+
+export function measureTextGeometry(image: GrayImage): TextGeometry {
+  const glyphs = findGlyphs(image);
+  const letters = listWordLetters(glyphs);
+  return {
+    style: estimateTextStyle(letters),
+    skewDegrees: (Math.atan(estimateSlope(letters, MAX_SLOPE, MIN_SLOPE_GAIN)) * 180) / Math.PI,
+    horizontalLetterCount: letters.length,
+    verticalLetterCount: listWordLetters(glyphs.map(transposeBox)).length,
+  };
+}

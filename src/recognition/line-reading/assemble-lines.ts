@@ -1,0 +1,72 @@
+import type { RecognizedLine } from '../../domain/recognized-line';
+import type { Size } from '../../services/recognition/gray-image';
+import { ANY_DIGIT, ARABIC_LETTER, hasArabicScript, LATIN_LETTER } from '../character-classes';
+import { type Box, toBoundingBox, uniteSpans } from '../image/box';
+import { splitWhere } from '../statistics';
+import { getMeanConfidence, type Word } from './word';
+
+/** A line below this confidence is a texture or a picture, unless it has a number. */
+const MIN_TEXT_CONFIDENCE = 0.25;
+const MIN_SHORT_TEXT_CONFIDENCE = 0.7;
+const MAX_SHORT_TEXT_LENGTH = 2;
+const NUMBER = /[\d٠-٩۰-۹].?[\d٠-٩۰-۹]{2}/;
+const DIGIT_GROUP = /^[\d٠-٩۰-۹]+$/;
+
+function hasCharacter(words: Word[], characterClass: RegExp): boolean {
+  return words.some((word) => characterClass.test(word.text));
+}
+
+/** Separates the Latin phrases of a bilingual segment from the rest. An ASCII number stays with a Latin phrase. */
+function splitByScript(words: Word[]): Word[][] {
+  const runs = splitWhere(
+    words,
+    (previous, next) => hasArabicScript(previous.text) !== hasArabicScript(next.text),
+  );
+  return splitWhere(runs, (previous, next) => hasCharacter([...previous, ...next], LATIN_LETTER)).map(
+    (group) => group.flat(),
+  );
+}
+
+/** Reverses a right-to-left phrase. The digit groups of a card or phone number still run left to right. */
+function toLogicalOrder(words: Word[]): Word[] {
+  if (!hasCharacter(words, ARABIC_LETTER)) return words;
+  return splitWhere(
+    words,
+    (previous, next) => !(DIGIT_GROUP.test(previous.text) && DIGIT_GROUP.test(next.text)),
+  )
+    .reverse()
+    .flat();
+}
+
+function isText(words: Word[]): boolean {
+  if (hasCharacter(words, NUMBER)) return true;
+  const isShort = words.every((word) => word.text.length <= MAX_SHORT_TEXT_LENGTH);
+  return (
+    [LATIN_LETTER, ARABIC_LETTER, ANY_DIGIT, /[$€£]/].some((characterClass) =>
+      hasCharacter(words, characterClass),
+    ) && getMeanConfidence(words) >= (isShort ? MIN_SHORT_TEXT_CONFIDENCE : MIN_TEXT_CONFIDENCE)
+  );
+}
+
+/** A line with numbers is as certain as its worst number, however well its label was read. */
+function getLineConfidence(words: Word[]): number {
+  const numbers = words.filter((word) => ANY_DIGIT.test(word.text));
+  return numbers.length > 0 ? Math.min(...numbers.map((word) => word.confidence)) : getMeanConfidence(words);
+}
+
+/** Turns the `words` of a segment at `box`, ordered from left to right, into one line for each script. */
+export function assembleLines(words: Word[], box: Box, pageSize: Size): RecognizedLine[] {
+  return splitByScript(words)
+    .filter(isText)
+    .map((phrase) => {
+      const { left, right } = uniteSpans(phrase);
+      return {
+        text: toLogicalOrder(phrase)
+          .map((word) => word.text)
+          .join(' '),
+        confidence: getLineConfidence(phrase),
+        boundingBox: toBoundingBox({ ...box, left: box.left + left, right: box.left + right }, pageSize),
+        ...(phrase.some((word) => word.hasUnverifiedDigits) && { hasUnverifiedDigits: true }),
+      };
+    });
+}

@@ -1,0 +1,38 @@
+import { ANY_DIGIT, ARABIC_LETTER, countCharacters, LATIN_LETTER } from '../character-classes';
+import type { Span } from '../image/box';
+import { sumBy } from '../statistics';
+
+/** Text in the wrong script or orientation rarely yields a word of this confidence and length. */
+const MIN_LEGIBLE_CONFIDENCE = 0.75;
+const MIN_LEGIBLE_LETTER_COUNT = 3;
+
+/** A word with its position in a segment's image. */
+export interface Word extends Span {
+  text: string;
+  confidence: number;
+  hasUnverifiedDigits?: boolean;
+}
+
+export function isArabicWord({ text }: Word): boolean {
+  return ARABIC_LETTER.test(text) && !ANY_DIGIT.test(text);
+}
+
+/** Returns whether `word` shows that its model suits the text. */
+export function isLegible({ text, confidence }: Word): boolean {
+  const letterCount = countCharacters(text, LATIN_LETTER) + countCharacters(text, ARABIC_LETTER);
+  return (
+    confidence >= MIN_LEGIBLE_CONFIDENCE && letterCount >= MIN_LEGIBLE_LETTER_COUNT && !ANY_DIGIT.test(text)
+  );
+}
+
+export function countLegibleCharacters(words: Word[]): number {
+  return sumBy(words.filter(isLegible), (word) => word.text.length);
+}
+
+/** Returns the mean confidence of the characters of `words`, or 0 when there is none. */
+export function getMeanConfidence(words: Word[]): number {
+  const characterCount = sumBy(words, (word) => word.text.length);
+  return characterCount === 0
+    ? 0
+    : sumBy(words, (word) => word.confidence * word.text.length) / characterCount;
+}
