@@ -5,6 +5,7 @@ import { startEntitlementUpdates } from '../plan/start-entitlement-updates';
 import { recoverDrafts } from '../processing/recover-drafts';
 import { startReminders } from '../reminders/start-reminders';
 import { startSync } from '../sync/start-sync';
+import { startWidgetUpdates } from '../widgets/start-widget-updates';
 
 function startAppSwitcherProtection({ device, logger }: Services): Unsubscribe {
   const setProtection = (isEnabled: boolean) => {
@@ -24,6 +25,7 @@ export function startApp(services: Services): Unsubscribe {
     startAppSwitcherProtection(services),
     startImageCleanup(services),
     startReminders(services),
+    startWidgetUpdates(services),
     startSync(services),
     startEntitlementUpdates(services),
   );
