@@ -1,21 +1,47 @@
 import { eq, isNotNull, sql } from 'drizzle-orm';
 
+import { cacheStatement } from '../cache-statement';
 import type { Database } from '../database';
 import { serverRecords } from '../schema/server-records';
 
 type ServerRecord = typeof serverRecords.$inferSelect;
 
+const prepareFind = cacheStatement((database) =>
+  database
+    .select()
+    .from(serverRecords)
+    .where(eq(serverRecords.recordName, sql.placeholder('recordName')))
+    .prepare(),
+);
+
+const prepareUpsert = cacheStatement((database) =>
+  database
+    .insert(serverRecords)
+    .values({
+      recordName: sql.placeholder('recordName'),
+      systemFields: sql.placeholder('systemFields'),
+      hasImage: sql.placeholder('hasImage'),
+      stagedPayload: sql.placeholder('stagedPayload'),
+      awaitsRefetch: false,
+    })
+    .onConflictDoUpdate({
+      target: serverRecords.recordName,
+      set: {
+        systemFields: sql`excluded.system_fields`,
+        hasImage: sql`excluded.has_image`,
+        stagedPayload: sql`excluded.staged_payload`,
+        awaitsRefetch: false,
+      },
+    })
+    .prepare(),
+);
+
 export function findServerRecord(database: Database, recordName: string): ServerRecord | null {
-  return database.select().from(serverRecords).where(eq(serverRecords.recordName, recordName)).get() ?? null;
+  return prepareFind(database).get({ recordName }) ?? null;
 }
 
 export function saveServerRecord(database: Database, record: Omit<ServerRecord, 'awaitsRefetch'>): void {
-  const row = { ...record, awaitsRefetch: false };
-  database
-    .insert(serverRecords)
-    .values(row)
-    .onConflictDoUpdate({ target: serverRecords.recordName, set: row })
-    .run();
+  prepareUpsert(database).run(record);
 }
 
 export function removeServerRecord(database: Database, recordName: string): void {

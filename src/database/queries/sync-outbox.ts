@@ -1,29 +1,41 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import { RECORD_TYPES, type RecordType } from '../../domain/records';
+import { cacheStatement } from '../cache-statement';
 import type { Database } from '../database';
 import { syncOutbox } from '../schema/sync-outbox';
 import { getRecordTable } from './records';
 
-function matchEntry(recordType: RecordType, recordId: string) {
-  return and(eq(syncOutbox.recordType, recordType), eq(syncOutbox.recordId, recordId));
-}
+const entry = { recordType: sql.placeholder('recordType'), recordId: sql.placeholder('recordId') };
+const matchesType = eq(syncOutbox.recordType, entry.recordType);
+const matchesEntry = and(matchesType, eq(syncOutbox.recordId, entry.recordId));
+
+const prepareInsert = cacheStatement((database) =>
+  database.insert(syncOutbox).values(entry).onConflictDoNothing().prepare(),
+);
+const prepareDelete = cacheStatement((database) => database.delete(syncOutbox).where(matchesEntry).prepare());
+const prepareFind = cacheStatement((database) =>
+  database.select().from(syncOutbox).where(matchesEntry).prepare(),
+);
+const prepareList = cacheStatement((database) =>
+  database.select().from(syncOutbox).where(matchesType).prepare(),
+);
 
 export function addOutboxEntry(database: Database, recordType: RecordType, recordId: string): void {
-  database.insert(syncOutbox).values({ recordType, recordId }).onConflictDoNothing().run();
+  prepareInsert(database).run({ recordType, recordId });
 }
 
 export function removeOutboxEntry(database: Database, recordType: RecordType, recordId: string): void {
-  database.delete(syncOutbox).where(matchEntry(recordType, recordId)).run();
+  prepareDelete(database).run({ recordType, recordId });
 }
 
 export function hasOutboxEntry(database: Database, recordType: RecordType, recordId: string): boolean {
-  return database.select().from(syncOutbox).where(matchEntry(recordType, recordId)).get() !== undefined;
+  return prepareFind(database).get({ recordType, recordId }) !== undefined;
 }
 
 export function listOutboxIds(database: Database, recordType: RecordType): string[] {
-  const entries = database.select().from(syncOutbox).where(eq(syncOutbox.recordType, recordType)).all();
-  return entries.map((entry) => entry.recordId);
+  const entries = prepareList(database).all({ recordType });
+  return entries.map(({ recordId }) => recordId);
 }
 
 /** Adds an entry for every record, including tombstones. */
