@@ -1,59 +1,76 @@
-import type { DatabaseServices } from '../../database/database';
-import { type DocumentContents } from '../../database/queries/document-contents';
-import type { RecordWriter } from '../../database/write-records';
-import { deriveId } from '../../domain/derive-id';
-import type { AnalysisEngine } from '../../domain/document';
-import type { DocumentAnalysis, FieldIdentity } from '../../domain/document-analysis';
-import { EMPTY_FIELD, EMPTY_TASK } from '../../domain/records';
-import { createTrilingual, mergeGeneratedText } from '../../domain/trilingual';
+import isEqual from 'fast-deep-equal';
 
-export function deriveFieldId(documentId: string, { key, qualifier }: FieldIdentity): string {
-  return deriveId(documentId, 'field', key, qualifier);
+import { findMissingValueReasons } from '../../analysis/assess-document';
+import { describeDocument } from '../../analysis/describe-document';
+import { findField } from '../../analysis/document-facts';
+import { suggestTasks } from '../../analysis/suggest-tasks';
+import type { DatabaseServices } from '../../database/database';
+import type { DocumentContents } from '../../database/queries/document-contents';
+import type { RecordWriter } from '../../database/write-records';
+import type { AnalysisEngine, DocumentReviewReason } from '../../domain/document';
+import type { DocumentAnalysis } from '../../domain/document-analysis';
+import { mergeGeneratedText } from '../../domain/trilingual';
+import { mergeAnalyzedFields } from './merge-analyzed-fields';
+import { type DocumentState, getFacts } from './document-state';
+import { writeDocumentState } from './write-document-state';
+import { writeSuggestedTasks } from './write-suggested-tasks';
+
+/** Returns whether the user chose another category than `analysis`, or added, changed or removed a standard row. */
+function hasUserValues({ document, fields }: DocumentState, analysis: DocumentAnalysis): boolean {
+  return (
+    document.category !== analysis.category ||
+    fields.some((field) => field.valueEdited && !field.isCustom) ||
+    analysis.fields.some(({ key, qualifier }) => !findField(fields, key, qualifier))
+  );
 }
 
-/** Stores `analysis` of `contents.pages` in the transaction of `writer`. */
+function mergeReviewReasons(merged: DocumentState, analysis: DocumentAnalysis): DocumentReviewReason[] {
+  const supersededReasons: DocumentReviewReason[] = ['missing_date', 'missing_amount'];
+  if (merged.document.categoryEdited) supersededReasons.push('unknown_category');
+  return [
+    ...analysis.reviewReasons.filter((reason) => !supersededReasons.includes(reason)),
+    ...findMissingValueReasons(getFacts(merged)),
+  ];
+}
+
+/**
+ * Stores `analysis` of `contents.pages` in the transaction of `writer`. It overwrites no hand edit and never lowers
+ * `sensitive`. Where the user changed the category or a row, the title, summary and tasks follow the user's values.
+ */
 export function writeAnalysis(
-  { clock }: DatabaseServices,
+  services: DatabaseServices,
   writer: RecordWriter,
-  { document, pages }: DocumentContents,
+  contents: DocumentContents,
   analysis: DocumentAnalysis,
   analysisEngine: AnalysisEngine,
 ): void {
-  const { fields, tasks, pages: redactedPages, title, summary, ...documentValues } = analysis;
-  const { timestamp } = clock.getNow();
-  writer.saveRecord('Document', {
-    ...document,
-    ...documentValues,
-    analysisEngine,
-    title: mergeGeneratedText(document.title, title),
-    summary: mergeGeneratedText(document.summary, summary),
+  const stored = contents.document;
+  const { category, subtype } =
+    stored.categoryEdited && stored.category !== analysis.category ? stored : analysis;
+  const fields = mergeAnalyzedFields(services.database, contents, analysis, category);
+  const merged = { document: { ...stored, category, subtype }, fields };
+  const facts = getFacts(merged);
+  const { title, summary, tasks } = hasUserValues(merged, analysis)
+    ? { ...describeDocument(facts), tasks: suggestTasks(facts, services.clock.getNow().date) }
+    : analysis;
+  const keepsPersonName = stored.personNameEdited || findField(fields, 'holder_name')?.valueEdited;
+
+  const next: DocumentState = {
+    fields,
+    document: {
+      ...merged.document,
+      analysisEngine,
+      title: mergeGeneratedText(stored.title, title),
+      summary: mergeGeneratedText(stored.summary, summary),
+      sensitive: stored.sensitive || analysis.sensitive,
+      personName: keepsPersonName ? stored.personName : analysis.personName,
+      reviewReasons: mergeReviewReasons(merged, analysis),
+    },
+  };
+  contents.pages.forEach((page, pageIndex) => {
+    const analyzedPage = { ...page, ...analysis.pages[pageIndex] };
+    if (!isEqual(analyzedPage, page)) writer.saveRecord('PageImage', analyzedPage);
   });
-  pages.forEach((page, pageIndex) =>
-    writer.saveRecord('PageImage', { ...page, ...redactedPages[pageIndex] }),
-  );
-  fields.forEach(({ pageIndex, label, value, ...field }, order) => {
-    writer.saveRecord('ExtractedField', {
-      ...EMPTY_FIELD,
-      ...field,
-      id: deriveFieldId(document.id, field),
-      documentId: document.id,
-      order,
-      label: createTrilingual(label),
-      value: createTrilingual(value),
-      sourcePageId: pageIndex === null ? null : (pages[pageIndex]?.id ?? null),
-    });
-  });
-  for (const { action, sourceField, ...task } of tasks) {
-    writer.saveRecord('Task', {
-      ...EMPTY_TASK,
-      ...task,
-      id: deriveId(document.id, 'task', action),
-      documentId: document.id,
-      title: createTrilingual(task.title),
-      suggested: true,
-      sourceFieldId: sourceField && deriveFieldId(document.id, sourceField),
-      scheduleUpdatedAt: timestamp,
-      createdAt: timestamp,
-    });
-  }
+  writeDocumentState(writer, contents, next);
+  writeSuggestedTasks(services, writer, contents, next, tasks);
 }

@@ -1,0 +1,1 @@
+export { NewDocumentScreen as default } from '../../features/document-edit/new-document-screen';

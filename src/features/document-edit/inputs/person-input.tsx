@@ -1,0 +1,46 @@
+import { useController } from 'react-hook-form';
+
+import { listPersonNames } from '../../../database/queries/people';
+import { getPersonKey, isSamePerson } from '../../../domain/person';
+import { TextField } from '../../../ui/controls/text-field';
+import { useLocale } from '../../../ui/locale-scope';
+import type { DocumentFormValues } from '../../../use-cases/documents/form/document-form-schema';
+import { useDatabaseQuery } from '../../shared/use-database-query';
+import { InputFrame } from './input-frame';
+import { Suggestions } from './suggestions';
+
+/** Returns the names that complete `typedName`, or all the others once it is a known name. */
+function suggestNames(knownNames: string[], typedName: string): string[] {
+  const otherNames = knownNames.filter((name) => !isSamePerson(name, typedName));
+  if (otherNames.length < knownNames.length) return otherNames;
+  return otherNames.filter((name) => getPersonKey(name).includes(getPersonKey(typedName)));
+}
+
+export function PersonInput() {
+  const { t } = useLocale();
+  const knownNames = useDatabaseQuery(['person-names'], listPersonNames);
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController<DocumentFormValues, 'personName'>({ name: 'personName' });
+  return (
+    <>
+      <InputFrame error={fieldState.error}>
+        <TextField
+          ref={ref}
+          label={t('document.form.person')}
+          placeholder={t('document.form.personPlaceholder')}
+          value={value}
+          autoCapitalize="words"
+          autoCorrect={false}
+          onChangeText={onChange}
+          onBlur={onBlur}
+        />
+      </InputFrame>
+      <Suggestions
+        options={suggestNames(knownNames, value).map((name) => ({ label: name, text: name }))}
+        onSelect={onChange}
+      />
+    </>
+  );
+}

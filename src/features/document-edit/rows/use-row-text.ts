@@ -1,0 +1,23 @@
+import { useController } from 'react-hook-form';
+import type { TextStyle } from 'react-native';
+
+import type { DocumentFormValues } from '../../../use-cases/documents/form/document-form-schema';
+import type { RowInputProps } from './row-input-props';
+
+/** Keeps the groups of a number in their typed order inside a right-to-left form. */
+export const NUMBER_INPUT_STYLE: TextStyle = { direction: 'ltr', writingDirection: 'ltr' };
+
+/** Binds a TextField to the row's single text, which all readings share. */
+export function useRowText({ index, label, autoFocus }: RowInputProps) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController<DocumentFormValues, `rows.${number}.text`>({ name: `rows.${index}.text` });
+  const setText: (text: string) => void = onChange;
+  return {
+    text: value,
+    setText,
+    error: fieldState.error,
+    inputProps: { ref, label, value, autoFocus, autoCorrect: false, onChangeText: setText, onBlur },
+  };
+}

@@ -1,0 +1,51 @@
+import { getExpectedFieldKeys } from '../../../analysis/assess-document';
+import { findField } from '../../../analysis/document-facts';
+import { getDocumentType } from '../../../analysis/document-types/document-types';
+import type { Document } from '../../../domain/document';
+import type { FieldIdentity } from '../../../domain/document-analysis';
+import { FIELD_KEYS } from '../../../domain/extracted-field';
+import { hasText } from './clean-typed-text';
+import { createEmptyRow, type RowDefaults } from './create-form-values';
+import type { RowValues } from './document-form-schema';
+
+export type DocumentKind = Pick<Document, 'category' | 'subtype'>;
+
+function isInUse(row: RowValues): boolean {
+  if (row.fieldId !== null || row.kind === 'custom') return true;
+  return row.kind === 'free_text' ? hasText(row.value) : row.text !== '';
+}
+
+/**
+ * Replaces the unused rows in `rows` with empty ones for the category: all of its usual rows for a document without
+ * stored rows, and otherwise only the deadline and amount that it must have.
+ */
+export function addExpectedRows(
+  rows: readonly RowValues[],
+  { category, subtype }: DocumentKind,
+  defaults: RowDefaults,
+): RowValues[] {
+  const usedRows = rows.filter(isInUse);
+  const requiredRules = getDocumentType(category, subtype).fields.filter((rule) => rule.isRequired);
+  const hasStoredRows = rows.some((row) => row.fieldId !== null);
+  const keys = hasStoredRows ? requiredRules.map((rule) => rule.key) : getExpectedFieldKeys(category);
+  const emptyRows = keys
+    .filter((key) => !findField(usedRows, key))
+    .map((key) => createEmptyRow({ key, qualifier: null }, defaults));
+  return hasStoredRows ? [...emptyRows, ...usedRows] : [...usedRows, ...emptyRows];
+}
+
+/** Returns the standard rows that `rows` lacks, starting with those that are usual for the document's kind. */
+export function listAddableRows(
+  rows: readonly FieldIdentity[],
+  { category, subtype }: DocumentKind,
+): FieldIdentity[] {
+  const usualRows = getDocumentType(category, subtype).fields.map(({ key, qualifier = null }) => ({
+    key,
+    qualifier,
+  }));
+  const otherRows = FIELD_KEYS.filter((key) => key !== 'custom' && !findField(usualRows, key)).map((key) => ({
+    key,
+    qualifier: null,
+  }));
+  return [...usualRows, ...otherRows].filter(({ key, qualifier }) => !findField(rows, key, qualifier));
+}
