@@ -1,5 +1,6 @@
 import { type Corners, getEnclosedArea, isValidOutline, WHOLE_IMAGE } from '../../domain/capture/corners';
 import { findPageCorners } from '../../recognition/page-edges/find-page-corners';
+import { getTransform } from '../../recognition/page-view';
 import type { ImageFile } from '../../services/image-store';
 import type { Services } from '../../services/services';
 
@@ -16,8 +17,8 @@ async function detectCorners(
 ): Promise<Corners | null> {
   if (imageEditor.detectCorners) return imageEditor.detectCorners(uri);
   const scale = DETECTION_SIDE / Math.max(width, height);
-  const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
-  return findPageCorners(await imageDecoder.decodeImage(uri, { ...size, scale, rotationDegrees: 0 }));
+  const transform = getTransform({ width, height }, { scale, rotationDegrees: 0, skewDegrees: 0 });
+  return findPageCorners(await imageDecoder.decodeImage(uri, transform));
 }
 
 /** Returns the outline of the page in `image`, or the whole image when no page stands out or detection fails. */

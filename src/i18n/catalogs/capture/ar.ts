@@ -14,7 +14,7 @@ export const ar: ArabicCatalog<typeof en> = {
     pdf: 'ملف PDF',
     manual: 'إدخال يدوي',
     manualHint: 'اكتب التفاصيل بنفسك.',
-    privacy: 'تُقرأ المستندات على هذا الهاتف فقط',
+    privacy: 'تُقرأ المستندات على هذا الجهاز فقط',
   },
   preparing: 'جارٍ تجهيز الصفحات',
   camera: {
@@ -90,7 +90,7 @@ export const ar: ArabicCatalog<typeof en> = {
     },
     undecodable_image: {
       title: 'تعذّر فتح هذه الصورة',
-      message: 'الصورة تالفة أو بصيغة لا يدعمها هذا الهاتف. جرّب لقطة شاشة لها، أو صوّر الورقة بالكاميرا.',
+      message: 'الصورة تالفة أو بصيغة لا يدعمها هذا الجهاز. جرّب لقطة شاشة لها، أو صوّر الورقة بالكاميرا.',
     },
     image_too_large: {
       title: 'هذه الصورة كبيرة جدًا',
@@ -109,14 +109,14 @@ export const ar: ArabicCatalog<typeof en> = {
       message: 'يمكن إضافة الصور وملفات PDF فقط. احفظه بصيغة PDF، أو خذ لقطة شاشة له.',
     },
     storage_full: {
-      title: 'مساحة هاتفك ممتلئة',
+      title: 'مساحة جهازك ممتلئة',
       message: 'مستنداتك المحفوظة بأمان. أفرغ بعض المساحة، ثم حاول مرة أخرى.',
     },
   },
   processing: {
     title: 'جارٍ قراءة مستندك',
     finishedTitle: 'تمت قراءة مستندك',
-    privacy: 'على هذا الهاتف فقط',
+    privacy: 'على هذا الجهاز فقط',
     pageOfCount: 'الصفحة {{number}} من {{pageCount}}',
     stages: {
       recognize: 'قراءة النص',

@@ -11,7 +11,7 @@ export const en = {
     pdf: 'PDF',
     manual: 'Enter manually',
     manualHint: 'Type the details yourself.',
-    privacy: 'Documents are read on this phone only',
+    privacy: 'Documents are read on this device only',
   },
   preparing: 'Preparing your pages',
   camera: {
@@ -84,7 +84,7 @@ export const en = {
     undecodable_image: {
       title: 'This image cannot be opened',
       message:
-        'It is damaged or in a format this phone cannot read. Try a screenshot of it, or scan the paper.',
+        'It is damaged or in a format this device cannot read. Try a screenshot of it, or scan the paper.',
     },
     image_too_large: {
       title: 'This image is too large',
@@ -104,14 +104,14 @@ export const en = {
       message: 'Only images and PDFs can be added. Save it as a PDF, or take a screenshot of it.',
     },
     storage_full: {
-      title: 'Your phone is out of space',
+      title: 'Your device is out of space',
       message: 'Your saved documents are safe. Free up some space, then try again.',
     },
   },
   processing: {
     title: 'Reading your document',
     finishedTitle: 'Your document is read',
-    privacy: 'On this phone only',
+    privacy: 'On this device only',
     pageOfCount: 'page {{number}} of {{pageCount}}',
     stages: {
       recognize: 'Reading the text',

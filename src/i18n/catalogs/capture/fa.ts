@@ -14,7 +14,7 @@ export const fa: PersianCatalog<typeof en> = {
     pdf: 'فایل PDF',
     manual: 'ثبت دستی',
     manualHint: 'جزئیات را خودتان بنویسید.',
-    privacy: 'مدارک فقط روی همین گوشی خوانده می‌شوند',
+    privacy: 'مدارک فقط روی همین دستگاه خوانده می‌شوند',
   },
   preparing: 'در حال آماده‌سازی صفحه‌ها',
   camera: {
@@ -86,7 +86,7 @@ export const fa: PersianCatalog<typeof en> = {
     },
     undecodable_image: {
       title: 'این تصویر باز نمی‌شود',
-      message: 'تصویر خراب است یا گوشی قالب آن را نمی‌شناسد. از آن اسکرین‌شات بگیرید یا برگه را اسکن کنید.',
+      message: 'تصویر خراب است یا دستگاه قالب آن را نمی‌شناسد. از آن اسکرین‌شات بگیرید یا برگه را اسکن کنید.',
     },
     image_too_large: {
       title: 'این تصویر خیلی بزرگ است',
@@ -106,14 +106,14 @@ export const fa: PersianCatalog<typeof en> = {
       message: 'فقط تصویر و PDF را می‌توان افزود. آن را به‌صورت PDF ذخیره کنید یا از آن اسکرین‌شات بگیرید.',
     },
     storage_full: {
-      title: 'حافظهٔ گوشی پر است',
+      title: 'حافظهٔ دستگاه پر است',
       message: 'مدارک ذخیره‌شدهٔ شما سالم‌اند. کمی فضا خالی کنید و دوباره امتحان کنید.',
     },
   },
   processing: {
     title: 'در حال خواندن مدرک',
     finishedTitle: 'مدرک شما خوانده شد',
-    privacy: 'فقط روی همین گوشی',
+    privacy: 'فقط روی همین دستگاه',
     pageOfCount: 'صفحهٔ {{number}} از {{pageCount}}',
     stages: {
       recognize: 'خواندن متن',
