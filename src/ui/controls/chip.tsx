@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Icon } from '../icon';
 import { Text } from '../text';
@@ -16,9 +16,10 @@ interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   icon?: LucideIcon;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, isSelected, onPress, icon }: ChipProps) {
+export function Chip({ label, isSelected, onPress, icon, style }: ChipProps) {
   const colors = useColors();
   const foreground = isSelected ? 'onAccent' : 'text';
   return (
@@ -26,7 +27,7 @@ export function Chip({ label, isSelected, onPress, icon }: ChipProps) {
       aria-selected={isSelected}
       hitSlop={VERTICAL_HIT_SLOP}
       onPress={() => onPress()}
-      style={[styles.chip, { backgroundColor: isSelected ? colors.accent : colors.surface }]}
+      style={[styles.chip, { backgroundColor: isSelected ? colors.accent : colors.surface }, style]}
     >
       <Text variant="label" color={foreground}>
         {label}
