@@ -1,17 +1,17 @@
-import type { Category, DocumentReviewReason } from '../domain/document';
+import type { Category } from '../domain/document';
 import type { DocumentAnalysis, ProcessingStage } from '../domain/document-analysis';
 import type { Language } from '../domain/language';
 import type { RecognizedPage } from '../domain/recognized-line';
 import type { IsoDate } from '../domain/time';
-import { findMissingValueReasons, isSensitiveCategory } from './assess-document';
+import { isSensitiveCategory } from './assess-document';
 import { createCardFields, createField } from './create-fields';
 import { describeDocument } from './describe-document';
-import { type DocumentFacts, findField } from './document-facts';
+import { findField } from './document-facts';
 import { classifyDocument } from './document-types/classify-document';
 import { extractValues } from './extraction/extract-values';
+import { findReviewReasons } from './find-review-reasons';
 import { hasSensitiveContent } from './has-sensitive-content';
 import { cleanPage } from './layout/clean-page';
-import type { ParsedDocument } from './parse-pages';
 import { findMaskedCardNumbers } from './redaction/masked-card-numbers';
 import { redactPages } from './redaction/redact-pages';
 import { suggestTasks } from './suggest-tasks';
@@ -24,22 +24,6 @@ export interface AnalysisOptions {
   unsupportedLanguages?: readonly Language[];
   /** Awaited before each stage. Throwing cancels the analysis. */
   onStageStart?: (stage: ProcessingStage) => Promise<void>;
-}
-
-/** Three letters or digits in a row, which specks and rules on a blank page do not give. */
-const READABLE_TEXT = /[\p{L}\d]{3}/u;
-
-function findReviewReasons(
-  facts: DocumentFacts,
-  { lines, origin }: ParsedDocument,
-  options: AnalysisOptions,
-): DocumentReviewReason[] {
-  if (!lines.some((line) => READABLE_TEXT.test(line.folded))) return ['no_text'];
-  const reasons: DocumentReviewReason[] = [];
-  if (options.unsupportedLanguages?.includes(origin.language)) reasons.push('unsupported_language');
-  if (facts.category === 'other' && facts.subtype === null && !options.category)
-    reasons.push('unknown_category');
-  return [...reasons, ...findMissingValueReasons(facts)];
 }
 
 /**

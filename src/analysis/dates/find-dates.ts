@@ -1,13 +1,20 @@
 import type { Calendar } from '../../domain/time';
 import { getMatchRange, LETTERS, rangesOverlap, type TextRange } from '../text/words';
 import { DAY_WORD_PATTERN, parseDay } from './day-words';
-import { getNamedMonth, MONTH_NAME_PATTERN } from './month-names';
+import { findMisspeltMonth, getNamedMonth, MONTH_NAME_PATTERN } from './month-names';
 
 export type DateShape =
   /** Three digit groups, or two for a month and a year, in printed order. */
   | { type: 'numeric'; groups: string[] }
   /** A null `day` means the last day of the month. */
-  | { type: 'named'; year: string | null; month: number; day: number | null; calendar: Calendar };
+  | {
+      type: 'named';
+      year: string | null;
+      month: number;
+      day: number | null;
+      calendar: Calendar;
+      isMisspelt?: true;
+    };
 
 /** Text with the shape of a date. It may still be no valid date. */
 export interface DateToken extends TextRange {
@@ -106,8 +113,18 @@ const NUMERIC_PATTERNS: DatePattern[] = [
   { pattern: /(?<![\w/.-])(\d{2}|\d{4}) ?[/-] ?(\d{2}|\d{4})(?![\w/-]|\.\d)/g, needsLabel: true },
 ].map((entry) => ({ ...entry, getShape: createNumericShape }));
 
+const MISSPELT_MONTH_PATTERN: DatePattern = {
+  // 25 januarv 2027
+  pattern: compile(String.raw`${DAY}[ -]([${LETTERS}][${LETTERS} ]{2,10})[ -]((?:14|20)\d\d)(?!\d)`),
+  getShape: ([day = '', word = '', year = '']) => {
+    const month = findMisspeltMonth(word);
+    return month && { type: 'named', year, day: Number(day), ...month, isMisspelt: true };
+  },
+};
+
 const HAS_MONTH_NAME = new RegExp(MONTH);
-const ALL_PATTERNS = [...NAMED_PATTERNS, ...NUMERIC_PATTERNS].sort(
+const PATTERNS_WITHOUT_MONTH_NAME = [MISSPELT_MONTH_PATTERN, ...NUMERIC_PATTERNS];
+const ALL_PATTERNS = [...NAMED_PATTERNS, ...PATTERNS_WITHOUT_MONTH_NAME].sort(
   (first, second) => Number(first.needsLabel ?? false) - Number(second.needsLabel ?? false),
 );
 
@@ -121,7 +138,7 @@ const ERA_MARKS: [Calendar, RegExp][] = [
 export function findDates(foldedText: string): DateToken[] {
   if (!/\d/.test(foldedText)) return [];
   const tokens: DateToken[] = [];
-  const patterns = HAS_MONTH_NAME.test(foldedText) ? ALL_PATTERNS : NUMERIC_PATTERNS;
+  const patterns = HAS_MONTH_NAME.test(foldedText) ? ALL_PATTERNS : PATTERNS_WITHOUT_MONTH_NAME;
   for (const { pattern, getShape, needsLabel = false } of patterns) {
     for (const match of foldedText.matchAll(pattern)) {
       const range = getMatchRange(match);

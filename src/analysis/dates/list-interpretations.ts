@@ -97,7 +97,10 @@ export function listInterpretations(
   { shape, era }: DateToken,
   documentConventions: DateConventions,
 ): Interpretation[] {
-  if (shape.type === 'named') return [shape];
+  if (shape.type === 'named') {
+    if (shape.isMisspelt) return [withDoubt(shape, 'low_confidence')];
+    return [shape.year === null ? withDoubt(shape, 'derived_expiry') : shape];
+  }
   if (shape.groups.some((group) => group.length === 3)) return [];
   const conventions = { ...documentConventions, hijriCalendar: era ?? documentConventions.hijriCalendar };
   const interpretations = listNumericDates(shape.groups, conventions);

@@ -1,3 +1,5 @@
+import { distance as getEditDistance } from 'fastest-levenshtein';
+
 import { LANGUAGES } from '../../domain/language';
 import { type Calendar, CALENDARS } from '../../domain/time';
 import { MONTH_NAMES } from '../../i18n/date-names';
@@ -57,4 +59,13 @@ export const MONTH_NAME_PATTERN = createAlternation(new Set(monthEntries.map((en
 
 export function getNamedMonth(foldedName: string): NamedMonth | undefined {
   return monthsByCompactName.get(foldedName.replaceAll(' ', ''));
+}
+
+/** Returns the month whose name is one edit away from `foldedWord`, unless several are. */
+export function findMisspeltMonth(foldedWord: string): NamedMonth | undefined {
+  const [first, ...others] = monthEntries.filter(({ name }) => getEditDistance(name, foldedWord) === 1);
+  const isUnique = others.every(
+    ({ month, calendar }) => month === first?.month && calendar === first.calendar,
+  );
+  return first && isUnique ? getNamedMonth(first.name) : undefined;
 }

@@ -1,6 +1,6 @@
 import { getMonthLength, toDateParts, toIsoDate } from '../../domain/calendars';
 import type { DateFieldKey, DateReading, FieldReviewReason } from '../../domain/extracted-field';
-import { countDaysBetween, type IsoDate } from '../../domain/time';
+import { addDays, countDaysBetween, type IsoDate } from '../../domain/time';
 import type { DateConventions } from './date-conventions';
 import type { DateToken } from './find-dates';
 import { type Interpretation, listInterpretations } from './list-interpretations';
@@ -37,7 +37,12 @@ function resolveYear({ year, month, calendar }: Interpretation, key: DateFieldKe
   return Number(year) + Math.round((middleYear - Number(year)) / 100) * 100;
 }
 
-function convertInterpretation(interpretation: Interpretation, key: DateFieldKey, today: IsoDate) {
+/** Returns `interpretation` with its Gregorian date, or nothing when it is invalid. Only an expiry can lack its day. */
+function convertInterpretation(
+  interpretation: Interpretation,
+  key: DateFieldKey,
+  today: IsoDate,
+): (Interpretation & DateReading)[] {
   const { month, day, calendar } = interpretation;
   const year = resolveYear(interpretation, key, today);
   if (toIsoDate({ year, month, day: 1 }, calendar) === null || (day === null && key !== 'expiry_date'))
@@ -47,9 +52,9 @@ function convertInterpretation(interpretation: Interpretation, key: DateFieldKey
   const isExtraLunarDay = calendar === 'umm_al_qura' && day === 30 && monthLength === 29;
   const date = toIsoDate({ year, month, day: day === null || isExtraLunarDay ? monthLength : day }, calendar);
   if (date === null) return [];
-  const yearDoubt = interpretation.year === null ? 'derived_expiry' : undefined;
-  const doubt = interpretation.doubt ?? (isExtraLunarDay ? 'implausible_date' : yearDoubt);
-  return [{ ...interpretation, date, doubt } as const];
+  return isExtraLunarDay
+    ? [{ ...interpretation, date: addDays(date, 1), doubt: 'implausible_date' }]
+    : [{ ...interpretation, date }];
 }
 
 /** Returns the likeliest reading of `token` as a date of the kind `key`, or null when it has no valid reading. */

@@ -12,11 +12,12 @@ export const BILL: DocumentType = {
   name: { en: 'Bill', ar: 'فاتورة', fa: 'قبض' },
   titles: `
     {monthly|your|} bill, {account|billing|monthly} statement, statement of account, payment {notice|reminder|request}
+    {traffic|parking} {fine|violation}, penalty notice, {إشعار|} مخالفة مرورية, {برگ|قبض} جریمه
     فاتورة {استهلاك|شهرية|}, كشف حساب, {إشعار|مطالبة} {سداد|دفع|مالية}
     قبض, صورتحساب`,
   cues: `
     due {date|by|on}, {amount|balance|total|payment} due, {pay|payable} {by|before|on or before}, previous balance
-    account {no|number}, {bill|billing} {period|cycle}, {bill|billed|ship} to, meter, payments received, current charges
+    {account|a c} {no|number}, billed, {bill|billing} {period|cycle}, {bill|billed|ship} to, meter, payments received, current charges
     payment terms, {bank|banking} details, iban, swift, remit, purchase order, po number, late payment
     تاريخ {الاستحقاق|الفصل|الفاتورة}, {المبلغ|الإجمالي} {المستحق|المطلوب}, آخر موعد, الرصيد السابق, رقم {الحساب|المشترك}
     فترة الفاتورة, العداد, الاستهلاك, يرجى {السداد|الدفع}

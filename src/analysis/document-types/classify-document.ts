@@ -27,6 +27,8 @@ const SCORES = {
   country: 1,
   cardNumber: 5,
   timeOfSale: 3,
+  priceAndDeadline: 2,
+  birthAndExpiry: 1,
   unreadableMrz: 6,
 };
 const MIN_CATEGORY_SCORE = 3;
@@ -86,12 +88,21 @@ function scorePhrases(index: PhraseIndex<DocumentType>, lines: readonly TextLine
   return scores;
 }
 
-/** Scores the evidence that is no phrase: a card number, the time of a sale, a damaged MRZ. */
-function scoreStructure({ lines, amounts, dates, mrz }: ParsedDocument): Partial<Record<Category, number>> {
+/** Scores the evidence that is no phrase: a combination of fields, a card number, the time of a sale, a damaged MRZ. */
+function scoreStructure({
+  lines,
+  labels,
+  amounts,
+  dates,
+  mrz,
+}: ParsedDocument): Partial<Record<Category, number>> {
   const hasPrices = amounts.some((amount) => looksLikeMoney(amount) && /[.,٫٬]/.test(amount.numberText));
   const isCard = !hasPrices && lines.length <= MAX_CARD_LINE_COUNT && findMaskedCardNumbers(lines).length > 0;
   const hasTimeOfSale = hasPrices && dates.length > 0 && lines.some((line) => TIME_OF_DAY.test(line.folded));
+  const roles = new Set([...labels.values()].flat().map((label) => label.role));
   return {
+    bill: hasPrices && roles.has('due') ? SCORES.priceAndDeadline : 0,
+    id_card: !hasPrices && roles.has('birth') && roles.has('expiry') ? SCORES.birthAndExpiry : 0,
     bank_card: isCard ? SCORES.cardNumber : hasPrices ? -SCORES.cardNumber : 0,
     receipt: hasTimeOfSale ? SCORES.timeOfSale : 0,
     ...(mrz && { [mrz.documentKind === 'passport' ? 'passport' : 'id_card']: SCORES.unreadableMrz }),

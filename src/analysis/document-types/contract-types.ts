@@ -77,7 +77,7 @@ export const TENANCY_CONTRACT = defineSubtype(CONTRACT, {
     CONTRACT_NUMBER,
     { ...END_DATE, isRequired: true },
     ...OTHER_DATES,
-    { key: 'amount', roles: ['rent', 'contract_value', 'monthly_rent', 'total'] },
+    { key: 'amount', roles: ['rent', 'contract_value', 'monthly_rent', 'total'], isUsual: true },
     { key: 'amount', qualifier: 'deposit', roles: ['deposit'] },
   ],
   tasks: [

@@ -43,9 +43,9 @@ export const ID_CARD: DocumentType = {
   subtype: null,
   name: { en: 'ID card', ar: 'بطاقة هوية', fa: 'کارت شناسایی' },
   titles: `
-    {resident|national|} {identity|id|identification} card, {resident|residence|golden|civil id|cpr} card
-    {resident|national} identity, residency permit, {emirates|national|civil} id
-    بطاقة {الهوية|الهوية الوطنية|هوية مقيم|مقيم|إقامة|إثبات شخصية}, البطاقة {المدنية|الشخصية|السكانية|الذكية}
+    {resident|national|} {identity|id|identification} card, {resident|residence|residency|golden|civil|civil id|cpr|personal} card
+    {resident|national} identity, {residency|residence|resident} permit, {emirates|national|civil|resident} id, iqama
+    بطاقة {الهوية|الهوية الوطنية|هوية مقيم|مقيم|إقامة|إثبات شخصية}, البطاقة {الوطنية|المدنية|الشخصية|السكانية|الذكية}
     الهوية الوطنية, هوية مقيم, رخصة إقامة
     کارت {هوشمند|شناسایی|} ملی, کارت ملی هوشمند, کارت شناسایی`,
   cues: `
@@ -66,7 +66,7 @@ export const DRIVING_LICENCE: DocumentType = {
   titles: `
     {vehicle|} {driving|driver|driver s} {licence|license|permit}
     {رخصة|إجازة} {قيادة|سياقة|سوق} {مركبة|خاصة|}
-    گواهینامه رانندگی`,
+    گواهینامه {رانندگی|پایه|موتورسیکلت}`,
   cues: `
     {licence|license} {no|number|class|type}, first issue, traffic {code|department}, permitted vehicles, date of birth
     رقم الرخصة, أول إصدار, {إدارة المرور|العامة للمرور}, تاريخ الميلاد
@@ -96,6 +96,20 @@ function defineIdCard(subtype: string, country: RegionalCountryCode, name: Local
 function defineLicence(subtype: string, country: RegionalCountryCode, name: LocalizedText): DocumentType {
   return defineSubtype(DRIVING_LICENCE, { subtype, country, name });
 }
+
+/** Unlike on Gulf licences, the national number is not the licence number. */
+const IRANIAN_LICENCE = defineSubtype(DRIVING_LICENCE, {
+  subtype: 'iran_licence',
+  country: 'IR',
+  name: { en: 'Iranian driving licence', ar: 'رخصة قيادة إيرانية', fa: 'گواهینامه رانندگی ایران' },
+  fields: defineIdentityFields(
+    [
+      { key: 'document_number', roles: ['licence_number', 'number'], format: { pattern: /^\d{10}$/ } },
+      { key: 'reference', qualifier: 'id_number', roles: ['id_number'], format: NATIONAL_NUMBER_FORMATS.IR },
+    ],
+    'licence_expiry',
+  ),
+});
 
 const RESIDENCE_VISA = defineSubtype(ID_CARD, {
   subtype: 'residence_visa',
@@ -136,5 +150,5 @@ export const IDENTITY_SUBTYPES = [
   defineLicence('kuwait_licence', 'KW', { en: 'Kuwait driving licence', ar: 'رخصة قيادة كويتية', fa: 'گواهینامه رانندگی کویت' }),
   defineLicence('bahrain_licence', 'BH', { en: 'Bahrain driving licence', ar: 'رخصة قيادة بحرينية', fa: 'گواهینامه رانندگی بحرین' }),
   defineLicence('oman_licence', 'OM', { en: 'Oman driving licence', ar: 'رخصة قيادة عُمانية', fa: 'گواهینامه رانندگی عمان' }),
-  defineLicence('iran_licence', 'IR', { en: 'Iranian driving licence', ar: 'رخصة قيادة إيرانية', fa: 'گواهینامه رانندگی ایران' }),
+  IRANIAN_LICENCE,
 ];

@@ -33,6 +33,7 @@ export const INSURANCE: DocumentType = {
     {
       key: 'amount',
       roles: ['total_premium', 'amount_due', 'grand_total', 'total_with_tax', 'total', 'premium'],
+      isUsual: true,
     },
     { key: 'due_date', roles: ['due'] },
     { key: 'birth_date', qualifier: 'insured_birth', roles: ['birth'] },

@@ -5,13 +5,15 @@ export const LETTER: DocumentType = {
   subtype: null,
   name: { en: 'Letter', ar: 'رسالة', fa: 'نامه' },
   titles: `
-    dear, to whom it may concern, notice, circular
-    تحية طيبة {وبعد|}, السلام عليكم, إلى من يهمه الأمر, تعميم, إشعار, إخطار, خطاب
+    dear, to whom it may concern, circular
+    تحية طيبة {وبعد|}, السلام عليكم, إلى من يهمه الأمر, تعميم, خطاب
     با سلام {و احترام|}, سلام علیکم, احتراما, اطلاعیه, ابلاغیه, اخطاریه`,
   cues: `
-    dear, subject, sincerely, faithfully, regards, we {are writing|write|would like|wish}, inform you, this letter, kindly
+    dear, subject, sincerely, faithfully, regards, we {are writing|write|would like|wish}, inform you, this letter, kindly, notice
     الموضوع, المحترم, المحترمة, السيد, السيدة, عزيزي, وتفضلوا, فائق {الاحترام|التقدير}, نفيدكم, نحيطكم, نود, نرجو, التحية
-    جناب, سرکار, خواهشمند است, با {تشکر|احترام|سپاس}, به {استحضار|اطلاع}, پیوست, فرمایید, بدینوسیله, محترم`,
+    إشعار, إخطار, السادة, الكرام, الفاضل, الفاضلة, حضرة, سعادة, وتقبلوا, تحياتنا, نذكركم, نأمل, شاكرين, الرسالة
+    جناب, سرکار, خواهشمند است, با {تشکر|احترام|سپاس}, به {استحضار|اطلاع}, پیوست, فرمایید, بدینوسیله, محترم
+    گرامی, مقتضی است, نمایید, بازگشت به, پیرو`,
   namedAfter: 'issuer',
   fields: [
     { key: 'issuing_authority', roles: ['authority'] },

@@ -1,7 +1,10 @@
 import { extractDigits } from '../../domain/digits';
+import { readDate } from '../dates/read-date';
 import type { DocumentType, FieldRule } from '../document-types/document-type';
+import { groupBy } from '../group-by';
 import { findIdentifiers } from '../identifiers/find-identifiers';
 import type { NumberFormat } from '../identifiers/number-formats';
+import { findKeywordLabels } from '../labels/find-keyword-labels';
 import { isContentWord } from '../labels/find-labels';
 import { isDirectPair, type LabelledValue, pairLabels, selectPairs } from '../labels/pair-labels';
 import { getFoldedText, getLineSpan, getPrintedText, getWords, type Span } from '../layout/span';
@@ -76,7 +79,7 @@ function mergeMrzNumber(rule: FieldRule, printed: FoundText | undefined, mrz: Mr
   const mrzReasons = listReasons({ checksum_failed: !mrzNumber.isValid });
   const fromMrz: FoundText = {
     rule,
-    content: { type: 'verbatim', text: mrzNumber.value },
+    content: { type: 'verbatim', text: format?.addSeparators?.(mrzNumber.value) ?? mrzNumber.value },
     span: getLineSpan(mrzNumber.line),
     reviewReasons: mrzReasons,
   };
@@ -97,14 +100,33 @@ function mergeMrzNumber(rule: FieldRule, printed: FoundText | undefined, mrz: Mr
   };
 }
 
+/** Returns the numbers and codes outside the MRZ that are no dates. A date can still be a part of a longer code. */
+function findIdentifierSpans({ lines, dates, dateConventions, today }: ParsedDocument): Span[] {
+  const validDates = dates.filter(
+    (date) => !date.needsLabel && readDate(date, 'issue_date', dateConventions, today),
+  );
+  const datesByLine = groupBy(validDates, (date) => date.line);
+  return lines
+    .filter((line) => !line.folded.includes('<<'))
+    .flatMap((line) => {
+      const textWithoutDates = (datesByLine.get(line) ?? [])
+        .filter(({ start, end }) => !/[\w/-]/.test(line.folded.charAt(start - 1) + line.folded.charAt(end)))
+        .reduce((text, { start, end }) => text.slice(0, start).padEnd(end) + text.slice(end), line.folded);
+      return findIdentifiers(textWithoutDates).map((range) => ({ ...range, line }));
+    });
+}
+
 /** Returns the document number and the references of `document`, each number once. */
 export function extractIdentifiers(document: ParsedDocument, type: DocumentType): FoundText[] {
-  const { lines, labels, dates, mrz } = document;
-  const dateTexts = new Set(dates.filter((date) => !date.needsLabel).map(getFoldedText));
-  const spans = lines
-    .flatMap((line) => findIdentifiers(line.folded).map((range) => ({ ...range, line })))
-    .filter((span) => !dateTexts.has(getFoldedText(span)) && !span.line.folded.includes('<<'));
-  const pairs = pairLabels(labels, 'identifier', spans).filter(isUsablePair);
+  const { lines, labels, mrz } = document;
+  const spans = findIdentifierSpans(document);
+  const listedPairs = pairLabels(labels, 'identifier', spans).filter(isUsablePair);
+  const labelledSpans = new Set(listedPairs.map((pair) => pair.value));
+  const otherSpans = spans.filter((span) => !labelledSpans.has(span));
+  const keywordPairs = pairLabels(findKeywordLabels(lines, 'identifier'), 'identifier', otherSpans).filter(
+    isUsablePair,
+  );
+  const pairs = [...listedPairs, ...keywordPairs];
 
   const identifiers: FoundText[] = [];
   for (const rule of type.fields) {

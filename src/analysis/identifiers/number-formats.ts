@@ -8,11 +8,17 @@ export interface NumberFormat {
   /** Matches the number's ASCII digits, without separators. */
   pattern: RegExp;
   passesChecksum?: (digits: string) => boolean;
+  /** Returns the printed form of digits that come from an MRZ. */
+  addSeparators?: (digits: string) => string;
 }
 
 export const NATIONAL_NUMBER_FORMATS = {
   // 784-1990-1234567-6
-  AE: { pattern: /^784\d{12}$/, passesChecksum: passesLuhnCheck },
+  AE: {
+    pattern: /^784\d{12}$/,
+    passesChecksum: passesLuhnCheck,
+    addSeparators: (digits) => digits.replace(/^(784)(\d{4})(\d{7})(\d)$/, '$1-$2-$3-$4'),
+  },
   // 1000000008
   SA: { pattern: /^[12]\d{9}$/, passesChecksum: passesLuhnCheck },
   // 29035600001

@@ -21,8 +21,8 @@ export const AMOUNT_LABELS = {
     {جمع|مبلغ|جمع کل} با {احتساب|} مالیات`,
   total: `
     total {amount|amt|price|sales|sale|charges|fee|fees|cost|value|}, {net|nett} {amount|amt}, ttl
-    الإجمالي, المجموع, الصافي, المبلغ {الإجمالي|الصافي}, {إجمالي|صافي|مجموع} {المبلغ|الرسوم}
-    جمع, جمع مبلغ, مبلغ خالص`,
+    الإجمالي, المجموع, الصافي, المبلغ {الإجمالي|الصافي}, {إجمالي|صافي|مجموع|جملة} {المبلغ|الرسوم|المطالبة}
+    جمع, {جمع|کل} مبلغ, مبلغ خالص, {مبلغ|جمع|خالص} پرداختی`,
   amount: `
     amount, amt, {sum|fee|fine|payment} of, {cheque|check|fine} amount
     المبلغ, بمبلغ, {مبلغ|مبلغا} وقدره, {مبلغ|قيمة} {الشيك|المخالفة|الغرامة}
@@ -33,7 +33,7 @@ export const AMOUNT_LABELS = {
     {total|} {amount|amt|} {paid|received}, {paid|received|payment|purchase|transaction} amount, {total|} payment
     visa, master, mastercard, amex, mada, knet, {credit|debit} card, card
     {إجمالي|} {المبلغ|} {المدفوع|المستلم|المسدد}, مبلغ {الشراء|العملية}, مدى, فيزا
-    مبلغ {پرداختی|پرداخت شده|دریافتی|تراکنش|خرید|واریزی}, پرداختی, کارتخوان`,
+    مبلغ {پرداخت شده|دریافتی|تراکنش|خرید|واریزی}, پرداختی, کارتخوان`,
   tendered: `cash {tendered|received|paid|payment|}, {amount|} {tendered|tender}, نقدا, نقدي, كاش, نقد, دریافتی`,
   change: `{cash|} change {due|amt|amount|}, الباقي, المتبقي, المبلغ المتبقي, باقیمانده, باقی مانده`,
   subtotal: `
@@ -58,7 +58,7 @@ export const AMOUNT_LABELS = {
   total_premium: `
     {total|gross|final} {annual|insurance|policy|} {premium|contribution} {payable|due|amount|}
     premium {payable|due|incl vat|including vat}
-    {إجمالي|مجموع} {القسط|قسط التأمين|الاشتراك|الأقساط}, {القسط|الاشتراك} {الإجمالي|المستحق}
+    {إجمالي|مجموع} {القسط|قسط التأمين|الاشتراك|الأقساط}, {القسط|الاشتراك} {الإجمالي|الكلي|المستحق|شامل الضريبة}
     {جمع|کل|جمع کل|مبلغ کل} حق بیمه, حق بیمه {کل|قابل پرداخت|نهایی|پرداختی}`,
   premium: `
     {annual|insurance|policy|} premium {amount|}, {takaful|} contribution, {cost|costs|price} of {insurance|cover}
@@ -68,7 +68,7 @@ export const AMOUNT_LABELS = {
     {annual|yearly|total} {rent|rental} {amount|value|}, annual amount, {rent|rental|lease} {amount|value}
     {قيمة|} {الإيجار|الأجرة} {السنوي|السنوية}, {قيمة|بدل|مبلغ|إجمالي} الإيجار, القيمة الإيجارية
     {مبلغ|} {اجاره بها|اجاره بهای|مال الاجاره} {ماهانه|ماهیانه|}, مبلغ اجاره, اجاره سالانه`,
-  monthly_rent: `{monthly|} rent, monthly {fee|payment}, الإيجار الشهري, اجاره {ماهانه|ماهیانه}`,
+  monthly_rent: `{monthly|} rent, monthly {fee|payment}, الإيجار الشهري, الأجرة الشهرية, اجاره {ماهانه|ماهیانه}`,
   contract_value: `
     {total|} {contract|agreement} {amount|value|price|sum}
     {إجمالي|} {قيمة|مبلغ} العقد
@@ -79,7 +79,7 @@ export const AMOUNT_LABELS = {
     {مبلغ|} {ودیعه|رهن|قرض الحسنه|پیش پرداخت}`,
   other_amount: `
     {previous|prev|last|opening|past|previous month|last month s} {balance|bill|bill balance|amount|bill amount|amount due|balance due|due|dues}
-    {balance|} {brought|carried} forward, arrears, overdue amount, payments {received|}, received payments, adjustments
+    {balance|} {brought|carried} forward, balance b f, arrears, overdue amount, payments {received|}, received payments, adjustments
     {total|} {discount|disc|savings|saving|qty|quantity|item|items|pcs|points|units|consumption|usage} {amount|}
     {credit|annual|cash|cover} limit, available {credit|balance}, {total|} sum {insured|assured}, excess, deductible
     {insured|vehicle|declared} value, {basic|net|base} premium, unit price, service charge, late {payment|} fee

@@ -26,7 +26,7 @@ export const DATE_LABELS = {
     تاریخ {شروع|آغاز}, {تاریخ|} {شروع|آغاز} {قرارداد|بیمه|بیمه نامه|اعتبار|اجاره|پوشش}`,
   expiry: `
     {card|id|document|} {expiry|expiration} {date|}, {exp|expire|expiring|validity} date, exp, d o e
-    date of {expiry|expiration}, {expires|expire|expiring|expired} on, expires, expires end, validity, thru
+    date of {expiry|expiration}, {expires|expire|expiring|expired} on, expires, {expires|exp} end, validity, thru
     {valid|good} {until|till|thru|through|to|up to}, {end of validity|validity end} {date|}
     تاريخ {الانتهاء|الصلاحية|النفاد}, الانتهاء, الصلاحية, ت الانتهاء
     {تاريخ|} {انتهاء|نهاية} {الصلاحية|البطاقة|الهوية|السريان|صلاحية البطاقة}
@@ -35,7 +35,7 @@ export const DATE_LABELS = {
     {تاریخ|} {پایان|اتمام|خاتمه|انقضای} اعتبار {کارت|}, تاریخ {انقضا|انقضاء|اعتبار|انقضای کارت}, انقضا, انقضاء
     {معتبر|اعتبار|اعتبار کارت} {تا|لغایت} {تاریخ|پایان|}, مهلت اعتبار`,
   end: `
-    {end|ending|termination|maturity} date, {ends|ending|terminates} on, ends, to date
+    {end|ending|termination|maturity} date, {end|ends|ending|terminates} on, ends, to date
     تاريخ النهاية, ينتهي, تنتهي
     تاریخ {پایان|خاتمه|اتمام}`,
   contract_end: `
@@ -118,7 +118,7 @@ export const DATE_PREPOSITIONS = {
   from: `from, من {تاريخ|يوم|}, از {تاریخ|روز|مورخ|}`,
   until: `to, until, till, through, up to, {إلى|حتى|وحتى|لغاية|ولغاية} {تاريخ|يوم|}, {تا|لغایت} {تاریخ|روز|مورخ|}`,
   before: `
-    by, before, {no|not} later than, prior to, latest by
-    {قبل|بحلول|أقصاه|لا يتجاوز|لا يتعدى} {تاريخ|يوم|}
+    by, before, ahead of, {no|not} later than, prior to, latest by
+    {قبل|بحلول|أقصاه|غايته|لا يتجاوز|لا يتعدى} {تاريخ|يوم|}
     {قبل|پیش} از {تاریخ|}`,
 };

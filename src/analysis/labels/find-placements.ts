@@ -2,6 +2,7 @@ import {
   getHorizontalOverlap,
   getVerticalOffset,
   type HorizontalRange,
+  isProse,
   type TextLine,
 } from '../layout/lay-out-pages';
 import { getHorizontalRange, getLineSpan, getWords, type Span } from '../layout/span';
@@ -35,8 +36,6 @@ const COST_PER_LINE_BELOW = 0.5;
 
 /** In page widths: the gap up to which two headings belong to one table cell. */
 const MAX_CELL_GAP = 0.025;
-/** A line of at least this many words is prose, which continues at the start of the next line. */
-const MIN_PROSE_WORD_COUNT = 6;
 
 function hasDigits(line: TextLine): boolean {
   return /\d/.test(line.folded);
@@ -93,6 +92,7 @@ function findInRow<Value extends Span>(label: Label, context: PlacementContext<V
     if (values.length === 0) return [];
     const isRightward = index > labelIndex;
     const position = isRightward === readsRightward(label, context.labels) ? 'ahead_in_row' : 'behind_in_row';
+    if (position === 'behind_in_row' && hasDigits(label.line)) return [];
     const linesBetween = row
       .slice(Math.min(index, labelIndex) + 1, Math.max(index, labelIndex))
       .filter(
@@ -119,37 +119,45 @@ function getCellRange({ line }: Label): HorizontalRange {
     (other) => other === line || (!hasDigits(other) && getHorizontalOverlap(line, other) > -MAX_CELL_GAP),
   );
   return {
-    left: Math.min(...cellLines.map((other) => other.left)),
-    right: Math.max(...cellLines.map((other) => other.right)),
+    left: Math.min(...cellLines.map((other) => other.left)) - MAX_CELL_GAP,
+    right: Math.max(...cellLines.map((other) => other.right)) + MAX_CELL_GAP,
   };
 }
 
-function findBelow<Value extends Span>(label: Label, context: PlacementContext<Value>): Placement<Value>[] {
-  const isProse =
-    label.line.words.length >= MIN_PROSE_WORD_COUNT && context.labels.get(label.line)?.length === 1;
-  if (isProse && hasOwnScriptWords(getLineSpan(label.line, label.end), label)) return [];
-
+/** Returns the lines that fill the cell under `label`, after any translation of the label. */
+function findCellLines(label: Label, { labels, getValues }: PlacementContext<Span>): TextLine[] {
   const cellRange = getCellRange(label);
   const columnLines = label.line.linesBelow.filter((line) => getHorizontalOverlap(cellRange, line) > 0);
-  // The label's translation may come between the label and its value.
-  const nearestLine = columnLines.find(
-    (line) =>
-      context.getValues(line).length > 0 || hasDigits(line) || hasOwnScriptWords(getLineSpan(line), label),
-  );
+  const isTranslation = (line: TextLine) =>
+    getValues(line).length === 0 &&
+    !hasDigits(line) &&
+    !hasOwnScriptWords(getLineSpan(line), label) &&
+    !labels.get(line)?.some((other) => other.role !== label.role);
+  const nearestLine = columnLines.find((line) => !isTranslation(line));
+  return columnLines.filter((line) => nearestLine?.row.includes(line));
+}
+
+function findBelow<Value extends Span>(label: Label, context: PlacementContext<Value>): Placement<Value>[] {
+  // A sentence continues in the next line only from its last word.
+  const lastLabelEnd = context.labels.get(label.line)?.at(-1)?.end;
+  if (isProse(label.line) && hasOwnScriptWords(getLineSpan(label.line, lastLabelEnd), label)) return [];
+
   const labelRange = getHorizontalRange(label);
-  return columnLines
-    .filter((line) => nearestLine?.row.includes(line))
-    .flatMap((line) => {
-      const values = context.getValues(line);
-      const hasOwnLabel = context.labels.get(line)?.some((other) => other.end <= (values[0]?.start ?? 0));
-      const lineCost = POSITION_COSTS.below + getVerticalOffset(label.line, line) * COST_PER_LINE_BELOW;
-      return (hasOwnLabel ? [] : values).map((value, index) => ({
-        value,
-        position: 'below' as const,
-        cost: lineCost - getHorizontalOverlap(labelRange, getHorizontalRange(value)),
-        gap: [getLineSpan(line, values[index - 1]?.end, value.start)],
-      }));
-    });
+  return findCellLines(label, context).flatMap((line) => {
+    const values = context.getValues(line);
+    const hasOwnLabel = context.labels.get(line)?.some((other) => other.end <= (values[0]?.start ?? 0));
+    const lineCost = POSITION_COSTS.below + getVerticalOffset(label.line, line) * COST_PER_LINE_BELOW;
+    return (hasOwnLabel ? [] : values).map((value, index) => ({
+      value,
+      position: 'below' as const,
+      cost: lineCost - getHorizontalOverlap(labelRange, getHorizontalRange(value)),
+      // Under a later heading of a merged row, the words before the value belong to the earlier headings.
+      gap:
+        label === context.labels.get(label.line)?.[0]
+          ? [getLineSpan(line, values[index - 1]?.end, value.start)]
+          : [],
+    }));
+  });
 }
 
 /** Returns every value that is in the line of `label`, beside it or under it. */

@@ -4,7 +4,7 @@ const NUMBER = '{no|number|num|nr|#}';
 export const IDENTIFIER_LABELS = {
   id_number: `
     {id|identity|id card|civil|civil id|personal|national|national id|emirates id|iqama|resident|qid|cpr} ${NUMBER}
-    {civil|national|emirates|personal|qatar} id, qid, cpr, eid
+    {civil|national|emirates|personal|qatar|holder|cardholder} id, qid, cpr, eid
     رقم {الهوية|الهوية الوطنية|الإقامة|بطاقة الهوية|البطاقة الشخصية|البطاقة المدنية|السجل المدني}
     الرقم {المدني|الشخصي|الوطني|السكاني}, السجل المدني
     {شماره|کد} ملی`,

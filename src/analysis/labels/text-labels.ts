@@ -1,23 +1,23 @@
 /** The labels of names and other text by role, as phrase lists (see `expandPhrases`). */
 export const TEXT_LABELS = {
   name: `
-    {full|holder|holder s|cardholder|driver|driver s|bearer s|} name, name {of holder|of bearer|in full}, cardholder, holder
-    الاسم {الكامل|بالكامل|الثلاثي|الرباعي|}, اسم {حامل|صاحب} {البطاقة|الرخصة|الجواز}
+    {full|holder|holder s|cardholder|driver|driver s|bearer s|} name, name {of holder|of bearer|in full}, cardholder, {licence|license|} holder, bearer
+    الاسم {الكامل|بالكامل|الثلاثي|الرباعي|}, {اسم|} {حامل|صاحب} {البطاقة|الرخصة|الجواز|الهوية}, اسم السائق
     نام و {نام خانوادگی|شهرت}, نام {کامل|دارنده}, دارنده`,
   given_name: `{given|first} {name|names|name s}, {forename|forenames}, الاسم الأول, نام`,
   surname: `surname, {last|family} name, اسم العائلة, اللقب, نام خانوادگی, شهرت`,
   customer: `
     {customer|client|consumer|subscriber|account holder|buyer|payer} {name|}, account name
     {bill|billed|invoice|invoiced|sold|issued} to, received from
-    {اسم|} {العميل|المشترك|المستهلك|المتعامل|الزبون|المشتري|صاحب الحساب}, اسم المستفيد, استلمنا من
-    {نام|} {مشترک|مشتری|خریدار|صاحب حساب|پرداخت کننده}`,
+    {اسم|} {العميل|المشترك|المستهلك|المتعامل|الزبون|المشتري|صاحب الحساب|صاحب الاشتراك}, اسم المستفيد, استلمنا من
+    {نام|} {مشترک|مشتری|خریدار|صاحب حساب|صاحب اشتراک|صاحب امتیاز|مصرف کننده|پرداخت کننده}`,
   insured: `
     {insured|policyholder|member|participant|insured person|insured s} name, {the|named|life|} insured, policyholder
-    name of {the|} {insured|policyholder}, insured {person|party}
-    {اسم|} {المؤمن له|المؤمن عليه|حامل الوثيقة|صاحب الوثيقة}, اسم العضو
-    {نام|} {بیمه گذار|بیمه گزار|بیمه شده}`,
+    name of {the|} {insured|assured|policyholder}, insured {person|party}, {the|} assured, policy owner, proposer
+    {اسم|} {المؤمن له|المؤمن عليه|حامل الوثيقة|صاحب الوثيقة|المتعاقد}, اسم العضو
+    {نام|} {بیمه گذار|بیمه گزار|بیمه شده|بیمه شونده}`,
   tenant: `
-    {tenant|lessee|employee|tenant s} {name|}, second party, name of {the|} tenant
+    {tenant|lessee|occupant|renter|employee|tenant s} {name|}, second party, name of {the|} tenant
     {اسم|} {المستأجر|الموظف|العامل}, الطرف الثاني
     نام مستأجر, طرف دوم`,
   owner: `

@@ -1,14 +1,16 @@
 import type { RecognizedLine, RecognizedPage } from '../../domain/recognized-line';
-import { findLineBelow, layOutPages, type TextLine } from './lay-out-pages';
+import { findLineBelow, getHorizontalOverlap, layOutPages, type TextLine } from './lay-out-pages';
 import { uniteBoxes } from './span';
 
 const BIDIRECTIONAL_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 /** `4000`, `4000 0566` */
-const DIGIT_GROUPS_LINE = /^[0-9٠-٩۰-۹]{4}(?: [0-9٠-٩۰-۹]{4}){0,2}$/;
+const DIGIT_GROUPS_LINE = /^\d{4}(?: \d{4}){0,2}$/;
 const CARD_GROUP_COUNT = 4;
+/** In character widths: the widest gap that is only a space. */
+const MAX_SPACE_WIDTH = 1.3;
 
 function isDigitGroups(line: TextLine): boolean {
-  return DIGIT_GROUPS_LINE.test(line.source.text);
+  return DIGIT_GROUPS_LINE.test(line.folded);
 }
 
 function listStackedGroups(line: TextLine | undefined, maxCount: number): TextLine[] {
@@ -16,34 +18,59 @@ function listStackedGroups(line: TextLine | undefined, maxCount: number): TextLi
   return [line, ...listStackedGroups(findLineBelow(line), maxCount - 1)];
 }
 
-/** Returns the lines that hold four groups of four digits, starting with `line`: its whole row, or its column. */
-function findCardPieces(line: TextLine): RecognizedLine[] {
+/** Returns the row or the column of `line` when it holds the four groups of a card number. */
+function findCardPieces(line: TextLine): TextLine[] | undefined {
   const pieces = line.row.length > 1 ? line.row : listStackedGroups(line, CARD_GROUP_COUNT);
-  const groupCount = pieces.flatMap((piece) => piece.folded.split(' ')).length;
-  return groupCount === CARD_GROUP_COUNT && pieces.every(isDigitGroups)
-    ? pieces.map((piece) => piece.source)
-    : [];
+  const isCardNumber =
+    pieces.every(isDigitGroups) &&
+    pieces.flatMap((piece) => piece.folded.split(' ')).length === CARD_GROUP_COUNT;
+  return isCardNumber ? pieces : undefined;
 }
 
-/** Engines return the widely spaced groups of a card number as separate lines, which redaction would miss. */
-function joinCardGroups(lines: RecognizedLine[]): RecognizedLine[] {
-  if (lines.filter((line) => DIGIT_GROUPS_LINE.test(line.text)).length < 2) return lines;
-  return layOutPages([{ lines }]).reduce((joinedLines, line) => {
-    const pieces = findCardPieces(line);
-    if (pieces.length === 0 || !pieces.every((piece) => joinedLines.includes(piece))) return joinedLines;
-    const joinedLine = {
-      text: pieces.map((piece) => piece.text).join(' '),
-      confidence: Math.min(...pieces.map((piece) => piece.confidence)),
-      boundingBox: uniteBoxes(pieces.map((piece) => piece.boundingBox)),
-      hasUnverifiedDigits: pieces.some((piece) => piece.hasUnverifiedDigits),
-    };
-    return joinedLines
-      .map((other) => (other === pieces[0] ? joinedLine : other))
-      .filter((other) => !pieces.includes(other));
-  }, lines);
+/** Returns `line` and the pieces in its script that follow it at the distance of a space, in reading order. */
+function findPhrasePieces(line: TextLine): TextLine[] {
+  const next = line.row[line.row.indexOf(line) + (line.isRightToLeft ? -1 : 1)];
+  if (
+    !next ||
+    next.words.length === 0 ||
+    line.words.length === 0 ||
+    next.isRightToLeft !== line.isRightToLeft
+  ) {
+    return [line];
+  }
+  const characterWidth =
+    (line.right - line.left + next.right - next.left) / (line.folded + next.folded).length;
+  const isAdjacent = Math.abs(getHorizontalOverlap(line, next)) < characterWidth * MAX_SPACE_WIDTH;
+  return isAdjacent ? [line, ...findPhrasePieces(next)] : [line];
 }
 
-/** Removes invisible direction marks and surplus white space from `page`, and joins a split card number. */
+function joinLines(pieces: readonly RecognizedLine[]): RecognizedLine {
+  return {
+    text: pieces.map((piece) => piece.text).join(' '),
+    confidence: Math.min(...pieces.map((piece) => piece.confidence)),
+    boundingBox: uniteBoxes(pieces.map((piece) => piece.boundingBox)),
+    hasUnverifiedDigits: pieces.some((piece) => piece.hasUnverifiedDigits),
+  };
+}
+
+function joinSplitLines(lines: RecognizedLine[]): RecognizedLine[] {
+  const groups = layOutPages([{ lines }])
+    .map((line) => (findCardPieces(line) ?? findPhrasePieces(line)).map((piece) => piece.source))
+    .filter((pieces) => pieces.length > 1)
+    .sort((first, second) => second.length - first.length);
+
+  const replacements = new Map<RecognizedLine, RecognizedLine[]>();
+  for (const pieces of groups) {
+    if (pieces.some((piece) => replacements.has(piece))) continue;
+    pieces.forEach((piece, index) => replacements.set(piece, index === 0 ? [joinLines(pieces)] : []));
+  }
+  return lines.flatMap((line) => replacements.get(line) ?? line);
+}
+
+/**
+ * Removes invisible direction marks and surplus white space from `page`, and joins the pieces into which
+ * recognition has split a phrase or a card number.
+ */
 export function cleanPage(page: RecognizedPage): RecognizedPage {
   const lines = page.lines
     .map((line) => ({
@@ -51,5 +78,5 @@ export function cleanPage(page: RecognizedPage): RecognizedPage {
       text: line.text.replace(BIDIRECTIONAL_CONTROLS, '').replace(/\s+/g, ' ').trim(),
     }))
     .filter((line) => line.text !== '');
-  return { lines: joinCardGroups(lines) };
+  return { lines: joinSplitLines(lines) };
 }

@@ -28,6 +28,10 @@ const MAX_ROW_OFFSET = 0.7;
 const MIN_STACKED_OFFSET = 0.4;
 const MAX_BELOW_OFFSET = 4;
 
+const MIN_PROSE_WORD_COUNT = 6;
+/** `date of issue / date de délivrance` */
+const TRANSLATION_SLASH = /\D\/\D/;
+
 /** A line is compared with this many lines after it, which keeps the cost linear. */
 const NEIGHBOUR_COUNT = 24;
 
@@ -39,6 +43,11 @@ export function getVerticalOffset(first: TextLine, second: TextLine): number {
 /** Returns the width that `first` and `second` share. A gap between them is negative. */
 export function getHorizontalOverlap(first: HorizontalRange, second: HorizontalRange): number {
   return Math.min(first.right, second.right) - Math.max(first.left, second.left);
+}
+
+/** Returns whether `line` is long enough to be part of a sentence, and not a label or a table cell. */
+export function isProse(line: TextLine): boolean {
+  return line.words.length >= MIN_PROSE_WORD_COUNT && !TRANSLATION_SLASH.test(line.folded);
 }
 
 /** Returns the nearest line under `line` in the same column. */
@@ -55,7 +64,7 @@ function createTextLine(source: RecognizedLine, pageIndex: number, slope: number
     pageIndex,
     folded,
     words,
-    isRightToLeft: words[0]?.script === 'arabic',
+    isRightToLeft: words[0] ? words[0].script === 'arabic' : /[٠-٩۰-۹]/.test(source.text),
     left: x,
     right: x + width,
     centreY: y + height / 2 - slope * (x + width / 2 - 0.5),

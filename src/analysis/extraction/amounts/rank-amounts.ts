@@ -1,12 +1,8 @@
 import { looksLikeMoney } from '../../amounts/find-amounts';
-import type { AmountReading } from '../../amounts/read-amount';
 import type { FieldRule } from '../../document-types/document-type';
 import type { LabelRole } from '../../labels/label-roles';
-import { isDirectPair, type LabelledValue } from '../../labels/pair-labels';
-import type { AmountSpan } from '../../parse-pages';
-
-export type Amount = AmountSpan & AmountReading;
-export type AmountPair = LabelledValue<Amount>;
+import { isDirectPair } from '../../labels/pair-labels';
+import type { AmountPair } from './collect-amounts';
 
 export interface RankedAmount extends AmountPair {
   score: number;
@@ -18,7 +14,7 @@ const LABEL_SCORES = {
   indirectLabel: -3.5,
   bareNumber: -3,
   columnHeading: -3,
-  subtotal: -2,
+  vagueRole: -2,
 };
 const RECEIPT_SCORES = {
   notPositive: -8,
@@ -30,8 +26,14 @@ const RECEIPT_SCORES = {
 
 /** Above a number, these words head a column of item prices. */
 const COLUMN_HEADING_ROLES: readonly LabelRole[] = ['total', 'amount', 'subtotal'];
+/** These are often something other than the final amount. */
+const VAGUE_ROLES: readonly LabelRole[] = ['subtotal', 'balance', 'current_charges'];
 /** In minor units: cash totals are rounded to a multiple of the smallest coin. */
 const ROUNDING_STEP = 5;
+
+export function hasVagueRole({ label }: AmountPair): boolean {
+  return VAGUE_ROLES.includes(label.role);
+}
 
 function scoreLabel(pair: AmountPair, rule: FieldRule): number {
   const isColumnHeading = pair.position === 'below' && COLUMN_HEADING_ROLES.includes(pair.label.role);
@@ -40,7 +42,7 @@ function scoreLabel(pair: AmountPair, rule: FieldRule): number {
     (isDirectPair(pair) ? 0 : LABEL_SCORES.indirectLabel) +
     (looksLikeMoney(pair.value) ? 0 : LABEL_SCORES.bareNumber) +
     (isColumnHeading ? LABEL_SCORES.columnHeading : 0) +
-    (pair.label.role === 'subtotal' ? LABEL_SCORES.subtotal : 0)
+    (hasVagueRole(pair) ? LABEL_SCORES.vagueRole : 0)
   );
 }
 

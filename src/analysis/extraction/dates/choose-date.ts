@@ -104,7 +104,9 @@ export function chooseLabelledDate(
     (candidate) => !candidate.span.needsLabel && rankEvidence(candidate, rule) < bestRank,
   );
   const isDeadline = rule.key === 'due_date' || rule.key === 'expiry_date';
-  const unlabelled = candidates.filter(({ evidence }) => !evidence.some(({ isDirect }) => isDirect));
+  const unlabelled = candidates.filter(
+    ({ span, evidence }) => !span.needsLabel && !evidence.some(({ isDirect }) => isDirect),
+  );
   const hasRival = () =>
     readCandidates(unlabelled, rule.key, document).some(
       ({ reading }) =>

@@ -1,6 +1,9 @@
+import { findDates } from '../../dates/find-dates';
+import { findKeywordLabels } from '../../labels/find-keyword-labels';
 import { findDatePrepositions } from '../../labels/find-labels';
 import { isDirectPair, type LabelledValue, pairLabels } from '../../labels/pair-labels';
-import { getLineSpan, getWords } from '../../layout/span';
+import { isProse } from '../../layout/lay-out-pages';
+import { getFoldedText, getLineSpan, getWords } from '../../layout/span';
 import type { DateSpan, ParsedDocument } from '../../parse-pages';
 import { groupBy } from '../../group-by';
 import { type DateCandidate, hasRole, type RoleEvidence } from './date-candidate';
@@ -15,6 +18,17 @@ function governsDate({ label, position, gapWordCount }: DatePair): boolean {
   return gapWordCount === 0 && (position === 'later_in_line' || endsLine);
 }
 
+/** Engines return the numbers of a right-to-left table row without words in either order. */
+function hasUnknownColumnOrder({ label, value, position }: DatePair): boolean {
+  const { line } = value;
+  return (
+    position === 'below' &&
+    label.script === 'arabic' &&
+    line.words.length === 0 &&
+    findDates(line.folded).length > 1
+  );
+}
+
 /** A preposition says more than the bare word "date", as in "until date". */
 function listEvidence(
   labelPairs: readonly DatePair[],
@@ -24,11 +38,30 @@ function listEvidence(
     .filter(({ label }) => label.role !== 'date' || prepositionPairs.length === 0)
     .map((pair) => ({
       role: pair.label.role,
-      isDirect: isDirectPair(pair),
+      isDirect: isDirectPair(pair) && !hasUnknownColumnOrder(pair),
       isHeading: pair.position === 'below',
     }));
   const prepositions = prepositionPairs.map(({ label }) => ({ role: label.role, isDirect: false }));
   return [...labels, ...prepositions];
+}
+
+function addKeywordEvidence(candidates: readonly DateCandidate[], { lines }: ParsedDocument): void {
+  const unlabelled = new Map(
+    candidates
+      .filter(({ span, evidence }) => !span.needsLabel && !evidence.some(({ isDirect }) => isDirect))
+      .map((candidate) => [candidate.span, candidate]),
+  );
+  if (unlabelled.size === 0) return;
+  for (const { label, value } of pairLabels(findKeywordLabels(lines, 'date'), 'date', [
+    ...unlabelled.keys(),
+  ])) {
+    const candidate = unlabelled.get(value);
+    if (!candidate || (isProse(value.line) && label.line !== value.line)) continue;
+    const otherEvidence = candidate.evidence.filter(({ role }) => role !== 'date');
+    // "To avoid disconnection, pay by" still introduces a deadline.
+    if (label.role === 'other_date' && otherEvidence.length > 0) continue;
+    candidate.evidence = [...otherEvidence, { role: label.role, isDirect: false }];
+  }
 }
 
 /** Returns the dates of `document` that can be a field, with what labels, prepositions and ranges say about them. */
@@ -50,7 +83,11 @@ export function collectDateCandidates(document: ParsedDocument): DateCandidate[]
       span,
       evidence: listEvidence(labelPairs.get(span) ?? [], prepositionPairs.get(span) ?? []),
     }))
-    .filter(({ span, evidence }) => !span.needsLabel || evidence.length > 0);
+    .filter(
+      ({ span, evidence }) =>
+        !span.needsLabel || evidence.length > 0 || getFoldedText(span) === span.line.folded,
+    );
   relateDates(candidates, document);
+  addKeywordEvidence(candidates, document);
   return candidates.filter((candidate) => !hasRole(candidate, 'other_date'));
 }

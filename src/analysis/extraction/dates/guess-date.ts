@@ -1,6 +1,7 @@
 import type { Category } from '../../../domain/document';
 import type { IsoDate } from '../../../domain/time';
 import { isContentWord } from '../../labels/find-labels';
+import type { LabelRole } from '../../labels/label-roles';
 import type { ParsedDocument } from '../../parse-pages';
 import { rangesOverlap } from '../../text/words';
 import type { FoundDate } from '../found-value';
@@ -13,21 +14,34 @@ import {
 } from './choose-date';
 import { type DateCandidate, hasRole } from './date-candidate';
 
-export interface GuessContext {
+interface GuessContext {
   category: Category;
   issueDate: IsoDate | undefined;
   document: ParsedDocument;
 }
 
-const DATELINE_CATEGORIES: readonly Category[] = ['letter', 'bill', 'other'];
+/** These may have an unlabelled date at the top, and a deadline in any wording. */
+const CORRESPONDENCE_CATEGORIES: readonly Category[] = ['letter', 'bill', 'other'];
+const NON_PAYMENT_ROLES: readonly LabelRole[] = ['expiry', 'due', 'range_start', 'range_end'];
+const NON_DEADLINE_ROLES: readonly LabelRole[] = [
+  'birth',
+  'issue',
+  'first_issue',
+  'start',
+  'range_start',
+  'passport_expiry',
+];
 
 function isBesideTime({ span }: DateCandidate): boolean {
   return span.line.row.some((line) => /\d:\d\d/.test(line.folded));
 }
 
-/** A dateline has at most one other word, the place. */
-function isDateline({ span }: DateCandidate): boolean {
-  return span.line.words.filter((word) => isContentWord(word) && !rangesOverlap(word, span)).length <= 1;
+/** A dateline has no label and at most one other word, the place. */
+function isDateline({ span, evidence }: DateCandidate): boolean {
+  return (
+    evidence.length === 0 &&
+    span.line.words.filter((word) => isContentWord(word) && !rangesOverlap(word, span)).length <= 1
+  );
 }
 
 /** A receipt's only date, or the one beside a time, needs no label. */
@@ -38,44 +52,53 @@ function guessPaymentDate(rule: DateRule, candidates: readonly ReadCandidate[]):
   return chooseAmongEquals(rule, equals, []);
 }
 
+function guessIssueDate(
+  rule: DateRule,
+  candidates: readonly ReadCandidate[],
+  today: IsoDate,
+): FoundDate | undefined {
+  const datelines = candidates.filter(
+    (candidate) => candidate.reading.date <= today && isDateline(candidate),
+  );
+  return chooseAmongEquals(rule, datelines.slice(0, 1), []);
+}
+
 /** Proposes the last date for an expiry and the first for a deadline, and offers the others for review. */
-function guessDeadline(rule: DateRule, candidates: readonly ReadCandidate[]): FoundDate | undefined {
-  const sorted = [...candidates].sort((first, second) => (first.reading.date < second.reading.date ? -1 : 1));
-  return chooseAmongEquals(rule, rule.key === 'expiry_date' ? sorted.reverse() : sorted, ['missing_label']);
+function guessDeadline(
+  rule: DateRule,
+  candidates: readonly ReadCandidate[],
+  context: GuessContext,
+): FoundDate | undefined {
+  const laterDates = candidates
+    .filter(({ reading }) => reading.date > (context.issueDate ?? ''))
+    .filter((candidate) => rule.isRequired || !hasRole(candidate, 'range_end'))
+    .sort((first, second) => (first.reading.date < second.reading.date ? -1 : 1));
+  const futureDates = laterDates.filter(({ reading }) => reading.date > context.document.today);
+  const proposals = futureDates.length > 0 || !rule.isRequired ? futureDates : laterDates;
+  return chooseAmongEquals(rule, rule.key === 'expiry_date' ? proposals.reverse() : proposals, [
+    'missing_label',
+  ]);
 }
 
 /** Returns a date for `rule` from `unusedCandidates`, when no label fits the rule. */
 export function guessDate(
   rule: DateRule,
   unusedCandidates: readonly DateCandidate[],
-  { category, issueDate, document }: GuessContext,
+  context: GuessContext,
 ): FoundDate | undefined {
   if (rule.qualifier) return undefined;
-  const unlabelled = unusedCandidates.filter(
-    (candidate) =>
-      !candidate.span.needsLabel &&
-      !hasRole(candidate, 'birth', 'issue', 'first_issue', 'start', 'range_start', 'from', 'passport_expiry'),
-  );
-  const candidates = readCandidates(unlabelled, rule.key, document).filter(isPlausible);
-  if (rule.key === 'payment_date') {
-    return guessPaymentDate(
-      rule,
-      candidates.filter((candidate) => !hasRole(candidate, 'expiry', 'due', 'before', 'until')),
+  const { category, document } = context;
+  const excludedRoles = rule.key === 'payment_date' ? NON_PAYMENT_ROLES : NON_DEADLINE_ROLES;
+  const eligibleCandidates = unusedCandidates
+    .filter(({ span }) => !span.needsLabel || category === 'bank_card')
+    .filter(
+      ({ evidence }) => !evidence.some(({ role, isDirect }) => isDirect && excludedRoles.includes(role)),
     );
-  }
-  if (rule.key === 'issue_date' && DATELINE_CATEGORIES.includes(category)) {
-    const datelines = candidates.filter(
-      (candidate) =>
-        candidate.evidence.length === 0 && candidate.reading.date <= document.today && isDateline(candidate),
-    );
-    return chooseAmongEquals(rule, datelines.slice(0, 1), []);
-  }
-  const isOptionalDeadline = rule.key === 'due_date' && DATELINE_CATEGORIES.includes(category);
-  if (!rule.isRequired && !isOptionalDeadline) return undefined;
-  const laterCandidates = candidates.filter(({ reading }) => reading.date > (issueDate ?? ''));
-  const futureCandidates = laterCandidates.filter(({ reading }) => reading.date > document.today);
-  return guessDeadline(
-    rule,
-    futureCandidates.length > 0 || !rule.isRequired ? futureCandidates : laterCandidates,
-  );
+  const candidates = readCandidates(eligibleCandidates, rule.key, document).filter(isPlausible);
+
+  const isCorrespondence = CORRESPONDENCE_CATEGORIES.includes(category);
+  if (rule.key === 'payment_date') return guessPaymentDate(rule, candidates);
+  if (rule.key === 'issue_date' && isCorrespondence) return guessIssueDate(rule, candidates, document.today);
+  const isDeadline = rule.isRequired || (rule.key === 'due_date' && isCorrespondence);
+  return isDeadline ? guessDeadline(rule, candidates, context) : undefined;
 }

@@ -1,6 +1,7 @@
 import { readDate } from '../../dates/read-date';
 import type { LabelRole } from '../../labels/label-roles';
 import { findLineBelow } from '../../layout/lay-out-pages';
+import { getFoldedText, getLineSpan, getWords } from '../../layout/span';
 import type { ParsedDocument } from '../../parse-pages';
 import { type DateCandidate, hasRole } from './date-candidate';
 
@@ -15,6 +16,7 @@ const RANGE_END_ROLES: readonly LabelRole[] = [
 ];
 /** ` - `, `م - ` */
 const RANGE_DASH = /^ ?[مه]? ?[-–—~] ?$/;
+const MAX_CONNECTIVE_WORD_COUNT = 3;
 /** A date is compared with this many dates after it. */
 const NEIGHBOUR_COUNT = 4;
 
@@ -28,8 +30,13 @@ function isNextInRow(first: DateCandidate, second: DateCandidate): boolean {
 function formsRange(first: DateCandidate, second: DateCandidate): boolean {
   const { line } = first.span;
   if (line === second.span.line) {
-    const textBetween = line.folded.slice(first.span.end, second.span.start);
-    return hasRole(first, 'period') || hasRole(second, 'until') || RANGE_DASH.test(textBetween);
+    const gap = getLineSpan(line, first.span.end, second.span.start);
+    const isJoined = hasRole(first, 'from', 'start') || getWords(gap).length <= MAX_CONNECTIVE_WORD_COUNT;
+    return (
+      hasRole(first, 'period') ||
+      (isJoined && hasRole(second, 'until')) ||
+      RANGE_DASH.test(getFoldedText(gap))
+    );
   }
   const opensAndCloses = (start: DateCandidate, end: DateCandidate) =>
     hasRole(start, 'from', 'period', 'start', 'other_date') && hasRole(end, 'until');

@@ -1,4 +1,4 @@
-import { findLineBelow, getHorizontalOverlap, type TextLine } from '../../layout/lay-out-pages';
+import { findLineBelow, type TextLine } from '../../layout/lay-out-pages';
 import { getFoldedText, getLineSpan, getPrintedText, type Span } from '../../layout/span';
 import type { ParsedDocument } from '../../parse-pages';
 import { rangesOverlap } from '../../text/words';
@@ -13,8 +13,6 @@ const MIN_NAME_LETTER_COUNT = 2;
 const MAX_OWN_WORD_COUNT = 7;
 /** A logo is recognized as a few letters with a lower confidence than this. */
 const MIN_CONFIDENCE = 0.6;
-/** In page widths: the gap up to which two pieces of a row are one name. */
-const MAX_WORD_GAP = 0.03;
 
 /** What follows the name in `Example Supply, Muscat`, `Example - Monthly Bill` and `Example Ltd (123456-X)` */
 const NAME_END = / [-–|] |[,،] (?!inc|llc|ltd)| ?\([^)]*\d{4}| [a-z]{0,2}\d{5}| (?:tax )?invoice$/;
@@ -39,10 +37,9 @@ function findNamePart(line: TextLine, { labels }: ParsedDocument): NamePart[] {
 
 /** Returns whether `next` is the rest of a name whose last part so far is `previous`. */
 function continuesName(previous: NamePart, next: NamePart): boolean {
-  if (previous.line.isRightToLeft !== next.line.isRightToLeft) return false;
-  if (previous.line.row.includes(next.line))
-    return getHorizontalOverlap(previous.line, next.line) > -MAX_WORD_GAP;
-  if (findLineBelow(previous.line) !== next.line || previous.line.isRightToLeft) return false;
+  if (previous.line.isRightToLeft || next.line.isRightToLeft) return false;
+
+  if (findLineBelow(previous.line) !== next.line) return false;
   if (/&$|\([^)]*$/.test(getFoldedText(previous))) return true;
   if (next.leadingKind === 'legal_form') return !/\b(?:no|reg)\b/.test(next.line.folded);
   if (previous.kinds.includes('legal_form')) return false;

@@ -3,12 +3,16 @@ import { type LabelledValue, pairLabels } from '../../labels/pair-labels';
 import type { TextLine } from '../../layout/lay-out-pages';
 import { getFoldedText, getLineSpan, getWords, type Span } from '../../layout/span';
 import type { ParsedDocument } from '../../parse-pages';
+import { rangesOverlap } from '../../text/words';
 
 export type TextPair = LabelledValue<Span>;
 
 const MIN_TEXT_LENGTH = 2;
 /** Makes a label prefer real text to the few letters that recognition returns for a speck or a misread translation. */
 const SHORT_TEXT = { maxLength: 3, cost: 2 };
+
+/** Where values are under their labels, text beside a label is probably a label that the tables lack. */
+const HEADING_ROW_COST = 5;
 
 /** The unknown rest of a label: ` of applicant:`, `(s) / prénoms` */
 const LABEL_REMAINDER = /^(?:(?: [^\s\d:]+){1,2} ?:|\)? ?\/[^\d:]*(?::|$))/;
@@ -41,8 +45,11 @@ function extendCaption(label: Label, nextLabel: Label | undefined): Label {
 }
 
 function findCaptions(labels: readonly Label[]): Label[] {
+  const isHeadingRow = labels[0]?.line.words.every((word) =>
+    labels.some((label) => rangesOverlap(label, word)),
+  );
   return labels.flatMap((label, index) => {
-    if (!isCaption(label)) return [];
+    if (!isHeadingRow && !isCaption(label)) return [];
     if (label.kind !== 'text') return label;
     const nextLabel = labels[index + 1];
     // In "supplier tax number", the first label only modifies the second.
@@ -77,10 +84,22 @@ function findTextSpans(line: TextLine, captions: readonly Label[]): Span[] {
   return spans.filter((span) => span.start > 0 || !line.folded.slice(0, span.end + 2).includes(':'));
 }
 
+/** Returns whether most labels of numbers have no number in their row. */
+function hasValuesBelowLabels(captions: LabelsByLine): boolean {
+  const numberLabels = [...captions.values()].flat().filter((label) => label.kind !== 'text');
+  const headings = numberLabels.filter(({ line }) => !line.row.some((other) => /\d/.test(other.folded)));
+  return headings.length > numberLabels.length / 2;
+}
+
 /** Pairs the labels of names and other text with the text that follows them. */
 export function pairTextValues({ lines, labels }: ParsedDocument): TextPair[] {
   const captions: LabelsByLine = new Map(lines.map((line) => [line, findCaptions(labels.get(line) ?? [])]));
   const spans = lines.flatMap((line) => findTextSpans(line, captions.get(line) ?? []));
-  const getSpanCost = ({ start, end }: Span) => (end - start <= SHORT_TEXT.maxLength ? SHORT_TEXT.cost : 0);
+  const isStacked = hasValuesBelowLabels(captions);
+  const isBesideCaption = (line: TextLine) =>
+    !captions.get(line)?.length && line.row.some((other) => captions.get(other)?.length);
+  const getSpanCost = ({ line, start, end }: Span) =>
+    (end - start <= SHORT_TEXT.maxLength ? SHORT_TEXT.cost : 0) +
+    (isStacked && isBesideCaption(line) ? HEADING_ROW_COST : 0);
   return pairLabels(captions, 'text', spans, getSpanCost).filter((pair) => pair.gapWordCount === 0);
 }

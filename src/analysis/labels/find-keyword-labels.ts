@@ -1,0 +1,78 @@
+import type { TextLine } from '../layout/lay-out-pages';
+import { createAlternation, expandPhrases } from '../text/expand-phrases';
+import { detectScript } from '../text/script';
+import { getMatchRange } from '../text/words';
+import type { Label, LabelsByLine } from './find-labels';
+import type { LabelRole } from './label-roles';
+
+type KeywordKind = 'date' | 'amount' | 'identifier';
+
+/** Word stems that tell the role of a label whose wording the tables lack. The first role that matches wins. */
+const KEYWORD_STEMS: Record<KeywordKind, [LabelRole, string][]> = {
+  date: [
+    [
+      'other_date',
+      'previous, next, reading, disconnect, suspen, سابق, قادم, مقبل, قراء, فصل, قطع, إيقاف, قبلی, بعدی, قرائت',
+    ],
+    ['birth', 'birth, ميلاد, ولاد, مواليد, تولد'],
+    ['start', 'start, begin, commenc, بداي, بدء, ابتدا, شروع, آغاز'],
+    ['due', 'due, deadline, pay, settle, remit, استحق, مستحق, سداد, دفع, تسديد, مهل, پرداخت, سررسید, تسویه'],
+    [
+      'expiry',
+      'expir, valid, ceas, laps, terminat, finish, انته, نتهي, نهاي, صلاح, صالح, انقض, اعتبار, معتبر, پایان, خاتمه',
+    ],
+    ['issue', 'issu, generat, creat, grant, صدر, إصدار, تحرير, إعداد, إنشاء, صدور, صادر, تنظیم'],
+  ],
+  amount: [
+    ['other_amount', 'previous, prior, last, minimum, limit, received, سابق, أدنى, قبلی, گذشته, حداقل, سقف'],
+    ['premium', 'premium, contribution, policy, قسط, وثيق, حق بیمه, بیمه نامه'],
+    ['rent', 'rent, إيجار, أجرة, اجاره'],
+    ['amount_due', 'pay, due, owe, settle, مستحق, مطلوب, مطالب, سداد, تسديد, دفع, واجب, پرداخت'],
+  ],
+  identifier: [
+    ['other_number', 'tax, vat, phone, mobile, serial, ضريب, هاتف, جوال, تسلسل, مسلسل, تلفن, سریال'],
+    ['passport_number', 'passport, جواز, گذرنامه'],
+    ['licence_number', 'licen, رخص, گواهی'],
+    ['policy_number', 'policy, insurance, وثيق, بوليص, تأمين, بیمه'],
+    ['account_number', 'account, subscri, customer, client, حساب, اشتراك, مشترك, عميل, مشتری'],
+    ['invoice_number', 'invoice, bill, فاتور, فاکتور, صورتحساب'],
+    ['contract_number', 'contract, agreement, lease, عقد, اتفاق, قرارداد'],
+    ['id_number', 'identi, civil, national, personal, هوي, مدني, شخصي, ملی'],
+  ],
+};
+
+const KEYWORD_PATTERNS = Object.entries(KEYWORD_STEMS).flatMap(([kind, entries]) =>
+  entries.map(([role, stems]) => ({
+    kind,
+    role,
+    pattern: new RegExp(`(?<![a-z])(?:${createAlternation(expandPhrases(stems))})`),
+  })),
+);
+
+/** Words of one script, up to a number or a punctuation mark that ends a label. */
+const WORD_RUN = /[a-z]+(?:[ .'/-]{1,2}[a-z]+)*|[\u0621-\u06d3]+(?: [\u0621-\u06d3]+)*/g;
+/** The label of an identifier also says that it is a number. */
+const NUMBER_WORD = /\b(?:no|number|ref|reference|id|code)\b|رقم|مرجع|معرف|شماره|شناسه|كد|^ش /;
+
+function findLineKeywordLabels(line: TextLine, kind: KeywordKind): Label[] {
+  return [...line.folded.matchAll(WORD_RUN)].flatMap((match) => {
+    const [words] = match;
+    if (kind === 'identifier' && !NUMBER_WORD.test(words)) return [];
+    const role = KEYWORD_PATTERNS.find((entry) => entry.kind === kind && entry.pattern.test(words))?.role;
+    if (!role) return [];
+    return {
+      line,
+      ...getMatchRange(match),
+      role,
+      kind,
+      script: detectScript(words),
+      isQualified: true,
+      isSubordinate: false,
+    };
+  });
+}
+
+/** Returns labels that are recognized by a keyword alone. They are for values that no listed label has taken. */
+export function findKeywordLabels(lines: readonly TextLine[], kind: KeywordKind): LabelsByLine {
+  return new Map(lines.map((line) => [line, findLineKeywordLabels(line, kind)]));
+}
