@@ -20,9 +20,9 @@ const LAYOUT_RULES = `
   th, td { padding: 9px 0; border-bottom: 1px solid #E4E0D6; text-align: start; vertical-align: baseline; }
   th { width: 38%; padding-inline-end: 16px; font-weight: 400; color: #5A6663; }
   figure { margin-top: 24px; break-inside: avoid; }
-  figcaption { margin-bottom: 6px; }
+  figcaption { margin-bottom: 6px; text-align: center; }
   figcaption, .note, .origin { font-size: 12px; color: #5A6663; }
-  img { display: block; max-width: 100%; border: 1px solid #E4E0D6; border-radius: 6px; }
+  img { display: block; max-width: 100%; margin: auto; border: 1px solid #E4E0D6; border-radius: 6px; }
   .portrait { max-height: 860px; }
   .landscape { max-height: 390px; }
   .subtitle { font-weight: 600; color: #0B6B62; }

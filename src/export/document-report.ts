@@ -1,7 +1,8 @@
 import type { Language } from '../domain/language';
 import type { Locale } from '../domain/settings';
-import { type Calendar, type IsoDate, toZonedTime, type ZonedTime } from '../domain/time';
+import { toZonedTime, type ZonedTime } from '../domain/time';
 import { formatDate, formatTime } from '../i18n/format-date';
+import { formatEquivalentDates } from '../i18n/format-equivalent-dates';
 import { joinDetails } from '../i18n/join-details';
 import { getTranslator } from '../i18n/translator';
 import type { ExportedDocument, ExportedField, ExportedTask } from './exported-document';
@@ -28,16 +29,6 @@ export interface DocumentReport {
   reviewNotice: string | null;
   sections: ReportSection[];
   origin: string;
-}
-
-/** Writes `date` in the Gregorian and the printed calendar, where they differ from that of `locale`. */
-function formatEquivalentDates(date: IsoDate, printedCalendar: Calendar | null, locale: Locale): string {
-  const calendars = new Set<Calendar>(['gregorian', printedCalendar ?? 'gregorian']);
-  calendars.delete(locale.calendar);
-  return joinDetails(
-    [...calendars].map((calendar) => formatDate(date, { ...locale, calendar })),
-    locale.language,
-  );
 }
 
 function toFieldRow(

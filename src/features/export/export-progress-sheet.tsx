@@ -10,6 +10,8 @@ import { SPACING } from '../../ui/theme/tokens';
 import { exportDocuments } from '../../use-cases/export/export-documents';
 import type { ExportRequest } from '../../use-cases/export/export-job';
 import { useServices } from '../shared/services-context';
+import { useAppState } from '../shared/use-app-state';
+import { useSettings } from '../shared/use-database-query';
 
 interface ExportProgressSheetProps {
   request: ExportRequest;
@@ -22,8 +24,10 @@ interface ExportProgressSheetProps {
 export function ExportProgressSheet({ request, onFailure, onClose }: ExportProgressSheetProps) {
   const services = useServices();
   const { t } = useLocale();
+  const { appLockEnabled } = useSettings();
+  const appState = useAppState();
   const [completedCount, setCompletedCount] = useState(0);
-  const handleCompletion = useEffectEvent(onClose);
+  const closeSheet = useEffectEvent(onClose);
   const handleFailure = useEffectEvent((error: unknown) => {
     services.logger.logError('exportDocuments', error);
     services.device.playHaptic('error');
@@ -34,12 +38,17 @@ export function ExportProgressSheet({ request, onFailure, onClose }: ExportProgr
     const controller = new AbortController();
     exportDocuments(services, request, { signal: controller.signal, onProgress: setCompletedCount }).then(
       () => {
-        if (!controller.signal.aborted) handleCompletion();
+        if (!controller.signal.aborted) closeSheet();
       },
       (error: unknown) => handleFailure(error),
     );
     return () => controller.abort();
   }, [services, request]);
+
+  // The share sheet would otherwise open above the lock screen when the app returns.
+  useEffect(() => {
+    if (appLockEnabled && appState === 'background') closeSheet();
+  }, [appLockEnabled, appState]);
 
   const total = request.documentIds.length;
   const position = Math.min(Math.floor(completedCount) + 1, total);

@@ -31,7 +31,7 @@ export const ar: ArabicCatalog<typeof en> = {
     reviewNotice: 'قُرئت بعض التفاصيل آليًا ولم تُؤكَّد بعد. طابِقها مع الأصل.',
     completed: 'مكتملة',
     noDueDate: 'بلا تاريخ استحقاق',
-    page: 'الصفحة {{position}} من {{total}}',
+    page: 'صورة الصفحة {{position}} من {{total}}',
     cardImagesOmitted: 'لم تُرفق الصور لأنها تُظهر رقم بطاقة.',
     imageMissing: 'لم تكن هذه الصورة قد نُزّلت على الجهاز.',
     origin: 'صُدِّر من «{{appName}}» في {{date}}',

@@ -6,9 +6,9 @@ export const en = {
   formats: {
     text: { title: 'Share as text', description: 'The details, ready for a message' },
     pdf: { title: 'Export as PDF', description: 'Pages, summary, details and tasks' },
-    json: { title: 'Export as JSON', description: 'Data for other apps, in all three languages' },
+    json: { title: 'Export as JSON', description: 'All three languages, for other apps' },
   },
-  pdfArchiveDescription: 'One PDF for each document, in a ZIP file',
+  pdfArchiveDescription: 'One PDF each, in a ZIP file',
   cardImages: { title: 'Include card images', description: 'They show the full card number in the PDF' },
   progress: {
     title: 'Preparing your export',
@@ -29,7 +29,7 @@ export const en = {
       'Some details were read automatically and have not been confirmed. Check them against the original.',
     completed: 'Completed',
     noDueDate: 'No due date',
-    page: 'Page {{position}} of {{total}}',
+    page: 'Scanned page {{position}} of {{total}}',
     cardImagesOmitted: 'The images are left out because they show a card number.',
     imageMissing: 'This image had not been downloaded to the device.',
     origin: 'Exported from {{appName}} on {{date}}',

@@ -11,7 +11,7 @@ export const fa: PersianCatalog<typeof en> = {
     pdf: { title: 'خروجی PDF', description: 'صفحه‌ها، خلاصه، جزئیات و کارها' },
     json: { title: 'خروجی JSON', description: 'داده برای برنامه‌های دیگر، به هر سه زبان' },
   },
-  pdfArchiveDescription: 'برای هر مدرک یک PDF، همه در یک فایل ZIP',
+  pdfArchiveDescription: 'هر مدرک یک PDF، در یک فایل ZIP',
   cardImages: { title: 'همراه با تصویر کارت', description: 'شمارهٔ کامل کارت در PDF دیده می‌شود' },
   progress: {
     title: 'در حال آماده‌سازی خروجی',
@@ -31,7 +31,7 @@ export const fa: PersianCatalog<typeof en> = {
     reviewNotice: 'برخی جزئیات خودکار خوانده شده و هنوز تأیید نشده‌اند. آن‌ها را با اصل مدرک تطبیق دهید.',
     completed: 'انجام‌شده',
     noDueDate: 'بدون سررسید',
-    page: 'صفحهٔ {{position}} از {{total}}',
+    page: 'تصویر صفحهٔ {{position}} از {{total}}',
     cardImagesOmitted: 'تصویرها نیامده‌اند، چون شمارهٔ کارت در آن‌ها پیداست.',
     imageMissing: 'این تصویر هنوز روی دستگاه دانلود نشده بود.',
     origin: 'خروجی «{{appName}}» در {{date}}',
