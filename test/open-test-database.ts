@@ -14,6 +14,8 @@ const MIGRATION_DIRECTORY = path.join(__dirname, '../src/database/migrations');
 export async function openTestDatabase(fileBytes?: Uint8Array) {
   const { Database } = await initSqlJs();
   const connection = new Database(fileBytes);
+  // sql.js otherwise journals and locks through its emulated file system.
+  connection.run('pragma journal_mode = memory; pragma locking_mode = exclusive');
   const database = drizzle(connection);
   migrate(database, { migrationsFolder: MIGRATION_DIRECTORY });
   database.run(sql`pragma foreign_keys = on`);
