@@ -5,6 +5,7 @@ import {
 import type { ChangeEvent } from '../../src/database/database';
 import { getRecordTable } from '../../src/database/queries/records';
 import { listOutboxIds } from '../../src/database/queries/sync-outbox';
+import { writeRecords } from '../../src/database/write-records';
 import { createEventEmitter } from '../../src/domain/event-emitter';
 import { RECORD_TYPES } from '../../src/domain/records';
 import { startImageCleanup } from '../../src/use-cases/images/start-image-cleanup';
@@ -79,4 +80,27 @@ export function readLibrary(device: TestServices) {
 
 export function listQueuedIds({ database }: TestServices): string[] {
   return RECORD_TYPES.flatMap((type) => listOutboxIds(database, type));
+}
+
+export function saveRecord(device: TestServices, type, record) {
+  return writeRecords(device, (writer) => writer.saveRecord(type, record));
+}
+
+export function deleteRecord(device: TestServices, type, id: string): void {
+  writeRecords(device, (writer) => writer.deleteRecord(type, id));
+}
+
+/** Calls `action` once, just before the server handles the next request named `requestName`. */
+export function interceptNextRequest(
+  { cloudStore }: TestServices,
+  requestName: string,
+  action: () => unknown,
+): void {
+  cloudStore.transport = async (send, name) => {
+    if (name === requestName) {
+      cloudStore.resetTransport();
+      await action();
+    }
+    return send();
+  };
 }

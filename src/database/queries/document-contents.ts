@@ -1,9 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Document } from '../../domain/document';
 import type { ExtractedField } from '../../domain/extracted-field';
 import type { PageImage } from '../../domain/page-image';
 import type { Task } from '../../domain/task';
+import { cacheStatement } from '../cache-statement';
 import type { Database } from '../database';
 import { extractedFields } from '../schema/extracted-fields';
 import { pageImages } from '../schema/page-images';
@@ -18,31 +19,45 @@ export interface DocumentContents {
   tasks: Task[];
 }
 
-export function listPages(database: Database, documentId: string): PageImage[] {
-  return database
+const prepareListPages = cacheStatement((database) =>
+  database
     .select()
     .from(pageImages)
-    .where(and(eq(pageImages.documentId, documentId), eq(pageImages.deleted, false)))
+    .where(and(eq(pageImages.documentId, sql.placeholder('documentId')), eq(pageImages.deleted, false)))
     .orderBy(pageImages.order, pageImages.id)
-    .all();
+    .prepare(),
+);
+
+export function listPages(database: Database, documentId: string): PageImage[] {
+  return prepareListPages(database).all({ documentId });
 }
 
-export function listFields(database: Database, documentId: string): ExtractedField[] {
-  return database
+const prepareListFields = cacheStatement((database) =>
+  database
     .select()
     .from(extractedFields)
-    .where(and(eq(extractedFields.documentId, documentId), eq(extractedFields.deleted, false)))
+    .where(
+      and(eq(extractedFields.documentId, sql.placeholder('documentId')), eq(extractedFields.deleted, false)),
+    )
     .orderBy(extractedFields.order, extractedFields.id)
-    .all();
+    .prepare(),
+);
+
+export function listFields(database: Database, documentId: string): ExtractedField[] {
+  return prepareListFields(database).all({ documentId });
 }
 
-export function listDocumentTasks(database: Database, documentId: string): Task[] {
-  return database
+const prepareListDocumentTasks = cacheStatement((database) =>
+  database
     .select()
     .from(tasks)
-    .where(and(eq(tasks.documentId, documentId), eq(tasks.deleted, false)))
+    .where(and(eq(tasks.documentId, sql.placeholder('documentId')), eq(tasks.deleted, false)))
     .orderBy(tasks.createdAt, tasks.dueDate, tasks.id)
-    .all();
+    .prepare(),
+);
+
+export function listDocumentTasks(database: Database, documentId: string): Task[] {
+  return prepareListDocumentTasks(database).all({ documentId });
 }
 
 export function findDocumentContents(database: Database, documentId: string): DocumentContents | null {

@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { RecordByType, RecordType } from '../../domain/records';
+import { cacheStatement } from '../cache-statement';
 import type { Database } from '../database';
 import { documents } from '../schema/documents';
 import { extractedFields } from '../schema/extracted-fields';
@@ -18,14 +19,31 @@ export function getRecordTable(type: RecordType): (typeof RECORD_TABLES)[RecordT
   return RECORD_TABLES[type];
 }
 
+function cacheFindStatement(type: RecordType) {
+  const table = getRecordTable(type);
+  return cacheStatement((database) =>
+    database
+      .select()
+      .from(table)
+      .where(eq(table.id, sql.placeholder('id')))
+      .prepare(),
+  );
+}
+
+const PREPARE_FIND = {
+  Document: cacheFindStatement('Document'),
+  PageImage: cacheFindStatement('PageImage'),
+  ExtractedField: cacheFindStatement('ExtractedField'),
+  Task: cacheFindStatement('Task'),
+};
+
 /** Returns the row `id`, which may be a tombstone. */
 export function findRecord<Type extends RecordType>(
   database: Database,
   type: Type,
   id: string,
 ): RecordByType[Type] | null {
-  const table = getRecordTable(type);
-  const row = database.select().from(table).where(eq(table.id, id)).get();
+  const row = PREPARE_FIND[type](database).get({ id });
   // `RECORD_TABLES` is checked against `RecordByType`, but drizzle cannot infer a row type from a generic table.
   return (row ?? null) as RecordByType[Type] | null;
 }

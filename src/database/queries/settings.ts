@@ -1,9 +1,12 @@
 import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings';
+import { cacheStatement } from '../cache-statement';
 import type { Database, DatabaseServices } from '../database';
 import { settings } from '../schema/settings';
 
+const prepareSelect = cacheStatement((database) => database.select().from(settings).prepare());
+
 export function getSettings(database: Database): Settings {
-  return database.select().from(settings).get() ?? DEFAULT_SETTINGS;
+  return prepareSelect(database).get() ?? DEFAULT_SETTINGS;
 }
 
 export function updateSettings({ database, changes }: DatabaseServices, patch: Partial<Settings>): void {

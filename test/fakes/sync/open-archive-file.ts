@@ -17,6 +17,7 @@ export async function openArchiveFile(fileSystem: InMemoryFileSystem, uri: strin
   writeFileSync(filePath, initialBytes);
 
   const database = new Database(':memory:');
+  database.pragma('cipher_log_level = none');
   const connection: SqlConnection = {
     async getAllAsync(source, parameters) {
       const statement = database.prepare(source);
