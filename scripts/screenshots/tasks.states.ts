@@ -38,7 +38,11 @@ defineState('tasks-undo', {
 
 defineState('tasks-selected', {
   url: '/tasks?samples',
-  reach: (page, t) => page.getByText(t('tasks.row.inDays', { count: 3 })).click(),
+  async reach(page, t) {
+    await page.setViewportSize({ width: 1080, height: 844 });
+    await page.getByText(t('tasks.noSelection.title')).waitFor();
+    await page.getByText(t('tasks.row.inDays', { count: 3 })).click();
+  },
 });
 
 defineState('tasks-renewal-offer', {

@@ -2,18 +2,40 @@ import { and, asc, sql } from 'drizzle-orm';
 
 import type { Task } from '../../domain/task';
 import { MS_PER_DAY, MS_PER_MINUTE, type Timestamp, type ZonedTime } from '../../domain/time';
+import { cacheStatement } from '../cache-statement';
 import type { Database } from '../database';
 import { tasks } from '../schema/tasks';
-import { estimateDeadline, IS_OPEN_TASK } from './task-conditions';
+import { ESTIMATED_DEADLINE, getTimeParameters, IS_OPEN_TASK } from './task-conditions';
 
 /** From 09:00 to the end of the day, plus the largest daylight saving change. */
 const ALL_DAY_MARGIN_MIN = (15 + 2) * 60;
 
-export interface ReminderCandidate {
+interface ReminderCandidate {
   task: Task;
   /** No reminder of `task` or of its later occurrences is earlier than this. */
   lowerBound: Timestamp;
 }
+
+const getCandidateStatement = cacheStatement((database) => {
+  const windowStart = sql.placeholder('windowStart');
+  const isSnoozed = sql`${tasks.snoozedUntil} > ${windowStart}`;
+  const maxOffsetMin = sql`max(${tasks.remindOffsetMin},
+    (select coalesce(max(value), 0) from json_each(${tasks.earlyReminderOffsetsMin})))`;
+  const lowerBound = sql<Timestamp>`iif(${isSnoozed}, 0,
+    ${ESTIMATED_DEADLINE} - (${maxOffsetMin} + ${ALL_DAY_MARGIN_MIN}) * ${MS_PER_MINUTE})`.as('lower_bound');
+  return database
+    .select({ task: tasks, lowerBound })
+    .from(tasks)
+    .where(
+      and(
+        IS_OPEN_TASK,
+        sql`(${ESTIMATED_DEADLINE} > ${windowStart} or ${tasks.repeatRule} is not null or ${isSnoozed})`,
+      ),
+    )
+    .orderBy(asc(lowerBound))
+    .limit(sql.placeholder('limit'))
+    .prepare();
+});
 
 /** Returns, by `lowerBound`, the first `limit` open tasks that can have a reminder from one day before `now` on. */
 export function listReminderCandidates(
@@ -21,23 +43,9 @@ export function listReminderCandidates(
   now: ZonedTime,
   limit: number,
 ): ReminderCandidate[] {
-  const windowStart = now.timestamp - MS_PER_DAY;
-  const deadline = estimateDeadline(now);
-  const isSnoozed = sql`${tasks.snoozedUntil} > ${windowStart}`;
-  const maxOffsetMin = sql`max(${tasks.remindOffsetMin},
-    (select coalesce(max(value), 0) from json_each(${tasks.earlyReminderOffsetsMin})))`;
-  const lowerBound = sql<Timestamp>`iif(${isSnoozed}, 0,
-    ${deadline} - (${maxOffsetMin} + ${ALL_DAY_MARGIN_MIN}) * ${MS_PER_MINUTE})`.as('lower_bound');
-  return database
-    .select({ task: tasks, lowerBound })
-    .from(tasks)
-    .where(
-      and(
-        IS_OPEN_TASK,
-        sql`(${deadline} > ${windowStart} or ${tasks.repeatRule} is not null or ${isSnoozed})`,
-      ),
-    )
-    .orderBy(asc(lowerBound))
-    .limit(limit)
-    .all();
+  return getCandidateStatement(database).all({
+    ...getTimeParameters(now),
+    windowStart: now.timestamp - MS_PER_DAY,
+    limit,
+  });
 }

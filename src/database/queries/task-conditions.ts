@@ -2,7 +2,7 @@
 import { type SQL, sql } from 'drizzle-orm';
 
 import { DUE_SOON_DAY_COUNT, type TaskFilter } from '../../domain/task-state';
-import { addDays, MS_PER_DAY, MS_PER_MINUTE, type Timestamp, type ZonedTime } from '../../domain/time';
+import { addDays, MS_PER_DAY, MS_PER_MINUTE, type ZonedTime } from '../../domain/time';
 import { documents } from '../schema/documents';
 import { tasks } from '../schema/tasks';
 
@@ -15,24 +15,38 @@ export const IS_OPEN_TASK = sql`${tasks.deleted} = 0 and ${tasks.completedAt} is
 
 export const IS_COMPLETED_TASK = sql`${tasks.deleted} = 0 and ${tasks.completedAt} is not null`;
 
-/** Returns the condition that each filter adds to `IS_OPEN_TASK` at `now`. */
-export function createDeadlineConditions(now: ZonedTime): Record<Exclude<TaskFilter, 'completed'>, SQL> {
+/** Returns the values of the placeholders in `DEADLINE_CONDITIONS` and `ESTIMATED_DEADLINE`. */
+export function getTimeParameters({ date, hour, minute, timestamp }: ZonedTime) {
+  const localMinutes = Date.parse(date) / MS_PER_MINUTE + hour * 60 + minute;
   return {
-    open: sql`true`,
-    late: sql`(${dueDate} < ${now.date} or ${dueAt} < ${now.timestamp})`,
-    due_soon: sql`(${dueDate} between ${now.date} and ${addDays(now.date, DUE_SOON_DAY_COUNT)}
-      or ${dueAt} between ${now.timestamp} and ${now.timestamp + DUE_SOON_DAY_COUNT * MS_PER_DAY})`,
-    upcoming: sql`(${dueDate} >= ${now.date} or ${dueAt} >= ${now.timestamp})`,
-    undated: sql`(${dueDate} is null and ${dueAt} is null)`,
+    today: date,
+    now: timestamp,
+    dueSoonEndDate: addDays(date, DUE_SOON_DAY_COUNT),
+    dueSoonEndTime: timestamp + DUE_SOON_DAY_COUNT * MS_PER_DAY,
+    utcOffsetMs: (localMinutes - Math.floor(timestamp / MS_PER_MINUTE)) * MS_PER_MINUTE,
   };
 }
 
-/**
- * Returns the last instant before a task is late. An all-day task takes the UTC offset of `now`, so its value is
- * off by the size of any daylight saving change in between.
- */
-export function estimateDeadline(now: ZonedTime): SQL<Timestamp | null> {
-  const localMinutes = Date.parse(now.date) / MS_PER_MINUTE + now.hour * 60 + now.minute;
-  const utcOffsetMs = (localMinutes - Math.floor(now.timestamp / MS_PER_MINUTE)) * MS_PER_MINUTE;
-  return sql`coalesce(${dueAt}, unixepoch(${dueDate}) * 1000 + ${MS_PER_DAY - 1 - utcOffsetMs})`;
+function createPlaceholder(name: keyof ReturnType<typeof getTimeParameters>) {
+  return sql.placeholder(name);
 }
+
+const today = createPlaceholder('today');
+const now = createPlaceholder('now');
+
+/** The condition that each filter adds to `IS_OPEN_TASK`. */
+export const DEADLINE_CONDITIONS: Record<Exclude<TaskFilter, 'completed'>, SQL> = {
+  open: sql`true`,
+  late: sql`(${dueDate} < ${today} or ${dueAt} < ${now})`,
+  due_soon: sql`(${dueDate} between ${today} and ${createPlaceholder('dueSoonEndDate')}
+    or ${dueAt} between ${now} and ${createPlaceholder('dueSoonEndTime')})`,
+  upcoming: sql`(${dueDate} >= ${today} or ${dueAt} >= ${now})`,
+  undated: sql`(${dueDate} is null and ${dueAt} is null)`,
+};
+
+/**
+ * The last instant before a task is late. An all-day task takes the current UTC offset, so its value is off by the
+ * size of any daylight saving change in between.
+ */
+export const ESTIMATED_DEADLINE = sql`coalesce(${dueAt},
+  unixepoch(${dueDate}) * 1000 + ${MS_PER_DAY - 1} - ${createPlaceholder('utcOffsetMs')})`;

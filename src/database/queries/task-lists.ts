@@ -1,17 +1,19 @@
-import { and, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/sqlite-core';
+import { count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Task } from '../../domain/task';
 import type { TaskFilter } from '../../domain/task-state';
 import type { ZonedTime } from '../../domain/time';
 import type { Trilingual } from '../../domain/trilingual';
+import { cacheStatement } from '../cache-statement';
 import type { Database } from '../database';
 import { documents } from '../schema/documents';
 import { extractedFields } from '../schema/extracted-fields';
 import { tasks } from '../schema/tasks';
 import {
-  createDeadlineConditions,
-  estimateDeadline,
+  DEADLINE_CONDITIONS,
+  ESTIMATED_DEADLINE,
+  getTimeParameters,
   IS_COMPLETED_TASK,
   IS_OPEN_TASK,
 } from './task-conditions';
@@ -66,32 +68,63 @@ function selectItems(database: Database) {
     .leftJoin(amountField, IS_AMOUNT_TO_PAY);
 }
 
-export function countTasks(database: Database, now: ZonedTime): TaskCounts {
-  const conditions = createDeadlineConditions(now);
-  const countWhere = (condition: SQL) => sql<number>`count(*) filter (where ${condition})`;
-  const openCounts = database
+function countWhere(condition: SQL): SQL<number> {
+  return sql`count(*) filter (where ${condition})`;
+}
+
+const getCountStatement = cacheStatement((database) =>
+  database
     .select({
       open: count(),
-      late: countWhere(conditions.late),
-      due_soon: countWhere(conditions.due_soon),
-      upcoming: countWhere(conditions.upcoming),
-      undated: countWhere(conditions.undated),
+      late: countWhere(DEADLINE_CONDITIONS.late),
+      due_soon: countWhere(DEADLINE_CONDITIONS.due_soon),
+      upcoming: countWhere(DEADLINE_CONDITIONS.upcoming),
+      undated: countWhere(DEADLINE_CONDITIONS.undated),
+      completed: sql<number>`(select count(*) from ${tasks} where ${IS_COMPLETED_TASK})`,
     })
     .from(tasks)
     .where(IS_OPEN_TASK)
-    .get();
-  const completedCount = database.select({ completed: count() }).from(tasks).where(IS_COMPLETED_TASK).get();
-  return {
-    open: 0,
-    late: 0,
-    due_soon: 0,
-    upcoming: 0,
-    undated: 0,
-    completed: 0,
-    ...openCounts,
-    ...completedCount,
-  };
+    .prepare(),
+);
+
+export function countTasks(database: Database, now: ZonedTime): TaskCounts {
+  const counts = getCountStatement(database).get(getTimeParameters(now));
+  if (!counts) throw new Error('An aggregate query must return one row');
+  return counts;
 }
+
+function cacheListStatement(condition: SQL, order: (SQL | SQLiteColumn)[]) {
+  return cacheStatement((database) => {
+    // The ids come from the index alone, so the joins run only for the returned rows.
+    const ids = database
+      .select({ id: tasks.id })
+      .from(tasks)
+      .where(condition)
+      .orderBy(...order)
+      .limit(sql.placeholder('limit'));
+    return selectItems(database)
+      .where(inArray(tasks.id, ids))
+      .orderBy(...order)
+      .prepare();
+  });
+}
+
+function cacheOpenListStatement(condition: SQL) {
+  return cacheListStatement(sql`${IS_OPEN_TASK} and ${condition}`, [
+    sql`${ESTIMATED_DEADLINE} nulls last`,
+    tasks.createdAt,
+    tasks.id,
+  ]);
+}
+
+const LIST_STATEMENTS = {
+  open: cacheOpenListStatement(DEADLINE_CONDITIONS.open),
+  late: cacheOpenListStatement(DEADLINE_CONDITIONS.late),
+  due_soon: cacheOpenListStatement(DEADLINE_CONDITIONS.due_soon),
+  upcoming: cacheOpenListStatement(DEADLINE_CONDITIONS.upcoming),
+  undated: cacheOpenListStatement(DEADLINE_CONDITIONS.undated),
+  completed: cacheListStatement(IS_COMPLETED_TASK, [desc(tasks.completedAt), tasks.id]),
+};
 
 /** Returns the first `limit` tasks of `filter`: by deadline with the undated last, or the latest completed first. */
 export function listTasks(
@@ -100,24 +133,7 @@ export function listTasks(
   now: ZonedTime,
   limit: number,
 ): TaskListItem[] {
-  const isCompleted = filter === 'completed';
-  const condition = isCompleted
-    ? IS_COMPLETED_TASK
-    : and(IS_OPEN_TASK, createDeadlineConditions(now)[filter]);
-  const order = isCompleted
-    ? [desc(tasks.completedAt), tasks.id]
-    : [sql`${estimateDeadline(now)} nulls last`, tasks.createdAt, tasks.id];
-  // The ids come from the index alone, so the joins run only for the returned rows.
-  const ids = database
-    .select({ id: tasks.id })
-    .from(tasks)
-    .where(condition)
-    .orderBy(...order)
-    .limit(limit);
-  return selectItems(database)
-    .where(inArray(tasks.id, ids))
-    .orderBy(...order)
-    .all();
+  return LIST_STATEMENTS[filter](database).all({ ...getTimeParameters(now), limit });
 }
 
 /** Returns the open task with the earliest deadline that has not passed. */
@@ -125,7 +141,13 @@ export function findNextTask(database: Database, now: ZonedTime): TaskListItem |
   return listTasks(database, 'upcoming', now, 1)[0] ?? null;
 }
 
+const getItemsStatement = cacheStatement((database) =>
+  selectItems(database)
+    .where(sql`${tasks.id} in (select value from json_each(${sql.placeholder('idsJson')}))`)
+    .prepare(),
+);
+
 export function getTaskItemsById(database: Database, taskIds: string[]): Map<string, TaskListItem> {
-  const items = selectItems(database).where(inArray(tasks.id, taskIds)).all();
+  const items = getItemsStatement(database).all({ idsJson: JSON.stringify(taskIds) });
   return new Map(items.map((item) => [item.id, item]));
 }

@@ -1,9 +1,10 @@
 import { and, type SQL, sql } from 'drizzle-orm';
 
 import type { ZonedTime } from '../../domain/time';
+import { cacheStatement } from '../cache-statement';
 import type { Database } from '../database';
 import { tasks } from '../schema/tasks';
-import { createDeadlineConditions, IS_OPEN_TASK } from './task-conditions';
+import { DEADLINE_CONDITIONS, getTimeParameters, IS_OPEN_TASK } from './task-conditions';
 
 /** One entry a task, in no particular order. */
 interface UpcomingDeadlines {
@@ -20,14 +21,19 @@ function collectIntegers(value: SQL): SQL<number[]> {
   );
 }
 
-export function listUpcomingDeadlines(database: Database, now: ZonedTime): UpcomingDeadlines {
-  const deadlines = database
+const getDeadlineStatement = cacheStatement((database) =>
+  database
     .select({
       dueEpochDays: collectIntegers(sql`unixepoch(${tasks.dueDate}) / 86400`),
       dueEpochSeconds: collectIntegers(sql`${tasks.dueAt} / 1000`),
     })
     .from(tasks)
-    .where(and(IS_OPEN_TASK, createDeadlineConditions(now).upcoming))
-    .get();
-  return deadlines ?? { dueEpochDays: [], dueEpochSeconds: [] };
+    .where(and(IS_OPEN_TASK, DEADLINE_CONDITIONS.upcoming))
+    .prepare(),
+);
+
+export function listUpcomingDeadlines(database: Database, now: ZonedTime): UpcomingDeadlines {
+  return (
+    getDeadlineStatement(database).get(getTimeParameters(now)) ?? { dueEpochDays: [], dueEpochSeconds: [] }
+  );
 }

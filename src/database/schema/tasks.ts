@@ -27,7 +27,7 @@ export const tasks = sqliteTable(
     createdAt: integer('created_at').notNull(),
   },
   (table) => [
-    index('tasks_document').on(table.documentId),
+    index('tasks_document').on(table.documentId, table.deleted),
     // Covers the counts and the order of every list.
     index('tasks_state').on(
       table.deleted,

@@ -7,7 +7,7 @@ import { EMPTY_STATE_ICON_SIZE, EmptyState } from '../../ui/feedback/empty-state
 import { IconTile } from '../../ui/icon-tile';
 import { Screen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
-import { ConfirmationSheet } from '../../ui/overlays/confirmation-sheet';
+import { DiscardSheet } from '../shared/discard-prompt';
 import { useDatabaseQuery } from '../shared/use-database-query';
 import { TaskForm } from './task-form';
 
@@ -62,12 +62,7 @@ export function useTaskEditorPane(): TaskEditorPane {
         </Screen>
       )}
       {blockedChange && (
-        <ConfirmationSheet
-          title={t('common.discardEdits.title')}
-          message={t('common.discardEdits.message')}
-          confirmLabel={t('common.discardEdits.confirm')}
-          cancelLabel={t('common.discardEdits.cancel')}
-          isDestructive
+        <DiscardSheet
           onConfirm={() => {
             setSelection(blockedChange.selection);
             setBlockedChange(null);

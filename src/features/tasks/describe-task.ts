@@ -2,10 +2,10 @@ import type { TaskListItem } from '../../database/queries/task-lists';
 import type { Locale } from '../../domain/settings';
 import { getLocalDueDate, getTaskState, isDueSoon } from '../../domain/task-state';
 import { countDaysBetween, type IsoDate, toZonedTime, type ZonedTime } from '../../domain/time';
-import { getText } from '../../domain/trilingual';
 import { formatAmount } from '../../i18n/format-amount';
 import { formatShortDate, formatTime } from '../../i18n/format-date';
 import { joinDetails } from '../../i18n/join-details';
+import { nameDocument } from '../../i18n/name-document';
 import { getTranslator, type Translate } from '../../i18n/translator';
 import type { Tone } from '../../ui/theme/tokens';
 
@@ -47,11 +47,11 @@ function describeUrgency(
 export function describeTask(task: TaskListItem, locale: Locale, now: ZonedTime): TaskDescription {
   const { language } = locale;
   const t = getTranslator(language);
-  const subject =
-    task.amountMinor === null
-      ? [task.documentTitle && getText(task.documentTitle, language), task.personName]
-      : [formatAmount(task.amountMinor, task.currency, language)];
-  const formatDetails = (...deadline: (string | null)[]) => joinDetails([...subject, ...deadline], language);
+  const { kind, owner } = nameDocument(task.documentTitle, task.personName, language);
+  const amount = task.amountMinor === null ? null : formatAmount(task.amountMinor, task.currency, language);
+  const repeatLabel = task.isRepeating ? t('tasks.row.repeats') : null;
+  const formatDetails = (...deadline: (string | null)[]) =>
+    joinDetails([kind, amount ?? owner, ...deadline, repeatLabel], language);
 
   const dueDate = getLocalDueDate(task, now.timeZone);
   if (dueDate === null) return { details: formatDetails(), badge: null };

@@ -52,8 +52,8 @@ export function SwipeRow({ startAction, endAction, testID, children }: SwipeRowP
     })
     .onFinalize(() => offset.set(withTiming(0, { duration: MOTION_DURATION_MS })));
 
-  const startStyle = useAnimatedStyle(() => ({ opacity: offset.get() > 0 ? 1 : 0 }));
-  const endStyle = useAnimatedStyle(() => ({ opacity: offset.get() < 0 ? 1 : 0 }));
+  const startStyle = useAnimatedStyle(() => ({ width: Math.max(offset.get(), 0) }));
+  const endStyle = useAnimatedStyle(() => ({ width: Math.max(-offset.get(), 0) }));
   const contentStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() * directionSign }],
   }));
@@ -62,13 +62,13 @@ export function SwipeRow({ startAction, endAction, testID, children }: SwipeRowP
     <View>
       <Animated.View
         aria-hidden
-        style={[styles.startLayer, { backgroundColor: colors[startAction.color] }, startStyle]}
+        style={[styles.layer, { start: 0, backgroundColor: colors[startAction.color] }, startStyle]}
       >
         <ActionLabel {...startAction} />
       </Animated.View>
       <Animated.View
         aria-hidden
-        style={[styles.endLayer, { backgroundColor: colors[endAction.color] }, endStyle]}
+        style={[styles.layer, { end: 0, backgroundColor: colors[endAction.color] }, endStyle]}
       >
         <ActionLabel {...endAction} />
       </Animated.View>
@@ -91,7 +91,13 @@ function ActionLabel({ label, icon }: SwipeAction) {
 }
 
 const styles = StyleSheet.create({
-  startLayer: { ...StyleSheet.absoluteFill, alignItems: 'flex-start', justifyContent: 'center' },
-  endLayer: { ...StyleSheet.absoluteFill, alignItems: 'flex-end', justifyContent: 'center' },
+  layer: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
   action: { width: ACTION_WIDTH, alignItems: 'center', paddingHorizontal: SPACING.xs },
 });

@@ -27,7 +27,7 @@ export function TaskCheckbox({ label, isChecked, onPress }: TaskCheckboxProps) {
     >
       {({ pressed }) =>
         isChecked === pressed ? (
-          <View style={[styles.circle, { borderColor: colors.textSecondary }]} />
+          <View style={[styles.circle, styles.unchecked, { borderColor: colors.textSecondary }]} />
         ) : (
           <View style={[styles.circle, { borderColor: colors.accent, backgroundColor: colors.accent }]}>
             <Icon icon={Check} size={15} color="onAccent" strokeWidth={3} />
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
-    borderWidth: 1.5,
+    borderWidth: 2,
   },
+  unchecked: { opacity: 0.75 },
 });

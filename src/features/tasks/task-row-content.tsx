@@ -1,4 +1,3 @@
-import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type AccessibilityProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -7,15 +6,14 @@ import type { ZonedTime } from '../../domain/time';
 import { getText } from '../../domain/trilingual';
 import { Touchable } from '../../ui/controls/touchable';
 import { Badge } from '../../ui/feedback/badge';
-import { Icon } from '../../ui/icon';
 import { useLocale } from '../../ui/locale-scope';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/tokens';
 import { describeTask } from './describe-task';
 import { TaskCheckbox } from './task-checkbox';
 
-/** With less room than this for the text at its normal size, the badge wraps beneath it. */
-const MIN_TEXT_WIDTH = 132;
+/** With less room than this for the title at its normal size, the badge wraps beneath it. */
+const MIN_TITLE_WIDTH = 112;
 
 interface TaskRowContentProps extends Pick<
   AccessibilityProps,
@@ -44,37 +42,27 @@ export function TaskRowContent({
   const description = describeTask(task, locale, now);
   const secondLine = details ?? description.details;
   const isCompleted = task.completedAt !== null;
-  const spokenParts = [
-    title,
-    secondLine,
-    description.badge?.label,
-    task.isRepeating && t('tasks.row.repeats'),
-  ];
 
   return (
     <View style={styles.row}>
       <TaskCheckbox label={t('tasks.row.markDone', { title })} isChecked={isCompleted} onPress={onToggle} />
-      <Touchable
-        {...accessibilityProps}
-        aria-label={spokenParts.filter(Boolean).join(', ')}
-        onPress={() => onOpen()}
-        style={styles.content}
-      >
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <Text variant="rowTitle" color={isCompleted ? 'textSecondary' : 'text'}>
+      <Touchable {...accessibilityProps} onPress={() => onOpen()} style={styles.content}>
+        <View style={styles.firstLine}>
+          <Text
+            variant="rowTitle"
+            color={isCompleted ? 'textSecondary' : 'text'}
+            style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+          >
             {title}
           </Text>
-          {secondLine !== '' && (
-            <View style={styles.secondLine}>
-              {task.isRepeating && <Icon icon={Repeat} size={13} color="textSecondary" />}
-              <Text variant="caption" color="textSecondary" style={styles.text}>
-                {secondLine}
-              </Text>
-            </View>
+          {description.badge && (
+            <Badge {...description.badge} icon={task.isDateUnconfirmed ? TriangleAlert : undefined} />
           )}
         </View>
-        {description.badge && (
-          <Badge {...description.badge} icon={task.isDateUnconfirmed ? TriangleAlert : undefined} />
+        {secondLine !== '' && (
+          <Text variant="caption" color="textSecondary">
+            {secondLine}
+          </Text>
         )}
       </Touchable>
     </View>
@@ -85,16 +73,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   content: {
     flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
+    justifyContent: 'center',
     minHeight: 56,
     paddingEnd: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
-  secondLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  firstLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

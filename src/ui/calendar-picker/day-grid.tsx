@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: 'transparent',
   },
 });

@@ -9,6 +9,7 @@ import { isolateGroupedNumbers } from '../../i18n/bidi';
 import { formatAmount } from '../../i18n/format-amount';
 import { formatShortDate, formatTime } from '../../i18n/format-date';
 import { joinDetails } from '../../i18n/join-details';
+import { nameDocument } from '../../i18n/name-document';
 import { getTranslator } from '../../i18n/translator';
 
 /** Describes the deadline as seen from the moment at which the reminder fires. */
@@ -47,9 +48,8 @@ export function describeReminder(
   timeZone: string,
 ): { title: string; body: string } {
   const { language } = locale;
-  const documentName = maskIdentifiers(
-    joinDetails([item.documentTitle && getText(item.documentTitle, language), item.personName], language),
-  );
+  const { kind, owner } = nameDocument(item.documentTitle, item.personName, language);
+  const documentName = maskIdentifiers(joinDetails([kind, owner], language));
   const amount =
     item.amountMinor !== null && reminder.task.suggested
       ? formatAmount(item.amountMinor, item.currency, language)

@@ -1,13 +1,14 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import FileSearch from 'lucide-react-native/icons/file-search';
 import { useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import type { Document } from '../../../domain/document';
 import type { TaskInput } from '../../../domain/task-input';
-import { getText } from '../../../domain/trilingual';
 import { joinDetails } from '../../../i18n/join-details';
-import { Button } from '../../../ui/controls/button';
+import { nameDocument } from '../../../i18n/name-document';
+import { IconButton } from '../../../ui/controls/icon-button';
 import { Touchable } from '../../../ui/controls/touchable';
 import { Icon } from '../../../ui/icon';
 import { useLocale } from '../../../ui/locale-scope';
@@ -26,33 +27,34 @@ export function DocumentField({ control, document, onOpenDocument }: DocumentFie
   const { t, language } = useLocale();
   const { value: documentId, onChange: setDocumentId } = useController({ control, name: 'documentId' }).field;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const name = document && nameDocument(document.title, document.personName, language);
 
   return (
     <View style={styles.row}>
       <Touchable onPress={() => setIsPickerOpen(true)} style={styles.picker}>
-        <Text variant="caption" color="textSecondary">
-          {t('tasks.editor.document')}
-        </Text>
-        <View style={styles.value}>
-          {document ? (
-            <Text variant="value" style={styles.name}>
-              {joinDetails([getText(document.title, language), document.personName], language)}
-            </Text>
+        <View style={styles.text}>
+          <Text variant="caption" color="textSecondary">
+            {t('tasks.editor.document')}
+          </Text>
+          {name ? (
+            <Text variant="value">{joinDetails([name.kind, name.owner], language)}</Text>
           ) : (
             <Text variant="value" weight="regular" color="textSecondary">
               {t('tasks.editor.noDocument')}
             </Text>
           )}
-          <Icon icon={ChevronsUpDown} size={16} color="textSecondary" />
         </View>
+        <Icon icon={ChevronsUpDown} size={18} color="textSecondary" />
       </Touchable>
       {document && (
-        <Button
-          label={t('tasks.editor.viewDocument')}
-          variant="plain"
-          isCompact
-          onPress={() => onOpenDocument(document.id)}
-        />
+        <View style={styles.openButton}>
+          <IconButton
+            icon={FileSearch}
+            label={t('tasks.editor.viewDocument')}
+            variant="accent"
+            onPress={() => onOpenDocument(document.id)}
+          />
+        </View>
       )}
       {isPickerOpen && (
         <DocumentPickerSheet
@@ -67,7 +69,14 @@ export function DocumentField({ control, document, onOpenDocument }: DocumentFie
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  picker: { flex: 1, paddingStart: SPACING.lg, paddingVertical: SPACING.md },
-  value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  name: { flexShrink: 1 },
+  picker: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+  openButton: { marginStart: -SPACING.md, marginEnd: SPACING.xs },
 });
