@@ -10,6 +10,7 @@ import type { CaptureSession } from '../../use-cases/capture/capture-session';
 import type { CapturedPage } from '../../use-cases/capture/captured-page';
 import { cropPage } from '../../use-cases/capture/crop-page';
 import { editPage } from '../../use-cases/capture/edit-page';
+import { openCornerEditor } from '../../use-cases/capture/open-corner-editor';
 import { receiveCameraPhoto } from '../../use-cases/capture/receive-camera-photo';
 import { receiveFiles } from '../../use-cases/capture/receive-files';
 import { goBack } from '../shared/go-back';
@@ -29,7 +30,7 @@ export type CaptureFlow = ReturnType<typeof useCaptureFlow>;
 export function useCaptureFlow({ session, startsInCamera, onFinish }: CaptureFlowOptions) {
   const services = useServices();
   const { t } = useLocale();
-  const { runOperation, ...operationState } = useCaptureOperations();
+  const { runOperation, finish, isFinishing, ...operationState } = useCaptureOperations(onFinish);
   const { pages, editedPage } = useSyncExternalStore(session.subscribe, session.getState);
   const [step, setStep] = useState<'overview' | 'camera' | 'preparing'>(
     startsInCamera ? 'camera' : 'overview',
@@ -55,7 +56,7 @@ export function useCaptureFlow({ session, startsInCamera, onFinish }: CaptureFlo
       const { problems, isReadyToProcess } = await receiveFiles(services, session, files);
       operationState.reportProblems(problems);
       setSoleImport(session.getState().editedPage);
-      if (isReadyToProcess) await onFinish();
+      if (isReadyToProcess) finish();
     } finally {
       showOverview();
     }
@@ -81,7 +82,7 @@ export function useCaptureFlow({ session, startsInCamera, onFinish }: CaptureFlo
   async function confirmCorners(page: CapturedPage, corners: Corners): Promise<void> {
     await editPage(services, session, page, { corners });
     if (retakenPage) showOverview();
-    if (page === soleImport) await onFinish();
+    if (page === soleImport) finish();
   }
 
   const cropperLabels = {
@@ -92,7 +93,7 @@ export function useCaptureFlow({ session, startsInCamera, onFinish }: CaptureFlo
 
   return {
     ...operationState,
-    step,
+    step: isFinishing ? 'preparing' : step,
     pages,
     editedPage,
     retakenPage,
@@ -110,7 +111,7 @@ export function useCaptureFlow({ session, startsInCamera, onFinish }: CaptureFlo
       setStep('camera');
     },
 
-    editCorners: (page: CapturedPage) => runOperation(() => session.setEditedPage(page)),
+    editCorners: (page: CapturedPage) => runOperation(() => openCornerEditor(services, session, page)),
     confirmCorners: (page: CapturedPage, corners: Corners) =>
       runOperation(() => confirmCorners(page, corners)),
     cancelCorners: () => runOperation(() => session.setEditedPage(null)),
@@ -123,6 +124,6 @@ export function useCaptureFlow({ session, startsInCamera, onFinish }: CaptureFlo
     movePage: (page: CapturedPage, targetIndex: number) =>
       runOperation(() => session.movePage(page, targetIndex)),
     removePage: (page: CapturedPage) => runOperation(() => session.removePage(page.id)),
-    finish: () => runOperation(onFinish),
+    finish: () => runOperation(finish),
   };
 }

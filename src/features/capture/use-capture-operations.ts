@@ -5,7 +5,7 @@ import { useServices } from '../shared/services-context';
 import { useAction } from '../shared/use-action';
 
 /** Runs one operation at a time, and queues the problems that have a message of their own. */
-export function useCaptureOperations() {
+export function useCaptureOperations(onFinish: () => Promise<void>) {
   const { device } = useServices();
   const [problems, setProblems] = useState<CaptureProblem[]>([]);
 
@@ -14,7 +14,7 @@ export function useCaptureOperations() {
     setProblems(newProblems);
   }
 
-  const action = useAction(async (operation: () => void | Promise<void>) => {
+  async function attemptOperation(operation: () => void | Promise<void>): Promise<void> {
     try {
       await operation();
     } catch (error) {
@@ -22,9 +22,15 @@ export function useCaptureOperations() {
       if (!problem) throw error;
       reportProblems([problem]);
     }
-  });
+  }
+
+  const action = useAction(attemptOperation);
+  // An action of its own, so that a purchase at the free limit repeats only the save and not the import.
+  const finishAction = useAction(() => attemptOperation(onFinish));
 
   return {
+    finish: finishAction.run,
+    isFinishing: finishAction.isRunning,
     runOperation: action.run,
     reportProblems,
     isBusy: action.isRunning,

@@ -40,7 +40,7 @@ export function AddedPagesProcessing({
   }
 
   const { progress } = useProcessing(documentId, { addedImages, isPaused, onOutcome: handleOutcome });
-  const addedPages = addedImages.map((image) => ({ image, isBlurred: false }));
+  const addedPages = addedImages.map((image) => ({ image, isBlurred: contents.document.sensitive }));
   return (
     <>
       <ProcessingView

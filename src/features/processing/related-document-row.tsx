@@ -1,16 +1,12 @@
-import type { ReactNode } from 'react';
-
 import type { Document } from '../../domain/document';
 import { getText } from '../../domain/trilingual';
 import { IconTile } from '../../ui/icon-tile';
-import { ListRow } from '../../ui/layout/list-row';
+import { ListRow, type ListRowProps } from '../../ui/layout/list-row';
 import { useLocale } from '../../ui/locale-scope';
 import { getDocumentAppearance } from '../shared/document-appearance';
 
-interface RelatedDocumentRowProps {
+interface RelatedDocumentRowProps extends Pick<ListRowProps, 'subtitle' | 'subtitleColor'> {
   document: Document;
-  subtitle: string;
-  trailing?: ReactNode;
 }
 
 export function RelatedDocumentRow({ document, ...rowProps }: RelatedDocumentRowProps) {

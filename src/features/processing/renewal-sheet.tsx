@@ -1,8 +1,8 @@
 import { findField } from '../../analysis/document-facts';
 import { findDocumentContents } from '../../database/queries/document-contents';
 import { formatDate } from '../../i18n/format-date';
+import { joinDetails } from '../../i18n/join-details';
 import { Button } from '../../ui/controls/button';
-import { Badge, type BadgeProps } from '../../ui/feedback/badge';
 import { ListCard } from '../../ui/layout/card';
 import { useLocale } from '../../ui/locale-scope';
 import { Sheet } from '../../ui/overlays/sheet';
@@ -12,19 +12,24 @@ import { useAction } from '../shared/use-action';
 import { useDatabaseQuery } from '../shared/use-database-query';
 import { RelatedDocumentRow } from './related-document-row';
 
-function ExpiryRow({ documentId, badge }: { documentId: string; badge: BadgeProps }) {
+function ExpiryRow({ documentId, age }: { documentId: string; age: 'newer' | 'older' }) {
   const locale = useLocale();
+  const { t, language } = locale;
   const contents = useDatabaseQuery(['renewal-document', documentId], (database) =>
     findDocumentContents(database, documentId),
   );
   if (!contents) return null;
   const expiryField = findField(contents.fields, 'expiry_date');
-  const subtitle =
+  const expiryText =
     expiryField?.dateValue && expiryField.reviewReasons.length === 0
-      ? locale.t('capture.renewal.expiry', { date: formatDate(expiryField.dateValue, locale) })
-      : locale.t('deadline.checkDate');
+      ? t('capture.renewal.expiry', { date: formatDate(expiryField.dateValue, locale) })
+      : t('deadline.checkDate');
   return (
-    <RelatedDocumentRow document={contents.document} subtitle={subtitle} trailing={<Badge {...badge} />} />
+    <RelatedDocumentRow
+      document={contents.document}
+      subtitle={joinDetails([t(`capture.renewal.${age}`), expiryText], language)}
+      subtitleColor={age === 'newer' ? 'accent' : 'textSecondary'}
+    />
   );
 }
 
@@ -45,14 +50,8 @@ export function RenewalSheet({ newerDocumentId, olderDocumentId, onClose }: Rene
   return (
     <Sheet title={t('capture.renewal.title')} message={t('capture.renewal.message')} onClose={onClose}>
       <ListCard>
-        <ExpiryRow
-          documentId={newerDocumentId}
-          badge={{ label: t('capture.renewal.newer'), tone: 'accent' }}
-        />
-        <ExpiryRow
-          documentId={olderDocumentId}
-          badge={{ label: t('capture.renewal.older'), tone: 'neutral' }}
-        />
+        <ExpiryRow documentId={newerDocumentId} age="newer" />
+        <ExpiryRow documentId={olderDocumentId} age="older" />
       </ListCard>
       <Button label={t('capture.renewal.replace')} onPress={replaceDocument.run} />
       <Button label={t('capture.duplicate.keepBoth')} variant="neutral" onPress={onClose} />

@@ -1,7 +1,8 @@
 import { type Href, router } from 'expo-router';
 import { useState } from 'react';
 
-import type { DocumentContents } from '../../database/queries/document-contents';
+import { type DocumentContents, findDocumentContents } from '../../database/queries/document-contents';
+import { findDraft } from '../../database/queries/drafts';
 import { useLocale } from '../../ui/locale-scope';
 import { ConfirmationSheet } from '../../ui/overlays/confirmation-sheet';
 import { useShowToast } from '../../ui/overlays/toast';
@@ -12,6 +13,7 @@ import { useDiscardPrompt } from '../shared/discard-prompt';
 import { goBack } from '../shared/go-back';
 import { useServices } from '../shared/services-context';
 import { useAction } from '../shared/use-action';
+import { useDatabaseQuery } from '../shared/use-database-query';
 import { DuplicateSheet } from './duplicate-sheet';
 import { listPreviewPages } from './list-preview-pages';
 import { ProcessingView } from './processing-view';
@@ -27,6 +29,10 @@ export function StoredPagesProcessing({ contents }: { contents: DocumentContents
   const [isCancelled, setIsCancelled] = useState(false);
   const documentId = contents.document.id;
   const documentKind = contents.document.status === 'processing' ? 'draft' : 'saved';
+  // The preview follows the saved result, which can rotate a page or make the document sensitive.
+  const currentContents = useDatabaseQuery(['processing-preview', documentId], (database) =>
+    findDocumentContents(database, documentId),
+  );
 
   const cancelProcessing = useAction(() => {
     setIsCancelled(true);
@@ -58,6 +64,10 @@ export function StoredPagesProcessing({ contents }: { contents: DocumentContents
         ),
       });
       leaveWithoutPrompt(goBack);
+    } else if (findDraft(services.database, documentId)) {
+      // Not even the review status could be written. The next launch recovers the draft.
+      showToast({ message: t('capture.processing.draftNotWritable') });
+      leaveWithoutPrompt(goBack);
     } else if (outcome.status === 'failed') {
       showToast({ message: t('capture.processing.draftFailed') });
       openDocument(documentId, { pathname: '/document/[id]/edit', params: { id: documentId } });
@@ -78,7 +88,10 @@ export function StoredPagesProcessing({ contents }: { contents: DocumentContents
 
   return (
     <>
-      <ProcessingView pages={listPreviewPages(services.imageStore, contents)} progress={progress} />
+      <ProcessingView
+        pages={listPreviewPages(services.imageStore, currentContents ?? contents)}
+        progress={progress}
+      />
       {duplicateQuestion && <DuplicateSheet {...duplicateQuestion} />}
       {followUp?.kind === 'replace' && (
         <RenewalSheet

@@ -1,3 +1,4 @@
+import { listDocumentRows } from '../../../test/capture/stored-state';
 import { createTestServices } from '../../../test/create-test-services';
 import {
   buildDamagedFile,
@@ -11,8 +12,10 @@ import { MAX_PAGE_COUNT } from '../../domain/document';
 import { createCaptureSession } from './capture-session';
 import { cropPage } from './crop-page';
 import { editPage } from './edit-page';
+import { openCornerEditor } from './open-corner-editor';
 import { receiveCameraPhoto } from './receive-camera-photo';
 import { receiveFiles } from './receive-files';
+import { saveCapturedPages } from './save-captured-pages';
 
 const UPPER_HALF = { ...WHOLE_IMAGE, bottomRight: { x: 1, y: 0.5 }, bottomLeft: { x: 0, y: 0.5 } };
 
@@ -180,6 +183,14 @@ describe('a camera photo', () => {
 describe('editing', () => {
   beforeEach(() => importFiles(buildPhoto({ width: 1200, height: 1600 })));
 
+  it('reopens the corner editor on the corners that the user chose', async () => {
+    await editPage(services, session, getFirstPage(), { corners: UPPER_HALF });
+
+    await openCornerEditor(services, session, getFirstPage());
+
+    expect(session.getState().editedPage.corners).toEqual(UPPER_HALF);
+  });
+
   it('keeps the rotation when the corners change', async () => {
     await editPage(services, session, getFirstPage(), { rotationDegrees: 90 });
     await editPage(services, session, getFirstPage(), { corners: UPPER_HALF });
@@ -218,6 +229,16 @@ describe('editing', () => {
 
     expect(services.fileSystem.listUris()).toEqual([]);
   });
+});
+
+it('leaves no draft when the session is disposed while its pages are saved', async () => {
+  await importFiles(buildPhoto());
+  const pendingSave = saveCapturedPages(services, session);
+
+  session.dispose();
+  await pendingSave;
+
+  expect(listDocumentRows(services)).toEqual([]);
 });
 
 it('deletes a page that finishes after the session is disposed', async () => {

@@ -2,7 +2,7 @@ import type { Services } from '../../services/services';
 import type { CaptureSession } from './capture-session';
 import { createCapturedPage } from './captured-page';
 import { consumePhoto } from './consume-photo';
-import { detectPageCorners } from './detect-page-corners';
+import { openCornerEditor } from './open-corner-editor';
 
 /** Opens the photo in the corner editor, on its detected edges. A retake passes the `pageId` that it replaces. */
 export async function receiveCameraPhoto(
@@ -12,6 +12,5 @@ export async function receiveCameraPhoto(
   pageId = services.generateId(),
 ): Promise<void> {
   const image = await consumePhoto(services, photoUri);
-  const corners = await detectPageCorners(services, image);
-  session.setEditedPage({ ...createCapturedPage(pageId, 'camera', image), corners });
+  await openCornerEditor(services, session, createCapturedPage(pageId, 'camera', image));
 }

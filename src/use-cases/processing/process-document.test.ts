@@ -1,3 +1,4 @@
+import { failWrites } from '../../../test/capture/fail-writes';
 import { buildBillLines, buildIdFrontLines } from '../../../test/capture/sample-pages';
 import {
   EMPTY_STORED_STATE,
@@ -27,13 +28,6 @@ beforeEach(async () => {
 
 const readContents = (documentId) => getDocumentContents(services.database, documentId);
 const writeImages = (count) => Array.from({ length: count }, () => writeFakeImage(services.fileSystem));
-
-/** Makes every insertion into `tableName` fail as on a full disk. */
-function failInsertions(tableName) {
-  services.connection.run(
-    `create trigger fail before insert on ${tableName} begin select raise(abort, 'database or disk is full'); end`,
-  );
-}
 
 /** Makes the engine report that the text of every page runs down the image. */
 function turnPagesSideways() {
@@ -66,7 +60,7 @@ describe('createDraft', () => {
   it('leaves no row and no file when the transaction fails', async () => {
     const images = writeImages(2);
     const expectedState = readStoredState(services);
-    failInsertions('page_images');
+    failWrites(services, 'insert', 'page_images');
 
     await expect(createDraft(services, images, 'import')).rejects.toThrow('disk is full');
 
@@ -138,7 +132,7 @@ describe('processing a draft', () => {
 
   it.each([
     ['recognition fails', () => services.textRecognizer.failNextPage()],
-    ['the result cannot be written', () => failInsertions('tasks')],
+    ['the result cannot be written', () => failWrites(services, 'insert', 'tasks')],
     [
       'the upright copy cannot be stored',
       () => {
@@ -242,7 +236,7 @@ describe('processing a saved document', () => {
   it.each([
     ['recognition fails', () => services.textRecognizer.failNextPage()],
     ['the added image cannot be stored', () => services.fileSystem.limitWrites(0)],
-    ['the result cannot be written', () => failInsertions('tasks')],
+    ['the result cannot be written', () => failWrites(services, 'insert', 'tasks')],
   ])('changes nothing when %s', async (_description, injectFailure) => {
     const expectedState = readStoredState(services);
     injectFailure();

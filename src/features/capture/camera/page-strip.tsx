@@ -21,7 +21,7 @@ export function PageStrip({ pages, onPress }: { pages: readonly CapturedPage[]; 
     <Touchable aria-label={t('capture.camera.reviewPages')} onPress={() => onPress()} style={styles.strip}>
       {pages.slice(firstIndex).map(({ id, image }, index) => (
         <View key={id}>
-          <Image source={image.uri} cachePolicy="none" style={styles.thumbnail} />
+          <Image source={image.uri} cachePolicy="none" enforceEarlyResizing style={styles.thumbnail} />
           <View style={[styles.number, { backgroundColor: colors.accent }]}>
             <Text variant="badge" color="onAccent" centered allowFontScaling={false}>
               {localizeDigits(firstIndex + index + 1, language)}

@@ -5,7 +5,7 @@ import Import from 'lucide-react-native/icons/import';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/controls/button';
 import { IconButton } from '../../../ui/controls/icon-button';
@@ -23,13 +23,9 @@ import { goBack } from '../../shared/go-back';
 import type { CaptureFlow } from '../use-capture-flow';
 import { ScanIllustration } from './scan-illustration';
 
-/** A shorter window omits the illustration, so that all three choices are visible. */
-const MIN_ILLUSTRATED_HEIGHT = 760;
-
 export function ChoicesStep({ flow, isAddingPages }: { flow: CaptureFlow; isAddingPages: boolean }) {
   const colors = useColors();
   const { t } = useLocale();
-  const { height } = useWindowDimensions();
   const header = (
     <LargeHeader title={t(isAddingPages ? 'capture.choices.addPagesTitle' : 'capture.choices.title')}>
       <IconButton icon={X} label={t('common.actions.close')} onPress={goBack} />
@@ -40,7 +36,7 @@ export function ChoicesStep({ flow, isAddingPages }: { flow: CaptureFlow; isAddi
     <ScrollScreen header={header}>
       <Card style={[styles.scanCard, { backgroundColor: colors.accentTint }]}>
         <View style={styles.scanSummary}>
-          {height >= MIN_ILLUSTRATED_HEIGHT && <ScanIllustration height={height / 6} />}
+          <ScanIllustration />
           <Text centered style={styles.scanHint}>
             {t('capture.choices.scanHint')}
           </Text>
@@ -88,7 +84,7 @@ export function ChoicesStep({ flow, isAddingPages }: { flow: CaptureFlow; isAddi
 const styles = StyleSheet.create({
   scanCard: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg },
   scanSummary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
-  scanHint: { maxWidth: 280 },
+  scanHint: { maxWidth: 240 },
   importButtons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -96,5 +92,5 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     paddingTop: 0,
   },
-  importButton: { flexGrow: 1, minWidth: '45%' },
+  importButton: { flexGrow: 1, minWidth: '48%' },
 });

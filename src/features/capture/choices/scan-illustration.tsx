@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { COLORS, SPACING } from '../../../ui/theme/tokens';
@@ -7,9 +7,13 @@ import { GuideFrame } from '../camera/guide-frame';
 /** Paper is light in both themes. */
 const PAPER_COLORS = COLORS.light;
 const TEXT_LINE_WIDTHS = [72, 58, 66, 48, 70, 54, 62];
+const MIN_HEIGHT = 56;
+/** What the three choices need to be visible without scrolling. */
+const RESERVED_HEIGHT = 500;
 
 /** A page inside the viewfinder's guide frame. */
-export function ScanIllustration({ height }: { height: number }) {
+export function ScanIllustration() {
+  const height = Math.max(MIN_HEIGHT, (useWindowDimensions().height - RESERVED_HEIGHT) / 2);
   return (
     <View aria-hidden>
       <Svg width={(height * 100) / 130} height={height} viewBox="0 0 100 130" style={styles.page}>
@@ -26,7 +30,7 @@ export function ScanIllustration({ height }: { height: number }) {
             fill={PAPER_COLORS.border}
           />
         ))}
-        <Rect y={54} width={100} height={26} fill={PAPER_COLORS.accent} opacity={0.14} />
+        <Rect y={54} width={100} height={26} fill={PAPER_COLORS.accent} opacity={0.06} />
         <Rect y={80} width={100} height={2} fill={PAPER_COLORS.accent} />
       </Svg>
       <GuideFrame color="accent" bracketSize={24} />

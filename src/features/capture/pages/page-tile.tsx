@@ -37,7 +37,13 @@ export function PageTile({ imageUri, index, pageCount, isSelected, onSelect, onM
         onPress={() => onSelect()}
         style={[styles.frame, colorStyle]}
       >
-        <Image source={imageUri} cachePolicy="none" contentFit="contain" style={styles.image} />
+        <Image
+          source={imageUri}
+          cachePolicy="none"
+          enforceEarlyResizing
+          contentFit="contain"
+          style={styles.image}
+        />
       </Touchable>
       <View style={styles.caption}>
         {isMovable && (

@@ -13,6 +13,7 @@ import { useIsSplitLayout } from '../../../ui/layout/split-view';
 import { useLocale } from '../../../ui/locale-scope';
 import { ActionSheet } from '../../../ui/overlays/action-sheet';
 import { ConfirmationSheet } from '../../../ui/overlays/confirmation-sheet';
+import { Text } from '../../../ui/text';
 import { MOTION_DURATION_MS, SPACING } from '../../../ui/theme/tokens';
 import { goBack } from '../../shared/go-back';
 import type { CaptureFlow } from '../use-capture-flow';
@@ -78,6 +79,11 @@ export function PagesStep({ flow, isAddingPages }: { flow: CaptureFlow; isAdding
           </Animated.View>
         ))}
       </View>
+      {pages.length > 1 && (
+        <Text variant="caption" color="textSecondary" centered>
+          {t('capture.pages.hint')}
+        </Text>
+      )}
       {openSheet === 'add' && (
         <ActionSheet
           title={t('capture.pages.add')}

@@ -1,7 +1,7 @@
 export const en = {
   pageNumber: 'Page {{number}}',
   choices: {
-    title: 'Add a document',
+    title: 'Add document',
     addPagesTitle: 'Add pages',
     scan: 'Scan',
     scanHint: 'Photograph a paper or a card. The edges are found for you.',
@@ -15,7 +15,7 @@ export const en = {
   },
   preparing: 'Preparing your pages',
   camera: {
-    hint: 'Fit the whole page inside the frame',
+    hint: 'Fit the page in the frame',
     retakeTitle: 'Retake page {{number}}',
     limitHint: 'You have reached the limit of {{maxPageCount}} pages',
     shutter: 'Take photo',
@@ -48,6 +48,7 @@ export const en = {
   },
   pages: {
     add: 'Add page',
+    hint: 'Tap a page to edit it. The arrows move it.',
     corners: 'Corners',
     crop: 'Crop',
     rotate: 'Rotate',
@@ -110,7 +111,7 @@ export const en = {
   },
   processing: {
     title: 'Reading your document',
-    finishedTitle: 'Your document is read',
+    finishedTitle: 'Reading finished',
     privacy: 'On this device only',
     pageOfCount: 'page {{number}} of {{pageCount}}',
     stages: {
@@ -127,6 +128,8 @@ export const en = {
       cancel: 'Keep reading',
     },
     draftFailed: 'The document could not be read. Its pages are saved, so you can type the details.',
+    draftNotWritable:
+      'The pages are kept, but the document could not be saved. Free up space, then restart the app.',
     savedFailed: 'The pages could not be read. The document is unchanged.',
     updated: 'The document is up to date.',
   },
@@ -138,7 +141,7 @@ export const en = {
   },
   renewal: {
     title: 'Replace the older document?',
-    message: 'This one expires later. Replacing moves the older one to the archive and completes its task.',
+    message: 'This one expires later. The older one will be archived and its task completed.',
     newer: 'New',
     older: 'Older',
     expiry: 'Valid until {{date}}',

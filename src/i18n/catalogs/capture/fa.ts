@@ -51,10 +51,11 @@ export const fa: PersianCatalog<typeof en> = {
   },
   pages: {
     add: 'افزودن صفحه',
+    hint: 'برای ویرایش روی صفحه بزنید و با پیکان‌ها جابه‌جایش کنید.',
     corners: 'گوشه‌ها',
     crop: 'برش',
     rotate: 'چرخش',
-    retake: 'دوباره',
+    retake: 'عکس دوباره',
     remove: 'حذف',
     moveEarlier: 'بردن صفحه به قبل',
     moveLater: 'بردن صفحه به بعد',
@@ -129,6 +130,8 @@ export const fa: PersianCatalog<typeof en> = {
       cancel: 'ادامهٔ خواندن',
     },
     draftFailed: 'مدرک خوانده نشد. صفحه‌هایش ذخیره شده‌اند و می‌توانید جزئیات را خودتان بنویسید.',
+    draftNotWritable:
+      'صفحه‌ها محفوظ‌اند، اما مدرک ذخیره نشد. کمی فضا خالی کنید و برنامه را دوباره اجرا کنید.',
     savedFailed: 'صفحه‌ها خوانده نشدند. مدرک تغییری نکرده است.',
     updated: 'مدرک به‌روز شد.',
   },

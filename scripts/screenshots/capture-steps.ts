@@ -1,0 +1,19 @@
+import type { Page } from '@playwright/test';
+
+import type { Translate } from '../../src/i18n/translator';
+
+export function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Presses Photos on the Capture screen, with the picker returning the samples `sampleIds`. */
+export async function importSamples(page: Page, t: Translate, sampleIds: string[]): Promise<void> {
+  await page.evaluate((ids) => {
+    const { photoPicker, sampleImages } = window.devServices;
+    photoPicker.pickPhotos = () =>
+      Promise.all(
+        ids.map(async (id) => ({ ...(await sampleImages.createPage(id)), mimeType: 'image/jpeg' })),
+      );
+  }, sampleIds);
+  await pressButton(page, t('capture.choices.photos'));
+}
