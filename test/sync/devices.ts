@@ -7,7 +7,7 @@ import { getRecordTable } from '../../src/database/queries/records';
 import { listOutboxIds } from '../../src/database/queries/sync-outbox';
 import { writeRecords } from '../../src/database/write-records';
 import { createEventEmitter } from '../../src/domain/event-emitter';
-import { RECORD_TYPES } from '../../src/domain/records';
+import { RECORD_TYPES, type RecordByType, type RecordType } from '../../src/domain/records';
 import { startImageCleanup } from '../../src/use-cases/images/start-image-cleanup';
 import { syncNow } from '../../src/use-cases/sync/sync-now';
 import { createTestServices, type TestServices } from '../create-test-services';
@@ -82,11 +82,11 @@ export function listQueuedIds({ database }: TestServices): string[] {
   return RECORD_TYPES.flatMap((type) => listOutboxIds(database, type));
 }
 
-export function saveRecord(device: TestServices, type, record) {
+export function saveRecord(device: TestServices, type: RecordType, record: RecordByType[RecordType]) {
   return writeRecords(device, (writer) => writer.saveRecord(type, record));
 }
 
-export function deleteRecord(device: TestServices, type, id: string): void {
+export function deleteRecord(device: TestServices, type: RecordType, id: string): void {
   writeRecords(device, (writer) => writer.deleteRecord(type, id));
 }
 

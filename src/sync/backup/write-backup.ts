@@ -68,7 +68,9 @@ export async function writeBackup(
     reportProgress(batchIndex / plans.length);
     const rows = listDocumentRows(database, documentIds);
     const pages = rows.PageImage.filter((page) => page.deleted);
-    for (const page of rows.PageImage.filter(({ deleted }) => !deleted)) {
+    const livePages = rows.PageImage.filter((page) => !page.deleted);
+    for (const [pageIndex, page] of livePages.entries()) {
+      reportProgress((batchIndex + pageIndex / livePages.length) / plans.length);
       if (imageStore.hasImage(page.fileName)) {
         await addEntry(archive, getImageEntryName(page.fileName), await imageStore.readImage(page.fileName));
         pages.push(page);

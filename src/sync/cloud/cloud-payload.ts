@@ -35,7 +35,7 @@ export function hasNewerFormat({ payload }: CloudRecord): boolean {
 export function decodePayload({ recordName, payload }: CloudRecord): TypedRecord | null {
   const envelope = envelopeSchema.safeParse(parseJson(payload)).data;
   const type = RECORD_TYPES.find((candidate) => recordName.startsWith(candidate));
-  if (envelope?.version !== RECORD_FORMAT_VERSION || !type) return null;
+  if (!envelope || envelope.version > RECORD_FORMAT_VERSION || !type) return null;
   const record = RECORD_SCHEMAS[type].safeParse(envelope.record).data;
   return record && getRecordName(type, record.id) === recordName ? { type, record } : null;
 }
