@@ -175,5 +175,5 @@ CREATE TABLE `tasks` (
 	CONSTRAINT "tasks_one_deadline" CHECK("tasks"."due_at" is null or "tasks"."due_date" is null)
 );
 --> statement-breakpoint
-CREATE INDEX `tasks_document` ON `tasks` (`document_id`);--> statement-breakpoint
+CREATE INDEX `tasks_document` ON `tasks` (`document_id`,`deleted`);--> statement-breakpoint
 CREATE INDEX `tasks_state` ON `tasks` (`deleted`,`completed_at`,`due_date`,`due_at`,`document_id`,`created_at`,`id`);
