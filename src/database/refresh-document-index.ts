@@ -19,7 +19,9 @@ function createTextPassage(text: Trilingual): Passage {
 }
 
 function formatFieldText(field: ExtractedField, language: Language): string {
-  const value = getText(field.value, language);
+  // A flagged value is indexed as printed, so that a search result does not present a guess as a fact.
+  const printedText = field.reviewReasons.length > 0 ? field.printedText : null;
+  const value = printedText ?? getText(field.value, language);
   const isCardNumber = field.key === 'card_number';
   return maskCardNumbers(
     `${getText(field.label, language)}: ${isCardNumber ? formatMaskedCardNumber(value) : value}`,

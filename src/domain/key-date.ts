@@ -38,18 +38,14 @@ export function findKeyDateField<Field extends Pick<ExtractedField, 'key' | 'qua
 }
 
 /**
- * What the tasks of a document say about its due date: `open` while one that tracks it is not completed,
- * `completed` once all of them are, and `untracked` when there is none.
+ * Returns what the tasks made from the field `fieldId` say about that due date. Other tasks are ignored, because
+ * completing "Dispute this charge" does not pay a bill.
  */
-export type DueDateStatus = 'open' | 'completed' | 'untracked';
-
-/** The tasks made from the field `fieldId` track it. Without any, the tasks that come from no field do. */
 export function getDueDateStatus(
   fieldId: string,
   documentTasks: readonly Pick<Task, 'sourceFieldId' | 'completedAt'>[],
-): DueDateStatus {
-  const sourceFieldId = documentTasks.some((task) => task.sourceFieldId === fieldId) ? fieldId : null;
-  const trackingTasks = documentTasks.filter((task) => task.sourceFieldId === sourceFieldId);
+): 'open' | 'completed' | 'untracked' {
+  const trackingTasks = documentTasks.filter((task) => task.sourceFieldId === fieldId);
   if (trackingTasks.length === 0) return 'untracked';
   return trackingTasks.every((task) => task.completedAt !== null) ? 'completed' : 'open';
 }

@@ -1,7 +1,7 @@
 import type { Database } from '../database/database';
 import { countTasks, listTasks, type TaskListItem } from '../database/queries/task-lists';
 import { listUpcomingDeadlines } from '../database/queries/upcoming-deadlines';
-import { getDirection } from '../domain/language';
+import { getDirection, type Language } from '../domain/language';
 import { maskIdentifiers } from '../domain/mask-identifiers';
 import type { Locale } from '../domain/settings';
 import type { TaskFilter } from '../domain/task-state';
@@ -11,6 +11,7 @@ import { formatShortDate, formatTime } from '../i18n/format-date';
 import { localizeDigits } from '../i18n/format-number';
 import { isolateGroupedNumbers } from '../i18n/bidi';
 import { joinDetails } from '../i18n/join-details';
+import { nameDocument } from '../i18n/name-document';
 import { getTranslator, type Translate } from '../i18n/translator';
 import { toEpochDay, toEpochSecond } from './epoch-time';
 import { SNAPSHOT_VERSION, type SnapshotTask, type WidgetSnapshot } from './widget-snapshot';
@@ -21,13 +22,22 @@ const MAX_TASK_COUNT_PER_STATE = 24;
 const MAX_TEXT_LENGTH = 64;
 
 function sanitizeText(text: string): string {
-  const characters = Array.from(maskIdentifiers(text));
-  const suffix = characters.length > MAX_TEXT_LENGTH ? '…' : '';
-  return isolateGroupedNumbers(characters.slice(0, MAX_TEXT_LENGTH).join('') + suffix);
+  const maskedText = maskIdentifiers(text);
+  if (maskedText.length <= MAX_TEXT_LENGTH) return isolateGroupedNumbers(maskedText);
+  // Half of a surrogate pair would make the whole snapshot invalid for Swift's JSON decoder.
+  const truncatedText = maskedText.slice(0, MAX_TEXT_LENGTH).replace(/\p{Surrogate}/gu, '');
+  return isolateGroupedNumbers(`${truncatedText}…`);
 }
 
 function getTaskUrl({ id, documentId }: TaskListItem): string {
   return `${APP_URL_PREFIX}${documentId === null ? 'task' : 'document'}/${encodeURIComponent(documentId ?? id)}`;
+}
+
+/** Names whose document it is. Bills differ by their kind rather than by their owner. */
+function formatSubtitle(task: TaskListItem, language: Language): string | null {
+  const { kind, owner } = nameDocument(task.documentTitle, task.personName, language);
+  const subtitle = task.amountMinor === null ? (owner ?? kind) : kind;
+  return subtitle && sanitizeText(subtitle);
 }
 
 function formatDueLabel(task: TaskListItem, locale: Locale, now: ZonedTime): string {
@@ -69,7 +79,7 @@ export function createSnapshot(database: Database, locale: Locale, now: ZonedTim
     return {
       url: getTaskUrl(task),
       title: sanitizeText(getText(task.title, language)),
-      personName: task.personName && sanitizeText(task.personName),
+      subtitle: formatSubtitle(task, language),
       dueLabel,
       lateLabel: task.isDateUnconfirmed ? dueLabel : joinDetails([lateText, dueLabel], language),
       dueEpochDay: task.dueDate === null ? null : toEpochDay(task.dueDate),

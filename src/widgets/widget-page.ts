@@ -17,7 +17,7 @@ export const DEFAULT_SELECTION: WidgetSelection = { filter: 'open', pageIndex: 0
 
 export type RowStatus = 'late' | 'dueSoon' | 'upcoming' | 'undated' | 'completed';
 
-export interface WidgetRow extends Pick<SnapshotTask, 'url' | 'title' | 'personName'> {
+export interface WidgetRow extends Pick<SnapshotTask, 'url' | 'title' | 'subtitle'> {
   detail: string;
   status: RowStatus;
 }
@@ -74,10 +74,10 @@ function countTasksByFilter({ totals }: WidgetSnapshot, now: ZonedTime): Record<
 }
 
 function createRow(
-  { url, title, personName, dueLabel, lateLabel }: SnapshotTask,
+  { url, title, subtitle, dueLabel, lateLabel }: SnapshotTask,
   status: RowStatus,
 ): WidgetRow {
-  return { url, title, personName, status, detail: status === 'late' ? lateLabel : dueLabel };
+  return { url, title, subtitle, status, detail: status === 'late' ? lateLabel : dueLabel };
 }
 
 /** A `pageIndex` out of range gives the nearest page. Tasks that the snapshot omits share one last row. */
@@ -99,7 +99,7 @@ export function getWidgetPage(
   ].filter((row) => STATUSES_BY_FILTER[filter].includes(row.status));
   if (taskCount > rows.length) {
     const detail = formatInteger(taskCount - rows.length);
-    rows.push({ url: taskListUrl, title: snapshot.labels.more, personName: null, detail, status: 'undated' });
+    rows.push({ url: taskListUrl, title: snapshot.labels.more, subtitle: null, detail, status: 'undated' });
   }
 
   const pageSize = ROWS_PER_PAGE[size];

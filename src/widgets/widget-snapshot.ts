@@ -9,7 +9,8 @@ export type WidgetFilter = (typeof WIDGET_FILTERS)[number];
 const taskSchema = z.object({
   url: z.string(),
   title: z.string(),
-  personName: z.string().nullable(),
+  /** The owner or the kind of the task's document. */
+  subtitle: z.string().nullable(),
   dueLabel: z.string(),
   /** Replaces `dueLabel` once the deadline has passed. */
   lateLabel: z.string(),

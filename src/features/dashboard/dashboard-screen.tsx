@@ -5,6 +5,8 @@ import { ScrollScreen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
 import { AddDocumentButton } from '../documents/add-document-button';
 import { EmptyLibrary } from '../documents/empty-library';
+import { NotificationsOffBanner } from '../reminders/notifications-off-banner';
+import { useNotificationPermission } from '../reminders/use-notification-permission';
 import { useDatabaseQuery, useNow } from '../shared/use-database-query';
 import { SyncWarningBanner } from '../sync/sync-warning-banner';
 import { RecentDocuments } from './recent-documents';
@@ -16,6 +18,7 @@ export function DashboardScreen() {
   const locale = useLocale();
   const today = useNow().date;
   const dashboard = useDatabaseQuery(['dashboard'], getDashboard);
+  const { permission } = useNotificationPermission();
   const { taskCounts, hasDocuments } = dashboard;
   const hasTasks = taskCounts.open + taskCounts.completed > 0;
 
@@ -30,6 +33,7 @@ export function DashboardScreen() {
 
   return (
     <ScrollScreen header={header}>
+      {permission === 'denied' && taskCounts.upcoming > 0 && <NotificationsOffBanner />}
       <SyncWarningBanner />
       {(hasDocuments || hasTasks) && (
         <>

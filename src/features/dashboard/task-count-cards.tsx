@@ -51,6 +51,6 @@ export function TaskCountCards({ counts }: { counts: TaskCounts }) {
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   card: { flexGrow: 1 },
-  content: { flexGrow: 1, paddingVertical: SPACING.md, paddingStart: SPACING.lg, paddingEnd: SPACING.xs },
+  content: { flexGrow: 1, padding: SPACING.md, paddingEnd: SPACING.xs },
   count: { marginTop: SPACING.xs },
 });

@@ -14,7 +14,7 @@ import { AddDocumentButton } from './add-document-button';
 import { DocumentList } from './document-list';
 import { FilterChips } from './filters/filter-chips';
 import { SortButton } from './filters/sort-button';
-import { useDocumentFilter } from './filters/use-document-filter';
+import { EMPTY_FILTER, useDocumentFilter } from './filters/use-document-filter';
 import { NoResults } from './no-results';
 import { SearchField } from './search/search-field';
 import { SelectionHeader } from './selection/selection-header';
@@ -30,9 +30,9 @@ interface DocumentBrowserProps {
 export function DocumentBrowser(props: DocumentBrowserProps) {
   const { t } = useLocale();
   const [filter, setFilter] = useDocumentFilter();
-  const [searchText, setSearchText] = useState('');
+  const { searchText, ...criteria } = filter;
   const [sortOrder, setSortOrder] = useState(DEFAULT_DOCUMENT_QUERY.sortOrder);
-  const query = { ...filter, sortOrder, searchTerms: parseSearchTerms(searchText) };
+  const query = { ...criteria, sortOrder, searchTerms: parseSearchTerms(searchText) };
   const documentIds = useDatabaseQuery(['document-ids', query], (database, now) =>
     listDocumentIds(database, query, now.date),
   );
@@ -55,7 +55,11 @@ export function DocumentBrowser(props: DocumentBrowserProps) {
     <Screen header={header}>
       <View style={styles.controls}>
         <View style={styles.searchRow}>
-          <SearchField value={searchText} onChangeText={setSearchText} style={styles.searchField} />
+          <SearchField
+            value={searchText}
+            onChangeText={(text) => setFilter({ ...filter, searchText: text })}
+            style={styles.searchField}
+          />
           <SortButton value={sortOrder} onSelect={setSortOrder} />
         </View>
         <FilterChips filter={filter} onChange={setFilter} />
@@ -63,7 +67,7 @@ export function DocumentBrowser(props: DocumentBrowserProps) {
       {documentIds.length > 0 ? (
         <DocumentList {...props} query={query} documentIds={documentIds} selection={selection} />
       ) : (
-        <NoResults query={query} onClearFilter={() => setFilter(DEFAULT_DOCUMENT_QUERY)} />
+        <NoResults query={query} onClearFilter={() => setFilter({ ...EMPTY_FILTER, searchText })} />
       )}
       {selection.isActive && (
         <SelectionToolbar selection={selection} isInArchive={filter.scope === 'archived'} />

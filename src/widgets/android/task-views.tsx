@@ -26,19 +26,19 @@ interface TaskViewProps {
   row: WidgetRow;
 }
 
-function getLinkProps({ url, title, personName, detail }: WidgetRow) {
+function getLinkProps({ url, title, subtitle, detail }: WidgetRow) {
   return {
     ...createOpenUrlAction(url),
-    accessibilityLabel: [title, personName, detail].filter(Boolean).join('. '),
+    accessibilityLabel: [title, subtitle, detail].filter(Boolean).join('. '),
   };
 }
 
-/** `isStacked` puts the person's name under the title rather than after it. */
+/** `isStacked` puts the subtitle under the title rather than after it. */
 export function TaskRow({ theme, row, isStacked }: TaskViewProps & { isStacked: boolean }) {
   const color = STATUS_COLORS[row.status];
   const title = <Label theme={theme} text={row.title} fontSize={14} />;
-  const personName = row.personName !== null && (
-    <Label theme={theme} text={row.personName} fontSize={12} color="textSecondary" />
+  const subtitle = row.subtitle !== null && (
+    <Label theme={theme} text={row.subtitle} fontSize={12} color="textSecondary" />
   );
   return (
     <Row theme={theme} {...getLinkProps(row)} style={{ ...ROW_FRAME, flexGap: 8 }}>
@@ -53,12 +53,12 @@ export function TaskRow({ theme, row, isStacked }: TaskViewProps & { isStacked: 
       {isStacked ? (
         <FillingColumn theme={theme}>
           {title}
-          {personName}
+          {subtitle}
         </FillingColumn>
       ) : (
         <Row theme={theme} style={{ flex: 1, width: 0, flexGap: 6 }}>
           {title}
-          <FillingColumn theme={theme}>{personName}</FillingColumn>
+          <FillingColumn theme={theme}>{subtitle}</FillingColumn>
         </Row>
       )}
       <Label theme={theme} text={row.detail} fontSize={12} color={color} isBold />
@@ -77,9 +77,9 @@ export function TaskSummary({ theme, row }: TaskViewProps) {
         alignItems: theme.isRightToLeft ? 'flex-end' : 'flex-start',
       }}
     >
-      <Label theme={theme} text={row.title} fontSize={14} isBold maxLines={row.personName === null ? 2 : 1} />
-      {row.personName !== null && (
-        <Label theme={theme} text={row.personName} fontSize={12} color="textSecondary" />
+      <Label theme={theme} text={row.title} fontSize={14} isBold maxLines={row.subtitle === null ? 2 : 1} />
+      {row.subtitle !== null && (
+        <Label theme={theme} text={row.subtitle} fontSize={12} color="textSecondary" />
       )}
       <Label theme={theme} text={row.detail} fontSize={12} color={STATUS_COLORS[row.status]} isBold />
     </FlexWidget>

@@ -59,6 +59,16 @@ export function FilterChips({
       {renderScopeChip('all')}
       {renderScopeChip('expiring')}
       {renderScopeChip('review')}
+      <OptionChip
+        title={t('library.kind.title')}
+        selectedLabel={filter.category && t(`common.categories.${filter.category}`)}
+        options={[
+          { value: null, label: t('library.kind.any'), leading: <IconTile icon={Files} tone="neutral" /> },
+          ...categoryOptions,
+        ]}
+        value={filter.category}
+        onSelect={(category) => onChange({ ...filter, category })}
+      />
       {(personNames.length > 0 || filter.personName !== null) && (
         <OptionChip
           title={t('library.person.title')}
@@ -75,16 +85,6 @@ export function FilterChips({
           onSelect={(personName) => onChange({ ...filter, personName })}
         />
       )}
-      <OptionChip
-        title={t('library.kind.title')}
-        selectedLabel={filter.category && t(`common.categories.${filter.category}`)}
-        options={[
-          { value: null, label: t('library.kind.any'), leading: <IconTile icon={Files} tone="neutral" /> },
-          ...categoryOptions,
-        ]}
-        value={filter.category}
-        onSelect={(category) => onChange({ ...filter, category })}
-      />
       {renderScopeChip('archived')}
     </ChipRow>
   );

@@ -6,14 +6,13 @@ import type { Language } from '../../../domain/language';
 import type { Locale } from '../../../domain/settings';
 import type { IsoDate } from '../../../domain/time';
 import { getText } from '../../../domain/trilingual';
-import { isolateText } from '../../../i18n/bidi';
 import { formatAmount } from '../../../i18n/format-amount';
-import { joinDetails, splitDetails } from '../../../i18n/join-details';
+import { splitDetails } from '../../../i18n/join-details';
 import { getTranslator } from '../../../i18n/translator';
 import type { BadgeProps } from '../../../ui/feedback/badge';
 import { getTimeLeftBadge } from '../../shared/time-left-badge';
 
-/** Returns the two lines of `item`. A generated title names its holder or issuer, which moves to the subtitle. */
+/** Returns the title without the holder or issuer that a generated one names, and the one fact to show under it. */
 export function describeListItem(
   item: DocumentListItem,
   language: Language,
@@ -22,15 +21,12 @@ export function describeListItem(
   const [title = fullTitle, ...titleDetails] = item.title.userEdited[language]
     ? [fullTitle]
     : splitDetails(fullTitle, language);
-  const hasRelevantAmount = item.category === 'bill' || item.category === 'receipt';
-  const amount =
-    hasRelevantAmount && item.amountMinor !== null
-      ? formatAmount(item.amountMinor, item.currency, language)
-      : null;
+  if (item.amountMinor !== null && (item.category === 'bill' || item.category === 'receipt')) {
+    return { title, subtitle: formatAmount(item.amountMinor, item.currency, language) };
+  }
   // The last detail is the most specific: a bank card's title ends with its masked number.
-  const detail =
-    titleDetails.at(-1) ?? item.personName ?? getTranslator(language)(`common.categories.${item.category}`);
-  return { title, subtitle: amount === null ? detail : joinDetails([amount, isolateText(detail)], language) };
+  const detail = titleDetails.at(-1) ?? item.personName;
+  return { title, subtitle: detail ?? getTranslator(language)(`common.categories.${item.category}`) };
 }
 
 export function getListItemBadge(item: DocumentListItem, today: IsoDate, locale: Locale): BadgeProps | null {

@@ -39,7 +39,7 @@ export function DocumentRow({
             <Text variant="rowTitle" numberOfLines={2}>
               {title}
             </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {subtitle}
             </Text>
           </View>

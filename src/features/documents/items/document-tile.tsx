@@ -25,7 +25,7 @@ export function DocumentTile({ item, isChecked, ...pressHandlers }: DocumentItem
         <Text variant="label" weight="semibold" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {subtitle}
         </Text>
       </View>

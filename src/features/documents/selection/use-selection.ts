@@ -11,7 +11,7 @@ export interface Selection {
   /** Only documents that the list shows, so that a bulk action never reaches one that a filter hides. */
   selectedIds: ReadonlySet<string>;
   isAllSelected: boolean;
-  /** Opens Upgrade on the free plan. */
+  /** Enters multi-select and adds `documentIds` to it. Opens Upgrade on the free plan. */
   startSelection: (documentIds: string[]) => void;
   endSelection: () => void;
   toggleDocument: (documentId: string) => void;
@@ -29,7 +29,7 @@ export function useSelection(listedIds: readonly string[]): Selection {
     assertPaidPlan(database, 'selection');
     device.playHaptic('selection');
     Keyboard.dismiss();
-    setCheckedIds(new Set(documentIds));
+    setCheckedIds(new Set([...(checkedIds ?? []), ...documentIds]));
   });
 
   useFocusEffect(

@@ -1,6 +1,6 @@
 export const en = {
   addDocument: 'Add document',
-  search: { label: 'Search documents', placeholder: 'Search names, numbers, text', clear: 'Clear search' },
+  search: { label: 'Search documents', placeholder: 'Name, number or text', clear: 'Clear search' },
   scopes: {
     all: 'All {{total}}',
     expiring: 'Expiring {{total}}',

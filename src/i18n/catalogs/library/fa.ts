@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const fa: PersianCatalog<typeof en> = {
   addDocument: 'افزودن مدرک',
-  search: { label: 'جست‌وجوی مدارک', placeholder: 'جست‌وجوی نام، شماره یا متن', clear: 'پاک کردن جست‌وجو' },
+  search: { label: 'جست‌وجوی مدارک', placeholder: 'نام، شماره یا متن', clear: 'پاک کردن جست‌وجو' },
   scopes: {
     all: 'همه {{total}}',
     expiring: 'رو به انقضا {{total}}',
