@@ -1,4 +1,4 @@
-import type { Task } from './task';
+import type { Task, TaskSchedule } from './task';
 import { iterateOccurrences } from './task-occurrences';
 import { getDeadline, type TaskDeadline } from './task-state';
 import {
@@ -20,7 +20,7 @@ export interface Reminder {
   /** The notification id. It starts with the id of `task` and is the same in every time zone. */
   id: string;
   /** The task `storedTaskId`, or one of its later occurrences. */
-  task: Task;
+  task: TaskSchedule;
   storedTaskId: string;
   triggerAt: Timestamp;
 }
@@ -37,7 +37,7 @@ function getTriggerTime(
 }
 
 /** Returns the one trigger of a task whose reminders had all passed when its schedule was set. */
-function getFallbackTriggerTime(task: Task, timeZone: string): Timestamp | null {
+function getFallbackTriggerTime(task: TaskSchedule, timeZone: string): Timestamp | null {
   const dueTime = getTriggerTime(task, 0, timeZone);
   if (dueTime === null || dueTime > task.scheduleUpdatedAt) return dueTime;
   const oneHourLater = task.scheduleUpdatedAt + MS_PER_HOUR;
@@ -46,7 +46,7 @@ function getFallbackTriggerTime(task: Task, timeZone: string): Timestamp | null 
 }
 
 /** Returns the past and future reminders of the single occurrence `task`. */
-function listOccurrenceReminders(task: Task, storedTaskId: string, timeZone: string): Reminder[] {
+function listOccurrenceReminders(task: TaskSchedule, storedTaskId: string, timeZone: string): Reminder[] {
   const reminders: Reminder[] = [];
   function addReminder(name: string, triggerAt: Timestamp | null): void {
     if (triggerAt === null) return;
@@ -79,7 +79,7 @@ interface ReminderSelection {
 /** Returns the `limit` earliest of the sorted `selected` and the eligible reminders of every occurrence of `task`. */
 export function mergeEarliestReminders(
   selected: readonly Reminder[],
-  task: Task,
+  task: TaskSchedule,
   { timeZone, limit, isEligible }: ReminderSelection,
 ): readonly Reminder[] {
   let earliest = selected;
@@ -89,9 +89,12 @@ export function mergeEarliestReminders(
     if (reminders.every(({ triggerAt }) => triggerAt > cutoffTime)) break;
     // After a sync conflict, two open occurrences of one series yield the same later reminders.
     const additions = reminders.filter(
-      (reminder) => isEligible(reminder) && !earliest.some(({ id }) => id === reminder.id),
+      (reminder) =>
+        reminder.triggerAt <= cutoffTime &&
+        isEligible(reminder) &&
+        !earliest.some(({ id }) => id === reminder.id),
     );
-    earliest = [...earliest, ...additions].sort(compareReminders).slice(0, limit);
+    if (additions.length > 0) earliest = [...earliest, ...additions].sort(compareReminders).slice(0, limit);
   }
   return earliest;
 }

@@ -1,6 +1,6 @@
 import { addMonths } from './calendars';
 import { deriveId } from './derive-id';
-import type { RepeatRule, Task } from './task';
+import type { RepeatRule, TaskSchedule } from './task';
 import { addDays, countDaysBetween, type IsoDate, toTimestamp, toZonedTime } from './time';
 
 const MAX_DAYS_PER_MONTH = 31;
@@ -17,7 +17,10 @@ function findNextDate({ anchorDate, intervalMonths, calendar }: RepeatRule, date
 }
 
 /** Returns the open occurrence that follows `task`, or null when none does. Its id is the same on every device. */
-export function buildNextOccurrence(task: Task, timeZone: string): Task | null {
+export function buildNextOccurrence<Occurrence extends TaskSchedule>(
+  task: Occurrence,
+  timeZone: string,
+): Occurrence | null {
   if (!task.repeatRule) return null;
   const dueTime = task.dueAt === null ? null : toZonedTime(task.dueAt, timeZone);
   const date = dueTime ? addDays(dueTime.date, TIME_ZONE_TOLERANCE_DAYS) : task.dueDate;
@@ -37,8 +40,11 @@ export function buildNextOccurrence(task: Task, timeZone: string): Task | null {
 }
 
 /** Yields `task` and then each later occurrence of its repeat rule. */
-export function* iterateOccurrences(task: Task, timeZone: string): Generator<Task> {
-  let occurrence: Task | null = task;
+export function* iterateOccurrences<Occurrence extends TaskSchedule>(
+  task: Occurrence,
+  timeZone: string,
+): Generator<Occurrence> {
+  let occurrence: Occurrence | null = task;
   while (occurrence) {
     yield occurrence;
     occurrence = buildNextOccurrence(occurrence, timeZone);

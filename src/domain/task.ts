@@ -39,6 +39,19 @@ export interface Task extends StoredRecord {
   createdAt: Timestamp;
 }
 
+/** The values that determine when a task's reminders fire. */
+export type TaskSchedule = Pick<
+  Task,
+  | 'id'
+  | 'dueAt'
+  | 'dueDate'
+  | 'remindOffsetMin'
+  | 'earlyReminderOffsetsMin'
+  | 'scheduleUpdatedAt'
+  | 'snoozedUntil'
+  | 'repeatRule'
+>;
+
 /** The actions of the suggested tasks that end with a new document. */
 const RENEWAL_ACTIONS = ['renew', 'renew_insurance'];
 

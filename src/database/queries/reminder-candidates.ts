@@ -1,6 +1,6 @@
 import { and, asc, sql } from 'drizzle-orm';
 
-import type { Task } from '../../domain/task';
+import type { TaskSchedule } from '../../domain/task';
 import { MS_PER_DAY, MS_PER_MINUTE, type Timestamp, type ZonedTime } from '../../domain/time';
 import { cacheStatement } from '../cache-statement';
 import type { Database } from '../database';
@@ -11,10 +11,21 @@ import { ESTIMATED_DEADLINE, getTimeParameters, IS_OPEN_TASK } from './task-cond
 const ALL_DAY_MARGIN_MIN = (15 + 2) * 60;
 
 interface ReminderCandidate {
-  task: Task;
+  task: TaskSchedule;
   /** No reminder of `task` or of its later occurrences is earlier than this. */
   lowerBound: Timestamp;
 }
+
+const SCHEDULE_COLUMNS = {
+  id: tasks.id,
+  dueAt: tasks.dueAt,
+  dueDate: tasks.dueDate,
+  remindOffsetMin: tasks.remindOffsetMin,
+  earlyReminderOffsetsMin: tasks.earlyReminderOffsetsMin,
+  scheduleUpdatedAt: tasks.scheduleUpdatedAt,
+  snoozedUntil: tasks.snoozedUntil,
+  repeatRule: tasks.repeatRule,
+};
 
 const getCandidateStatement = cacheStatement((database) => {
   const windowStart = sql.placeholder('windowStart');
@@ -24,7 +35,7 @@ const getCandidateStatement = cacheStatement((database) => {
   const lowerBound = sql<Timestamp>`iif(${isSnoozed}, 0,
     ${ESTIMATED_DEADLINE} - (${maxOffsetMin} + ${ALL_DAY_MARGIN_MIN}) * ${MS_PER_MINUTE})`.as('lower_bound');
   return database
-    .select({ task: tasks, lowerBound })
+    .select({ task: SCHEDULE_COLUMNS, lowerBound })
     .from(tasks)
     .where(
       and(

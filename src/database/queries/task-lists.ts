@@ -1,5 +1,5 @@
 import { count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
-import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Task } from '../../domain/task';
 import type { TaskFilter } from '../../domain/task-state';
@@ -7,6 +7,7 @@ import type { ZonedTime } from '../../domain/time';
 import type { Trilingual } from '../../domain/trilingual';
 import { cacheStatement } from '../cache-statement';
 import type { Database } from '../database';
+import { documentIndex } from '../schema/document-index';
 import { documents } from '../schema/documents';
 import { extractedFields } from '../schema/extracted-fields';
 import { tasks } from '../schema/tasks';
@@ -35,13 +36,8 @@ export interface TaskListItem extends Pick<
 
 export type TaskCounts = Record<TaskFilter, number>;
 
-const amountField = alias(extractedFields, 'amount_field');
-
-const IS_AMOUNT_TO_PAY = sql`${tasks.suggested} and ${documents.category} = 'bill'
-  and ${amountField.reviewReasons} = '[]' and ${amountField.id} = (
-    select ${extractedFields.id} from ${extractedFields}
-    where ${extractedFields.documentId} = ${tasks.documentId} and ${extractedFields.key} = 'amount'
-    order by ${extractedFields.order} limit 1)`;
+const IS_BILL_TO_PAY = sql`${documentIndex.documentId} = ${tasks.documentId}
+  and ${tasks.suggested} and ${documents.category} = 'bill'`;
 
 const IS_DATE_UNCONFIRMED = sql`not ${tasks.deadlineEdited} and exists (
   select 1 from ${extractedFields}
@@ -60,12 +56,12 @@ function selectItems(database: Database) {
       isDateUnconfirmed: IS_DATE_UNCONFIRMED.mapWith(Boolean),
       documentTitle: documents.title,
       personName: documents.personName,
-      amountMinor: amountField.amountMinor,
-      currency: amountField.currency,
+      amountMinor: documentIndex.amountMinor,
+      currency: documentIndex.currency,
     })
     .from(tasks)
     .leftJoin(documents, eq(documents.id, tasks.documentId))
-    .leftJoin(amountField, IS_AMOUNT_TO_PAY);
+    .leftJoin(documentIndex, IS_BILL_TO_PAY);
 }
 
 function countWhere(condition: SQL): SQL<number> {

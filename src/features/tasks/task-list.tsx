@@ -1,7 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
-import { LayoutAnimation, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { listTasks } from '../../database/queries/task-lists';
 import type { TaskFilter } from '../../domain/task-state';
@@ -14,6 +13,7 @@ import { EmptyTaskList } from './empty-task-list';
 import { groupTasks, type TaskListEntry } from './group-tasks';
 import { TaskFilterChips } from './task-filter-chips';
 import { TaskListRow } from './task-list-row';
+import { useAnimatedItems } from './use-animated-items';
 import { useTaskActions } from './use-task-actions';
 
 const PAGE_SIZE = 60;
@@ -30,21 +30,12 @@ export function TaskList({ filter, selectedTaskId, onSelectFilter, onOpen, onAdd
   const { t } = useLocale();
   const now = useNow();
   const { toggleTask, removeTask } = useTaskActions();
-  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<TaskListEntry>>(null);
   const [limit, setLimit] = useState(PAGE_SIZE);
   const tasks = useDatabaseQuery(['task-list', filter, limit], (database, queryTime) =>
     listTasks(database, filter, queryTime, limit),
   );
-
-  // Changed tasks are shown one commit later, because a layout animation is configured before its commit.
-  const shownTasks = useDeferredValue(tasks);
-  const isChangePending = shownTasks !== tasks;
-  useLayoutEffect(() => {
-    if (!isChangePending || isMotionReduced) return;
-    listRef.current?.prepareForLayoutAnimationRender();
-    LayoutAnimation.configureNext(LayoutAnimation.create(MOTION_DURATION_MS, 'easeInEaseOut', 'opacity'));
-  }, [isChangePending, isMotionReduced]);
+  const shownTasks = useAnimatedItems(tasks, listRef);
 
   function renderEntry({ item: entry }: { item: TaskListEntry }) {
     if (entry.type === 'header') {

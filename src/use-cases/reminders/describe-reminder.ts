@@ -51,7 +51,7 @@ export function describeReminder(
   const { kind, owner } = nameDocument(item.documentTitle, item.personName, language);
   const documentName = maskIdentifiers(joinDetails([kind, owner], language));
   const amount =
-    item.amountMinor !== null && reminder.task.suggested
+    item.amountMinor !== null && reminder.task.id === item.id
       ? formatAmount(item.amountMinor, item.currency, language)
       : null;
   const lines = [
