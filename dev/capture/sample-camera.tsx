@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
 
 import type { Camera, ViewfinderProps } from '../../src/services/capture/camera';
-import type { SampleImages } from './sample-images';
+import { DESK_COLOR, type SampleImages } from './sample-images';
 
 /** A camera that points at a sample on a desk. A click on the viewfinder shows the next sample. */
 export function createSampleCamera(samples: SampleImages): Camera {
@@ -27,7 +27,8 @@ export function createSampleCamera(samples: SampleImages): Camera {
           position: 'absolute',
           width: '100%',
           height: '100%',
-          objectFit: 'cover',
+          objectFit: 'contain',
+          background: DESK_COLOR,
           filter: isTorchOn ? 'none' : 'brightness(0.9)',
         }}
       />

@@ -6,7 +6,7 @@ import { listSampleDocuments } from '../samples/sample-documents';
 import { decodeBitmap, drawJpeg } from './draw-jpeg';
 
 const PHOTO_SIZE = { width: 1800, height: 2400 };
-const DESK_COLOR = '#5B4A3C';
+export const DESK_COLOR = '#5B4A3C';
 const TILT_DEGREES = -3;
 
 export interface SampleImages {

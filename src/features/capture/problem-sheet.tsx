@@ -1,12 +1,15 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, View } from 'react-native';
 
 import type { CaptureProblem } from '../../domain/capture/capture-problem';
 import { MAX_IMAGE_MEGAPIXELS } from '../../domain/capture/image-limits';
 import { MAX_PAGE_COUNT } from '../../domain/document';
 import { Button } from '../../ui/controls/button';
-import { Banner } from '../../ui/feedback/banner';
+import { Icon } from '../../ui/icon';
 import { useLocale } from '../../ui/locale-scope';
 import { Sheet } from '../../ui/overlays/sheet';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme/tokens';
 import { useServices } from '../shared/services-context';
 import { useAction } from '../shared/use-action';
 
@@ -33,7 +36,12 @@ export function ProblemSheet({ problem, keptPageCount, onClose }: ProblemSheetPr
       onClose={onClose}
     >
       {keptPageCount > 0 && (
-        <Banner icon={CircleCheck} tone="accent" title={t('capture.pagesKept', { count: keptPageCount })} />
+        <View style={styles.keptPages}>
+          <Icon icon={CircleCheck} color="accent" />
+          <Text weight="medium" color="accent" style={styles.keptPagesText}>
+            {t('capture.pagesKept', { count: keptPageCount })}
+          </Text>
+        </View>
       )}
       {problem === 'photo_access_denied' ? (
         <Button label={t('common.actions.openSettings')} onPress={openSettings.run} />
@@ -43,3 +51,14 @@ export function ProblemSheet({ problem, keptPageCount, onClose }: ProblemSheetPr
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  keptPages: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  keptPagesText: { flex: 1 },
+});

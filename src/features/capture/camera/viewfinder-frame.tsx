@@ -15,7 +15,7 @@ export function ViewfinderFrame({ hint, children }: { hint: string; children: Re
       {children}
       <View style={styles.overlay}>
         <GuideFrame color="text" bracketSize={36} />
-        <View style={[styles.hint, { backgroundColor: colors.scrim }]}>
+        <View style={[styles.hint, { backgroundColor: colors.background }]}>
           <Text variant="label" centered>
             {hint}
           </Text>
