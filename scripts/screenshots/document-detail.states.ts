@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { defineState } from './define-state';
 
+/** Matches a part of the name, because a menu item's name includes its description. */
 const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).first().click();
 
 // prettier-ignore
@@ -52,9 +53,11 @@ defineState('document-review-sensitive', {
 
 defineState('document-review-reasons', {
   url: '/document/phone-bill?samples',
-  configure: ({ database }) => {
-    database.run(`delete from extracted_fields where key = 'due_date'`);
-    database.run(`update documents set status = 'needs_review', review_reasons = '["missing_date"]'`);
+  reach: async (page, t) => {
+    await pressButton(page, t('common.actions.edit'));
+    await page.getByPlaceholder(t('document.form.datePlaceholder')).first().clear();
+    await pressButton(page, t('common.actions.save'));
+    await page.getByText(t('document.review.documentTitle')).waitFor();
   },
 });
 

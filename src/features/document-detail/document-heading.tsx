@@ -11,7 +11,7 @@ import { getDocumentAppearance } from '../shared/document-appearance';
 
 export function DocumentHeading({ document }: { document: Document }) {
   const { t, language } = useLocale();
-  const summary = getText(document.summary, language);
+
   return (
     <View style={styles.heading}>
       <View style={styles.badges}>
@@ -27,7 +27,6 @@ export function DocumentHeading({ document }: { document: Document }) {
       <Text role="heading" variant="title">
         {getText(document.title, language)}
       </Text>
-      {summary !== '' && <Text color="textSecondary">{summary}</Text>}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import { StyleSheet } from 'react-native';
 
 import type { DocumentOverview } from '../../database/queries/document-overview';
+import { getText } from '../../domain/trilingual';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Banner } from '../../ui/feedback/banner';
 import { NavigationHeader } from '../../ui/layout/headers';
@@ -19,6 +20,7 @@ import { useAction } from '../shared/use-action';
 import { DocumentTaskSection } from '../tasks/document-task-section';
 import { DocumentHeading } from './document-heading';
 import { DocumentMenu } from './document-menu';
+import { DocumentSummary } from './document-summary';
 import { openEditor } from './open-editor';
 import { NoPages } from './pages/no-pages';
 import { PageCarousel } from './pages/page-carousel';
@@ -85,8 +87,13 @@ export function DocumentView({ overview, onBack, onDelete }: DocumentViewProps) 
       <LocaleScope {...reading.locale}>
         <DocumentHeading document={document} />
       </LocaleScope>
-      <ReadingSwitch reading={reading} />
       <ReviewSection overview={overview} reveal={reveal} />
+      {getText(document.summary, language) !== '' && (
+        <LocaleScope {...reading.locale}>
+          <DocumentSummary state={overview} />
+        </LocaleScope>
+      )}
+      <ReadingSwitch reading={reading} />
       {fields.length > 0 && (
         <LocaleScope {...reading.locale} testID="document-rows" style={styles.rows}>
           <DocumentRows overview={overview} onCopy={copy.run} />

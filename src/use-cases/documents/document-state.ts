@@ -20,3 +20,7 @@ export function getDocumentState(database: Database, documentId: string): Docume
 export function getFacts({ document, fields }: DocumentState): DocumentFacts {
   return { category: document.category, subtype: document.subtype, fields };
 }
+
+export function hasEditedStandardRow({ fields }: DocumentState): boolean {
+  return fields.some((field) => field.valueEdited && !field.isCustom);
+}

@@ -1,5 +1,6 @@
+import type { Document } from '../../domain/document';
 import { type Language, LANGUAGES, mapLanguages } from '../../domain/language';
-import { mergeGeneratedText, type Trilingual } from '../../domain/trilingual';
+import { type LocalizedText, mergeGeneratedText, type Trilingual } from '../../domain/trilingual';
 
 /** Returns `text` with the user's `edits`. An empty edit removes that reading, so that it is generated again. */
 export function editReadings(text: Trilingual, edits: Record<Language, string | null>): Trilingual {
@@ -21,4 +22,9 @@ export function copyToUneditedReadings(text: Trilingual): Trilingual {
         mapLanguages(() => typedText),
       )
     : text;
+}
+
+/** A manual document shows its typed title in every reading, because a generated one would say less. */
+export function mergeGeneratedTitle({ source, title }: Document, generated: LocalizedText): Trilingual {
+  return source === 'manual' ? copyToUneditedReadings(title) : mergeGeneratedText(title, generated);
 }

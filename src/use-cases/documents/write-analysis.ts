@@ -11,16 +11,17 @@ import type { AnalysisEngine, DocumentReviewReason } from '../../domain/document
 import type { DocumentAnalysis } from '../../domain/document-analysis';
 import { mergeGeneratedText } from '../../domain/trilingual';
 import { mergeAnalyzedFields } from './merge-analyzed-fields';
-import { type DocumentState, getFacts } from './document-state';
+import { type DocumentState, getFacts, hasEditedStandardRow } from './document-state';
+import { mergeGeneratedTitle } from './edit-readings';
 import { writeDocumentState } from './write-document-state';
 import { writeSuggestedTasks } from './write-suggested-tasks';
 
 /** Returns whether the user chose another category than `analysis`, or added, changed or removed a standard row. */
-function hasUserValues({ document, fields }: DocumentState, analysis: DocumentAnalysis): boolean {
+function hasUserValues(merged: DocumentState, analysis: DocumentAnalysis): boolean {
   return (
-    document.category !== analysis.category ||
-    fields.some((field) => field.valueEdited && !field.isCustom) ||
-    analysis.fields.some(({ key, qualifier }) => !findField(fields, key, qualifier))
+    merged.document.category !== analysis.category ||
+    hasEditedStandardRow(merged) ||
+    analysis.fields.some(({ key, qualifier }) => !findField(merged.fields, key, qualifier))
   );
 }
 
@@ -60,7 +61,7 @@ export function writeAnalysis(
     document: {
       ...merged.document,
       analysisEngine,
-      title: mergeGeneratedText(stored.title, title),
+      title: mergeGeneratedTitle(stored, title),
       summary: mergeGeneratedText(stored.summary, summary),
       sensitive: stored.sensitive || analysis.sensitive,
       personName: keepsPersonName ? stored.personName : analysis.personName,

@@ -9,7 +9,7 @@ import type { RecordWriter } from '../../database/write-records';
 import type { Document, DocumentReviewReason } from '../../domain/document';
 import { mapLanguages } from '../../domain/language';
 import { mergeGeneratedText } from '../../domain/trilingual';
-import { copyToUneditedReadings } from './edit-readings';
+import { mergeGeneratedTitle } from './edit-readings';
 import { type DocumentState, getFacts } from './document-state';
 import { writeDocumentState } from './write-document-state';
 import { writeSuggestedTasks } from './write-suggested-tasks';
@@ -18,12 +18,12 @@ function reviseDescription(
   previous: DocumentState,
   next: DocumentState,
 ): Pick<Document, 'title' | 'summary'> {
-  const { title, summary, source, analysisEngine } = next.document;
+  const { summary, analysisEngine } = next.document;
   const generated = describeDocument(getFacts(next));
   // A summary by the AI model cannot be written again here, so it stays until the facts change.
   const keepsSummary = analysisEngine === 'ai' && isEqual(getFacts(previous), getFacts(next));
   return {
-    title: source === 'manual' ? copyToUneditedReadings(title) : mergeGeneratedText(title, generated.title),
+    title: mergeGeneratedTitle(next.document, generated.title),
     summary: mergeGeneratedText(
       summary,
       mapLanguages((language) => (keepsSummary ? summary[language] : null) ?? generated.summary[language]),

@@ -5,7 +5,7 @@ import { clamp } from 'react-native-reanimated';
 import type { PageOverview } from '../../../database/queries/document-overview';
 import { Touchable } from '../../../ui/controls/touchable';
 import { useLocale } from '../../../ui/locale-scope';
-import { RADIUS, SCREEN_MARGIN, SPACING } from '../../../ui/theme/tokens';
+import { COLORS, RADIUS, SCREEN_MARGIN, SPACING } from '../../../ui/theme/tokens';
 import { useColors } from '../../../ui/theme/use-colors';
 import type { Reveal } from '../use-reveal';
 import { PagePicture } from './page-picture';
@@ -13,9 +13,9 @@ import { PageViewer } from './page-viewer';
 import { RevealHint } from './reveal-hint';
 import { useHasImages } from './use-has-images';
 
-const PAGE_HEIGHT = 200;
+const PAGE_HEIGHT = 188;
 /** A long receipt is cropped to this width rather than shown as a strip. */
-const MIN_PAGE_WIDTH = 150;
+const MIN_PAGE_WIDTH = 144;
 
 interface PageTileProps {
   page: PageOverview;
@@ -72,7 +72,7 @@ function PageTile({ page, label, reveal, onOpen }: PageTileProps) {
     {
       width,
       height,
-      backgroundColor: colors.surfaceVariant,
+      backgroundColor: hasImage ? COLORS.light.surface : colors.surfaceVariant,
       borderColor: colors.border,
       boxShadow: `0 2px 8px ${colors.shadow}`,
     },

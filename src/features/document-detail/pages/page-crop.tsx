@@ -81,6 +81,8 @@ const styles = StyleSheet.create({
     width: '100%',
     aspectRatio: CROP_ASPECT_RATIO,
     borderRadius: RADIUS.tile,
+    borderWidth: 1,
+    borderColor: COLORS.light.border,
     overflow: 'hidden',
     backgroundColor: COLORS.light.surface,
   },

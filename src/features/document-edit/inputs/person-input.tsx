@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { listPersonNames } from '../../../database/queries/people';
@@ -23,6 +24,9 @@ export function PersonInput() {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController<DocumentFormValues, 'personName'>({ name: 'personName' });
+  const [wasFocused, setWasFocused] = useState(false);
+  const suggestedNames =
+    wasFocused || fieldState.isDirty || value === '' ? suggestNames(knownNames, value) : [];
   return (
     <>
       <InputFrame error={fieldState.error}>
@@ -34,11 +38,12 @@ export function PersonInput() {
           autoCapitalize="words"
           autoCorrect={false}
           onChangeText={onChange}
+          onFocus={() => setWasFocused(true)}
           onBlur={onBlur}
         />
       </InputFrame>
       <Suggestions
-        options={suggestNames(knownNames, value).map((name) => ({ label: name, text: name }))}
+        options={suggestedNames.map((name) => ({ label: name, text: name }))}
         onSelect={onChange}
       />
     </>

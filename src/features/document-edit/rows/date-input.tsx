@@ -75,7 +75,6 @@ export function DateInput({ fieldKey, hijriCalendar, ...props }: DateInputProps)
           {...inputProps}
           placeholder={t('document.form.datePlaceholder')}
           keyboardType="numbers-and-punctuation"
-          selectTextOnFocus
         />
       </InputFrame>
       <Suggestions

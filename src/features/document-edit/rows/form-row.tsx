@@ -10,7 +10,7 @@ import { IconButton } from '../../../ui/controls/icon-button';
 import { useLocale } from '../../../ui/locale-scope';
 import { SPACING } from '../../../ui/theme/tokens';
 import type { DocumentFormValues, RowValues } from '../../../use-cases/documents/form/document-form-schema';
-import type { DocumentKind } from '../../../use-cases/documents/form/offered-rows';
+import { type DocumentKind, isRowInUse } from '../../../use-cases/documents/form/offered-rows';
 import { UnconfirmedBadge, UntranslatedBadge } from '../../document-detail/rows/field-badges';
 import { RowInput } from './row-input';
 
@@ -29,7 +29,8 @@ interface FormRowProps {
 export function FormRow({ index, row, documentKind, storedField, crop, autoFocus, onRemove }: FormRowProps) {
   const { t, language } = useLocale();
   const { control, formState } = useFormContext<DocumentFormValues>();
-  const currentRow = useWatch({ control, name: `rows.${index}` });
+  // While a row is being removed, the form's values are one render ahead of the list.
+  const currentRow: RowValues = useWatch({ control, name: `rows.${index}` }) ?? row;
   const initialRow = formState.defaultValues?.rows?.find(
     (candidate) => candidate?.fieldId === storedField?.id,
   );
@@ -45,12 +46,14 @@ export function FormRow({ index, row, documentKind, storedField, crop, autoFocus
         autoFocus={autoFocus}
         isChanged={isChanged}
         removeButton={
-          <IconButton
-            icon={CircleMinus}
-            variant="plain"
-            label={t('document.form.removeRow', { label })}
-            onPress={onRemove}
-          />
+          isRowInUse(currentRow) && (
+            <IconButton
+              icon={CircleMinus}
+              variant="plain"
+              label={t('document.form.removeRow', { label })}
+              onPress={onRemove}
+            />
+          )
         }
       />
       {storedField && storedField.reviewReasons.length > 0 && (

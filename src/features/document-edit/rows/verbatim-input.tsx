@@ -24,9 +24,11 @@ export function VerbatimInput({ fieldKey, subtype, ...props }: VerbatimInputProp
   const isCode = fieldKey === 'document_number' || fieldKey === 'reference';
   const trailing = (
     <>
-      <View style={styles.lock}>
-        <Icon icon={Lock} size={15} color="textSecondary" />
-      </View>
+      {text !== '' && (
+        <View style={styles.lock}>
+          <Icon icon={Lock} size={15} color="textSecondary" />
+        </View>
+      )}
       {props.removeButton}
     </>
   );

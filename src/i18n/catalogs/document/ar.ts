@@ -84,7 +84,7 @@ export const ar: ArabicCatalog<typeof en> = {
     newTitle: 'مستند جديد',
     editTitle: 'تعديل المستند',
     title: 'العنوان',
-    titlePlaceholder: 'مثل «اشتراك النادي»',
+    titlePlaceholder: 'مثال: اشتراك النادي',
     summary: 'الملخص',
     summaryPlaceholder: 'يُكتب تلقائيًا من التفاصيل',
     summaryHint: 'يتحدّث مع التفاصيل ما لم تغيّره.',
@@ -109,7 +109,7 @@ export const ar: ArabicCatalog<typeof en> = {
     addCustomRow: 'إضافة حقل مخصص',
     removeRow: 'إزالة {{label}}',
     customLabel: 'اسم الحقل',
-    customLabelPlaceholder: 'مثل «رقم العداد»',
+    customLabelPlaceholder: 'مثال: رقم العداد',
     customValue: 'القيمة',
   },
   currencies: {

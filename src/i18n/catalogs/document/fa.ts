@@ -84,7 +84,7 @@ export const fa: PersianCatalog<typeof en> = {
     newTitle: 'مدرک جدید',
     editTitle: 'ویرایش مدرک',
     title: 'عنوان',
-    titlePlaceholder: 'مثلاً «عضویت باشگاه»',
+    titlePlaceholder: 'مثلاً عضویت باشگاه',
     summary: 'خلاصه',
     summaryPlaceholder: 'خودکار از روی جزئیات نوشته می‌شود',
     summaryHint: 'تا وقتی تغییرش ندهید، با جزئیات به‌روز می‌شود.',
@@ -110,7 +110,7 @@ export const fa: PersianCatalog<typeof en> = {
     addCustomRow: 'افزودن ردیف دلخواه',
     removeRow: 'حذف {{label}}',
     customLabel: 'نام ردیف',
-    customLabelPlaceholder: 'مثلاً «شمارهٔ کنتور»',
+    customLabelPlaceholder: 'مثلاً شمارهٔ کنتور',
     customValue: 'مقدار',
   },
   currencies: {

@@ -1,18 +1,27 @@
 import { getExpectedFieldKeys } from '../../../analysis/assess-document';
 import { findField } from '../../../analysis/document-facts';
 import { getDocumentType } from '../../../analysis/document-types/document-types';
-import type { Document } from '../../../domain/document';
+import type { Category, Document } from '../../../domain/document';
 import type { FieldIdentity } from '../../../domain/document-analysis';
-import { FIELD_KEYS } from '../../../domain/extracted-field';
+import { FIELD_KEYS, type FieldKey } from '../../../domain/extracted-field';
 import { hasText } from './clean-typed-text';
 import { createEmptyRow, type RowDefaults } from './create-form-values';
 import type { RowValues } from './document-form-schema';
 
 export type DocumentKind = Pick<Document, 'category' | 'subtype'>;
 
-function isInUse(row: RowValues): boolean {
+/** An unused row is one that the form offers and the user has left empty. */
+export function isRowInUse(row: RowValues): boolean {
   if (row.fieldId !== null || row.kind === 'custom') return true;
   return row.kind === 'free_text' ? hasText(row.value) : row.text !== '';
+}
+
+/** Starts with the deadlines, because reminders depend on them. */
+function listUsualKeys(category: Category): FieldKey[] {
+  const isDeadline = (key: FieldKey) => key === 'due_date' || key === 'expiry_date';
+  return getExpectedFieldKeys(category).sort(
+    (left, right) => Number(isDeadline(right)) - Number(isDeadline(left)),
+  );
 }
 
 /**
@@ -24,10 +33,10 @@ export function addExpectedRows(
   { category, subtype }: DocumentKind,
   defaults: RowDefaults,
 ): RowValues[] {
-  const usedRows = rows.filter(isInUse);
+  const usedRows = rows.filter(isRowInUse);
   const requiredRules = getDocumentType(category, subtype).fields.filter((rule) => rule.isRequired);
   const hasStoredRows = rows.some((row) => row.fieldId !== null);
-  const keys = hasStoredRows ? requiredRules.map((rule) => rule.key) : getExpectedFieldKeys(category);
+  const keys = hasStoredRows ? requiredRules.map((rule) => rule.key) : listUsualKeys(category);
   const emptyRows = keys
     .filter((key) => !findField(usedRows, key))
     .map((key) => createEmptyRow({ key, qualifier: null }, defaults));

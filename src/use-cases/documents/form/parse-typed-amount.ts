@@ -29,6 +29,8 @@ function normalizeAmountText(text: string): string {
   return foldText(text)
     .replace(/\s+/g, ' ')
     .trim()
+    .replace(/^\+/, '')
+    .replaceAll('’', "'")
     .replace(/^[.,٫](?=\d)/, '0.')
     .replace(/(?<=\d)[.,٫]$/, '')
     .replace(/(?<=^\D*)\d{7,}/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, '٬'));

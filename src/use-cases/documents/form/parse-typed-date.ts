@@ -21,6 +21,17 @@ export interface TypedDate {
 /** ` 23:59`, `t09:00:00z` */
 const TIME_OF_DAY = /[t ]\d{1,2}:\d\d.*$/;
 
+/** `25 3 27`, `25, 3, 2027`: analysis does not take these for dates, but nothing else is typed in a date input. */
+const THREE_NUMBERS = /^(\d+)[ \p{P}]+(\d+)[ \p{P}]+(\d+)$/u;
+
+function normalizeDateText(text: string): string {
+  return foldText(text)
+    .replace(/\s+/g, ' ')
+    .replace(TIME_OF_DAY, '')
+    .trim()
+    .replace(THREE_NUMBERS, '$1/$2/$3');
+}
+
 function hasDay({ shape }: DateToken): boolean {
   return shape.type === 'named' ? shape.day !== null : shape.groups.length === 3;
 }
@@ -45,7 +56,7 @@ export function parseTypedDate(
   input: DateInput,
   today: IsoDate,
 ): TypedDate | { error: 'dateUnreadable' | 'dateImpossible' } {
-  const text = foldText(input.text).replace(/\s+/g, ' ').replace(TIME_OF_DAY, '');
+  const text = normalizeDateText(input.text);
   const [token] = findDates(text);
   if (!token || /\d/.test(text.slice(0, token.start) + text.slice(token.end)))
     return { error: 'dateUnreadable' };
