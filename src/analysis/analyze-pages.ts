@@ -11,7 +11,6 @@ import { classifyDocument } from './document-types/classify-document';
 import { extractValues } from './extraction/extract-values';
 import { findReviewReasons } from './find-review-reasons';
 import { hasSensitiveContent } from './has-sensitive-content';
-import { cleanPage } from './layout/clean-page';
 import { findMaskedCardNumbers } from './redaction/masked-card-numbers';
 import { redactPages } from './redaction/redact-pages';
 import { suggestTasks } from './suggest-tasks';
@@ -35,7 +34,7 @@ export async function analyzePages(
   options: AnalysisOptions,
 ): Promise<DocumentAnalysis> {
   await options.onStageStart?.('classify');
-  const { document, cardNumbers, pages: redactedPages } = redactPages(pages.map(cleanPage), options.today);
+  const { document, cardNumbers } = redactPages(pages, options.today);
   const type = classifyDocument(document, options.category);
   const { category, subtype } = type;
 
@@ -64,6 +63,6 @@ export async function analyzePages(
     reviewReasons,
     fields,
     tasks: suggestTasks(facts, options.today),
-    pages: redactedPages.map(({ lines }) => ({ lines, rawText: lines.map((line) => line.text).join('\n') })),
+    pages: document.pages.map(({ lines }) => ({ lines, rawText: lines.map((line) => line.text).join('\n') })),
   };
 }

@@ -5,6 +5,7 @@ import type { AnalyzedField, FieldIdentity } from '../domain/document-analysis';
 import { LANGUAGES, mapLanguages } from '../domain/language';
 import { formatAmountValue, formatDateValue, getFieldLabel } from './describe-field';
 import { type FieldContent, type FoundValue, listReasons } from './extraction/found-value';
+import { restoreGroupOrder } from './identifiers/restore-group-order';
 import { getBoundingBox, getPrintedText, type Span } from './layout/span';
 import type { Origin } from './origin/detect-origin';
 import { detectScript } from './text/script';
@@ -81,14 +82,15 @@ export function createField(found: FoundValue, category: Category, origin: Origi
 /** Returns one masked row for each different card number in `spans`. */
 export function createCardFields(spans: readonly Span[], category: Category): AnalyzedField[] {
   const spansByNumber = new Map(spans.map((span) => [extractDigits(getPrintedText(span)), span]));
-  return [...spansByNumber].map(([digits, span], index) => ({
-    ...createVerbatimField(
-      { key: 'card_number', qualifier: index === 0 ? null : `card_${index + 1}` },
-      span,
-      category,
-    ),
-    masked: true,
-    printedText: formatMaskedCardNumber(digits),
-    reviewReasons: listReasons({ checksum_failed: !isValidCardNumber(digits) }),
-  }));
+  return [...spansByNumber.values()].map((span, index) => {
+    const cardNumber = restoreGroupOrder(getPrintedText(span), isValidCardNumber);
+    const qualifier = index === 0 ? null : `card_${index + 1}`;
+    return {
+      ...createVerbatimField({ key: 'card_number', qualifier }, span, category),
+      value: mapLanguages(() => cardNumber),
+      masked: true,
+      printedText: formatMaskedCardNumber(cardNumber),
+      reviewReasons: listReasons({ checksum_failed: !isValidCardNumber(extractDigits(cardNumber)) }),
+    };
+  });
 }

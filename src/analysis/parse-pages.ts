@@ -5,18 +5,17 @@ import { type DateConventions, detectDateConventions } from './dates/date-conven
 import type { DateToken } from './dates/find-dates';
 import { findLineDates } from './dates/find-line-dates';
 import { findLabels, type LabelsByLine } from './labels/find-labels';
-import { layOutPages, type TextLine } from './layout/lay-out-pages';
+import { type CleanPages, cleanPages } from './layout/clean-pages';
 import type { Span } from './layout/span';
 import { type Mrz, readMrz } from './mrz/read-mrz';
 import { detectOrigin, type Origin } from './origin/detect-origin';
-import { rangesOverlap } from './text/words';
+import { rangesOverlap } from './text/text-range';
 
 export type DateSpan = DateToken & Span;
 export type AmountSpan = AmountToken & Span;
 
 /** Everything that can be found in a document before its type is known. */
-export interface ParsedDocument {
-  lines: TextLine[];
+export interface ParsedDocument extends CleanPages {
   labels: LabelsByLine;
   dates: DateSpan[];
   amounts: AmountSpan[];
@@ -26,11 +25,12 @@ export interface ParsedDocument {
   today: IsoDate;
 }
 
-export function parsePages(pages: readonly RecognizedPage[], today: IsoDate): ParsedDocument {
-  const lines = layOutPages(pages);
+export function parsePages(recognizedPages: readonly RecognizedPage[], today: IsoDate): ParsedDocument {
+  const { pages, lines } = cleanPages(recognizedPages);
   const dates: DateSpan[] = [];
   const amounts: AmountSpan[] = [];
   for (const line of lines) {
+    if (!/\d/.test(line.folded)) continue;
     const lineDates = findLineDates(line);
     for (const date of lineDates) dates.push({ ...date, line });
     for (const amount of findAmounts(line.folded)) {
@@ -40,6 +40,7 @@ export function parsePages(pages: readonly RecognizedPage[], today: IsoDate): Pa
   }
   const origin = detectOrigin(lines, amounts);
   return {
+    pages,
     lines,
     labels: findLabels(lines),
     dates,

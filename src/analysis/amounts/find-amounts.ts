@@ -1,4 +1,5 @@
-import { getMatchRange, LETTERS, type TextRange } from '../text/words';
+import { findMatches, getMatchRange, type TextRange } from '../text/text-range';
+import { LETTERS } from '../text/words';
 import { CURRENCY_UNIT_PATTERN, type CurrencyUnit, getCurrencyUnit } from './currencies';
 
 /** A number that may be an amount. The range includes its unit and sign. */
@@ -67,7 +68,7 @@ function readToken(foldedText: string, match: RegExpExecArray): AmountToken[] {
 
 /** Returns the numbers in `foldedText` with their units and signs, except percentages, times and measurements. */
 export function findAmounts(foldedText: string): AmountToken[] {
-  return [...foldedText.matchAll(NUMBER)].flatMap((match) => readToken(foldedText, match));
+  return findMatches(foldedText, NUMBER).flatMap((match) => readToken(foldedText, match));
 }
 
 /** Returns whether `token` has a unit or separators, unlike a count or a code. */

@@ -1,5 +1,6 @@
 import type { Calendar } from '../../domain/time';
-import { getMatchRange, LETTERS, rangesOverlap, type TextRange } from '../text/words';
+import { findMatches, getMatchRange, rangesOverlap, type TextRange } from '../text/text-range';
+import { LETTERS } from '../text/words';
 import { DAY_WORD_PATTERN, parseDay } from './day-words';
 import { findMisspeltMonth, getNamedMonth, MONTH_NAME_PATTERN } from './month-names';
 
@@ -128,6 +129,9 @@ const ALL_PATTERNS = [...NAMED_PATTERNS, ...PATTERNS_WITHOUT_MONTH_NAME].sort(
   (first, second) => Number(first.needsLabel ?? false) - Number(second.needsLabel ?? false),
 );
 
+/** `3`, `11.50`: most cells of a table, which need not be tried against every pattern */
+const PLAIN_NUMBER = /^\d{1,4}(?:\.\d+)?$/;
+
 /** A lone `ه` is left out: it abbreviates "Hijri" in either calendar. */
 const ERA_MARKS: [Calendar, RegExp][] = [
   ['solar_hijri', new RegExp(`^ ?(?:ه[. ]{0,2}ش|(?:هجري )?(?:شمسي|خورشيدي)|sh)(?![\\d${LETTERS}])`)],
@@ -136,11 +140,11 @@ const ERA_MARKS: [Calendar, RegExp][] = [
 
 /** Returns the parts of `foldedText` that have the shape of a date, from first to last. */
 export function findDates(foldedText: string): DateToken[] {
-  if (!/\d/.test(foldedText)) return [];
+  if (PLAIN_NUMBER.test(foldedText)) return [];
   const tokens: DateToken[] = [];
   const patterns = HAS_MONTH_NAME.test(foldedText) ? ALL_PATTERNS : PATTERNS_WITHOUT_MONTH_NAME;
   for (const { pattern, getShape, needsLabel = false } of patterns) {
-    for (const match of foldedText.matchAll(pattern)) {
+    for (const match of findMatches(foldedText, pattern)) {
       const range = getMatchRange(match);
       const shape = getShape(match.slice(1));
       if (!shape || tokens.some((token) => rangesOverlap(token, range))) continue;

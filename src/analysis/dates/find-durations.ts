@@ -1,5 +1,5 @@
 import { createAlternation, expandPhrases } from '../text/expand-phrases';
-import { getMatchRange, type TextRange } from '../text/words';
+import { findMatches, getMatchRange, type TextRange } from '../text/text-range';
 
 export interface Duration {
   unit: 'day' | 'month';
@@ -56,7 +56,7 @@ const DURATION = new RegExp(
 );
 
 export function findDurations(foldedText: string): DurationToken[] {
-  return [...foldedText.matchAll(DURATION)].flatMap((match) => {
+  return findMatches(foldedText, DURATION).flatMap((match) => {
     const [, number = '1', unitName = '', wholeName = ''] = match;
     const duration = units.values.get(unitName) ?? wholeDurations.values.get(wholeName);
     const count = (duration?.count ?? 0) * (numberWords.values.get(number) ?? Number(number));

@@ -1,5 +1,5 @@
 import { findLineBelow, type TextLine } from '../layout/lay-out-pages';
-import { rangesOverlap } from '../text/words';
+import { rangesOverlap } from '../text/text-range';
 import { type DateToken, findDates } from './find-dates';
 
 /** `by 10`, `by 10th february`, `by february 10,` */

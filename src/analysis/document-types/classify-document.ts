@@ -4,7 +4,7 @@ import type { TextLine } from '../layout/lay-out-pages';
 import type { ParsedDocument } from '../parse-pages';
 import { findMaskedCardNumbers } from '../redaction/masked-card-numbers';
 import { PhraseIndex } from '../text/phrase-index';
-import { rangesOverlap, type TextRange } from '../text/words';
+import { rangesOverlap, type TextRange } from '../text/text-range';
 import type { DocumentType } from './document-type';
 import { DOCUMENT_TYPES, getDocumentType } from './document-types';
 
@@ -50,7 +50,11 @@ function scoreTitle(title: TextRange, line: TextLine, lineIndex: number, documen
     ?.some((label) => rangesOverlap(label, title) && (label.start < title.start || label.end > title.end));
   if (isPartOfLabel) return 0;
   const titleWords = line.words.filter((word) => rangesOverlap(word, title));
-  const wordCount = line.words.filter((word) => word.script === titleWords[0]?.script).length;
+  // The issuer's name may precede a heading: Example Supply - Monthly Bill
+  const headingStart = line.folded.lastIndexOf(' - ', title.start);
+  const wordCount = line.words.filter(
+    (word) => word.script === titleWords[0]?.script && word.start > headingStart,
+  ).length;
   if (wordCount - titleWords.length > Math.min(titleWords.length + 1, MAX_EXTRA_HEADING_WORDS)) {
     return SCORES.titleInText;
   }
@@ -120,41 +124,53 @@ function findBestType(
     .sort((first, second) => second.score - first.score)[0]?.type;
 }
 
-/** Returns the type of `document`. A valid MRZ decides the category; otherwise `chosenCategory` does, if given. */
-export function classifyDocument(document: ParsedDocument, chosenCategory?: Category): DocumentType {
-  const { lines, mrz, origin } = document;
-  const mrzKind = mrz?.documentNumber?.isValid ? mrz.documentKind : undefined;
-  if (mrzKind === 'visa') return getDocumentType('id_card', 'residence_visa');
-
-  const titles = scoreTitles(document);
-  const cues = scorePhrases(cueIndex, lines);
+/** A subtype's evidence adds to that of its general type, except that only the better title counts. */
+function chooseCategory(document: ParsedDocument, titles: Scores, cues: Scores): Category {
   const structure = scoreStructure(document);
-  const getCategoryScore = (type: DocumentType) => {
-    const types = [...new Set([type, getDocumentType(type.category)])];
-    const titleScore = Math.max(...types.map((entry) => titles.get(entry) ?? 0));
-    return types.reduce(
-      (sum, entry) => sum + (cues.get(entry) ?? 0),
-      titleScore + (structure[type.category] ?? 0),
-    );
+  const getScore = (type: DocumentType) => {
+    const generalType = getDocumentType(type.category);
+    const titleScore = Math.max(titles.get(type) ?? 0, titles.get(generalType) ?? 0);
+    const cueScore = (cues.get(generalType) ?? 0) + (type === generalType ? 0 : (cues.get(type) ?? 0));
+    return titleScore + cueScore + (structure[type.category] ?? 0);
   };
-  const category =
-    mrzKind ??
-    chosenCategory ??
-    findBestType(DOCUMENT_TYPES, getCategoryScore, MIN_CATEGORY_SCORE)?.category ??
-    'other';
+  return findBestType(DOCUMENT_TYPES, getScore, MIN_CATEGORY_SCORE)?.category ?? 'other';
+}
 
+function chooseSubtype(
+  category: Category,
+  { lines, origin }: ParsedDocument,
+  titles: Scores,
+  cues: Scores,
+): DocumentType {
   const subtypes = DOCUMENT_TYPES.filter(
     (type) =>
       type.category === category &&
       type.subtype !== null &&
       (!type.country || type.country === origin.country),
   );
-  const topics = scorePhrases(topicIndex, subtypes.some((type) => type.topics) ? lines : []);
-  const getSubtypeScore = (type: DocumentType) =>
-    [titles, cues, topics].reduce(
+  const topicLines = subtypes.some((type) => type.topics) ? lines : [];
+  const topics = scorePhrases(topicIndex, topicLines);
+  const topTopics = scorePhrases(topicIndex, topicLines.slice(0, TOP_LINE_COUNT));
+  const getScore = (type: DocumentType) =>
+    [titles, cues, topics, topTopics].reduce(
       (sum, scores) => sum + (scores.get(type) ?? 0),
       type.country ? SCORES.country : 0,
     );
-  const minSubtypeScore = category === 'other' ? MIN_CATEGORY_SCORE : SCORES.country;
-  return findBestType(subtypes, getSubtypeScore, minSubtypeScore) ?? getDocumentType(category);
+  // The subtypes of `other` have nothing in common, so each needs as much evidence as a category.
+  const minScore = category === 'other' ? MIN_CATEGORY_SCORE : SCORES.country;
+  return findBestType(subtypes, getScore, minScore) ?? getDocumentType(category);
+}
+
+/** Returns the type of `document`. A valid MRZ decides the category; otherwise `chosenCategory` does, if given. */
+export function classifyDocument(document: ParsedDocument, chosenCategory?: Category): DocumentType {
+  const mrzKind = document.mrz?.documentNumber?.isValid ? document.mrz.documentKind : undefined;
+  if (mrzKind === 'visa') return getDocumentType('id_card', 'residence_visa');
+  const titles = scoreTitles(document);
+  const cues = scorePhrases(cueIndex, document.lines);
+  return chooseSubtype(
+    mrzKind ?? chosenCategory ?? chooseCategory(document, titles, cues),
+    document,
+    titles,
+    cues,
+  );
 }

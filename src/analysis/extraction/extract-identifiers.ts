@@ -4,6 +4,7 @@ import type { DocumentType, FieldRule } from '../document-types/document-type';
 import { groupBy } from '../group-by';
 import { findIdentifiers } from '../identifiers/find-identifiers';
 import type { NumberFormat } from '../identifiers/number-formats';
+import { restoreGroupOrder } from '../identifiers/restore-group-order';
 import { findKeywordLabels } from '../labels/find-keyword-labels';
 import { isContentWord } from '../labels/find-labels';
 import { isDirectPair, type LabelledValue, pairLabels, selectPairs } from '../labels/pair-labels';
@@ -22,18 +23,9 @@ function passesFormat(text: string, format: NumberFormat): boolean {
   return fitsFormat(text, format) && (format.passesChecksum?.(extractDigits(text)) ?? true);
 }
 
-/** After right-to-left text, `784-1990-1234567-6` is laid out, and may be recognized, as `6-1234567-1990-784`. */
-function restoreGroupOrder(text: string, format: NumberFormat | undefined): string {
-  const reversedText = text
-    .split(/([ -]+)/)
-    .reverse()
-    .join('');
-  return format && !fitsFormat(text, format) && fitsFormat(reversedText, format) ? reversedText : text;
-}
-
 function createIdentifier(rule: FieldRule, span: Span, hasLabel: boolean): FoundText {
   const { format } = rule;
-  const text = restoreGroupOrder(getPrintedText(span), format);
+  const text = restoreGroupOrder(getPrintedText(span), (digits) => format?.pattern.test(digits) ?? true);
   const isValid = format === undefined || passesFormat(text, format);
   const isConfirmed = isValid && format?.passesChecksum !== undefined;
   const doubts = [

@@ -1,7 +1,7 @@
 import type { TextLine } from '../layout/lay-out-pages';
 import { createAlternation, expandPhrases } from '../text/expand-phrases';
 import { detectScript } from '../text/script';
-import { getMatchRange } from '../text/words';
+import { findMatches, getMatchRange } from '../text/text-range';
 import type { Label, LabelsByLine } from './find-labels';
 import type { LabelRole } from './label-roles';
 
@@ -55,7 +55,7 @@ const WORD_RUN = /[a-z]+(?:[ .'/-]{1,2}[a-z]+)*|[\u0621-\u06d3]+(?: [\u0621-\u06
 const NUMBER_WORD = /\b(?:no|number|ref|reference|id|code)\b|رقم|مرجع|معرف|شماره|شناسه|كد|^ش /;
 
 function findLineKeywordLabels(line: TextLine, kind: KeywordKind): Label[] {
-  return [...line.folded.matchAll(WORD_RUN)].flatMap((match) => {
+  return findMatches(line.folded, WORD_RUN).flatMap((match) => {
     const [words] = match;
     if (kind === 'identifier' && !NUMBER_WORD.test(words)) return [];
     const role = KEYWORD_PATTERNS.find((entry) => entry.kind === kind && entry.pattern.test(words))?.role;

@@ -4,7 +4,8 @@ import type { Span } from '../layout/span';
 import { expandPhrases } from '../text/expand-phrases';
 import { PhraseIndex } from '../text/phrase-index';
 import { detectScript, type Script } from '../text/script';
-import { rangesOverlap, splitWords, type TextRange, type Word } from '../text/words';
+import { rangesOverlap, type TextRange } from '../text/text-range';
+import { splitWords, type Word } from '../text/words';
 import { DATE_PREPOSITIONS } from './date-labels';
 import { findNumberedLabels, hasNumberedFields } from './find-numbered-labels';
 import { type LabelRole, LABELS_BY_VALUE_KIND, type ValueKind } from './label-roles';
@@ -91,8 +92,12 @@ export function findLabels(lines: readonly TextLine[]): LabelsByLine {
   const isNumbered = hasNumberedFields(lines);
   return new Map(
     lines.map((line) => {
-      const labels = [...findLineLabels(line, labelIndex), ...(isNumbered ? findNumberedLabels(line) : [])];
-      return [line, labels.sort((first, second) => first.start - second.start)];
+      const labels = findLineLabels(line, labelIndex);
+      if (!isNumbered) return [line, labels];
+      return [
+        line,
+        [...labels, ...findNumberedLabels(line)].sort((first, second) => first.start - second.start),
+      ];
     }),
   );
 }

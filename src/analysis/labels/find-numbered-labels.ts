@@ -1,5 +1,5 @@
 import type { TextLine } from '../layout/lay-out-pages';
-import { getMatchRange } from '../text/words';
+import { findMatches, getMatchRange } from '../text/text-range';
 import type { Label } from './find-labels';
 
 /** The field numbers that European and North American driving licences print instead of labels. */
@@ -21,7 +21,7 @@ export function hasNumberedFields(lines: readonly TextLine[]): boolean {
 }
 
 export function findNumberedLabels(line: TextLine): Label[] {
-  return [...line.folded.matchAll(FIELD_NUMBER)].flatMap((match) => {
+  return findMatches(line.folded, FIELD_NUMBER).flatMap((match) => {
     const meaning = NUMBERED_FIELDS[match.slice(1).join('')];
     if (!meaning) return [];
     return {

@@ -6,6 +6,7 @@ import {
   type TextLine,
 } from '../layout/lay-out-pages';
 import { getHorizontalRange, getLineSpan, getWords, type Span } from '../layout/span';
+import { DATE_PREPOSITIONS } from './date-labels';
 import { isContentWord, type Label, type LabelsByLine } from './find-labels';
 
 /** A position of a value relative to a label, which may or may not be its own. */
@@ -160,14 +161,16 @@ function findBelow<Value extends Span>(label: Label, context: PlacementContext<V
   });
 }
 
-/** Returns every value that is in the line of `label`, beside it or under it. */
+/** Returns every value that is in the line of `label`, beside it or under it. A preposition only looks forward. */
 export function findPlacements<Value extends Span>(
   label: Label,
   context: PlacementContext<Value>,
 ): Placement<Value>[] {
-  return [
+  const placements = [
     ...findInLine(label, context.getValues(label.line)),
     ...findInRow(label, context),
     ...findBelow(label, context),
   ];
+  if (!(label.role in DATE_PREPOSITIONS)) return placements;
+  return placements.filter(({ position }) => position !== 'earlier_in_line' && position !== 'behind_in_row');
 }

@@ -2,7 +2,7 @@ import { isCurrencyWord } from '../amounts/currencies';
 import { groupBy } from '../group-by';
 import type { TextLine } from '../layout/lay-out-pages';
 import { getWords, type Span } from '../layout/span';
-import { rangesOverlap } from '../text/words';
+import { rangesOverlap } from '../text/text-range';
 import { isContentWord, type Label, type LabelsByLine } from './find-labels';
 import { findPlacements, type Placement } from './find-placements';
 import type { LabelRole, ValueKind } from './label-roles';

@@ -79,7 +79,7 @@ function linkNeighbours(lines: readonly TextLine[]): void {
     line.row.push(line);
     for (const other of lines.slice(index + 1, index + 1 + NEIGHBOUR_COUNT)) {
       const offset = getVerticalOffset(line, other);
-      if (offset > MAX_BELOW_OFFSET) continue;
+      if (offset > MAX_BELOW_OFFSET) break;
       const narrowerWidth = Math.min(line.right - line.left, other.right - other.left);
       const isStacked = getHorizontalOverlap(line, other) > narrowerWidth / 2;
       if (offset >= (isStacked ? MIN_STACKED_OFFSET : MAX_ROW_OFFSET)) {

@@ -1,6 +1,7 @@
 import { foldText } from '../../domain/fold-text';
 import type { BoundingBox } from '../../domain/recognized-line';
-import { rangesOverlap, type TextRange, type Word } from '../text/words';
+import { rangesOverlap, type TextRange } from '../text/text-range';
+import type { Word } from '../text/words';
 import type { HorizontalRange, TextLine } from './lay-out-pages';
 
 /** A part of a line, by offsets into its folded text. */

@@ -20,6 +20,8 @@ const EVIDENCE_WEIGHTS = { header: 3, body: 1, currency: 4, persianText: 5 };
 /** These are billed all over the world, so they do not tell the country. */
 const INTERNATIONAL_CURRENCIES = ['USD'];
 
+/** A part of a phone number, web address or postal code, without which no country's pattern matches */
+const CONTACT_DETAIL = /\+\d|\.[a-z]{2}|\d{5}|\d[a-z]{2}$/;
 /** `139386`, which is no price even after a legal form that looks like a currency code */
 const REGISTRATION_NUMBER = /^\d{5,}$/;
 
@@ -31,10 +33,10 @@ function findHeaviest<Key>(votes: readonly (readonly [Key, number])[]): Key | nu
 }
 
 function findMentionedCountries(line: TextLine): CountryCode[] {
-  return [
-    ...nameIndex.findPhrases(line).flatMap((match) => match.values),
-    ...countryEntries.filter(([, country]) => country.pattern?.test(line.folded)).map(([code]) => code),
-  ];
+  const namedCountries = nameIndex.findPhrases(line).flatMap((match) => match.values);
+  if (!CONTACT_DETAIL.test(line.folded)) return namedCountries;
+  const matchedEntries = countryEntries.filter(([, country]) => country.pattern?.test(line.folded));
+  return [...namedCountries, ...matchedEntries.map(([code]) => code)];
 }
 
 /** Returns the currency that is printed most. A regional abbreviation counts only in `mentionedCountry`. */
@@ -49,7 +51,7 @@ function findPrintedCurrency(
     if (localCurrency && unit.currencies.includes(localCurrency)) return localCurrency;
     return unit.currencies.length === 1 && !unit.isRegional ? unit.currencies : [];
   });
-  const currencies = [...unitCurrencies, ...lines.flatMap((line) => findNamedCurrencies(line.folded))];
+  const currencies = [...unitCurrencies, ...findNamedCurrencies(lines.map((line) => line.folded).join('\n'))];
   return findHeaviest(currencies.map((currency) => [currency, 1]));
 }
 

@@ -5,7 +5,7 @@ import type { TextLine } from '../layout/lay-out-pages';
 import { getFoldedText, type Span } from '../layout/span';
 import type { ParsedDocument } from '../parse-pages';
 import { createPhraseTest } from '../text/phrase-index';
-import { getMatchRange, rangesOverlap } from '../text/words';
+import { findMatches, getMatchRange, rangesOverlap } from '../text/text-range';
 
 interface CardCandidate extends Span {
   /** True when the prefix, the length and the check digit are those of a card. */
@@ -32,7 +32,7 @@ const NEUTRAL_ROLES: readonly LabelRole[] = [
 
 function findCandidates(line: TextLine): CardCandidate[] {
   const validRanges = findCardNumbers(line.folded);
-  const invalidRanges = [...line.folded.matchAll(CARD_SHAPE)]
+  const invalidRanges = findMatches(line.folded, CARD_SHAPE)
     .map(getMatchRange)
     .filter((range) => !validRanges.some((validRange) => rangesOverlap(range, validRange)));
   return [
@@ -46,7 +46,9 @@ function findCandidates(line: TextLine): CardCandidate[] {
  * card number fails it, so a number needs a card label or two of: a valid check digit, groups, a mention of cards.
  */
 export function findCardSpans({ lines, labels }: ParsedDocument): Span[] {
-  const candidates = lines.filter((line) => !line.folded.includes('<<')).flatMap(findCandidates);
+  const candidates = lines
+    .filter(({ folded }) => /\d{4}/.test(folded) && !folded.includes('<<'))
+    .flatMap(findCandidates);
   if (candidates.length === 0) return [];
   const hasCardContext = lines.some(mentionsCard);
   const isCheque = lines.some(mentionsCheque);

@@ -1,7 +1,7 @@
 import { pairLabels } from '../labels/pair-labels';
 import type { Span } from '../layout/span';
 import type { ParsedDocument } from '../parse-pages';
-import { getMatchRange } from '../text/words';
+import { findMatches, getMatchRange } from '../text/text-range';
 
 /** `123` or `4817`, also in `cvv2123`, but not a part of a date, an amount or a masked card number */
 const SHORT_NUMBER = /(?:(?<=cv[vc]2)|(?<![\d/]|\d[.,-]|•••• ))\d{3,4}(?![\d/]|[.,-]\d)/g;
@@ -13,7 +13,7 @@ export function findSecurityCodes({ lines, labels }: ParsedDocument, isBankCard:
   const hasLabel = [...labels.values()].flat().some((label) => label.role === 'security_code');
   if (!hasLabel && !isBankCard) return [];
   const numbers = lines.flatMap((line) =>
-    [...line.folded.matchAll(SHORT_NUMBER)].map((match) => ({ line, ...getMatchRange(match) })),
+    findMatches(line.folded, SHORT_NUMBER).map((match) => ({ line, ...getMatchRange(match) })),
   );
   const labelledCodes = pairLabels(labels, 'identifier', numbers)
     .filter((pair) => pair.label.role === 'security_code')

@@ -1,6 +1,6 @@
 import type { TextLine } from '../layout/lay-out-pages';
 import type { Span } from '../layout/span';
-import { getMatchRange } from '../text/words';
+import { findMatches, getMatchRange } from '../text/text-range';
 
 /** `•••• 4242` */
 const MASKED_CARD_NUMBER = /•••• \d{4}/g;
@@ -10,6 +10,6 @@ export function findMaskedCardNumbers(lines: readonly TextLine[]): Span[] {
   return lines
     .filter((line) => line.folded.includes('•'))
     .flatMap((line) =>
-      [...line.folded.matchAll(MASKED_CARD_NUMBER)].map((match) => ({ line, ...getMatchRange(match) })),
+      findMatches(line.folded, MASKED_CARD_NUMBER).map((match) => ({ line, ...getMatchRange(match) })),
     );
 }

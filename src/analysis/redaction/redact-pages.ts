@@ -1,7 +1,8 @@
-import { formatMaskedCardNumber } from '../../domain/card-number';
+import { formatMaskedCardNumber, isValidCardNumber } from '../../domain/card-number';
 import type { RecognizedPage } from '../../domain/recognized-line';
 import type { IsoDate } from '../../domain/time';
 import { classifyDocument } from '../document-types/classify-document';
+import { restoreGroupOrder } from '../identifiers/restore-group-order';
 import type { Span } from '../layout/span';
 import { type ParsedDocument, parsePages } from '../parse-pages';
 import { findCardSpans } from './find-card-spans';
@@ -10,32 +11,32 @@ import { replaceSpans } from './replace-spans';
 
 const MASKED_SECURITY_CODE = '•••';
 
-interface ParsedPages {
-  pages: readonly RecognizedPage[];
+interface Redaction {
   document: ParsedDocument;
-}
-
-export interface Redaction extends ParsedPages {
-  /** The card numbers in the unredacted lines. Nothing else in a `Redaction` holds them. */
+  /** The card numbers in the unredacted lines. */
   cardNumbers: Span[];
 }
 
 function maskSpans(
-  input: ParsedPages,
+  document: ParsedDocument,
   spans: readonly Span[],
   getMask: (text: string) => string,
-): ParsedPages {
-  if (spans.length === 0) return input;
-  const pages = replaceSpans(input.pages, spans, getMask);
-  return { pages, document: parsePages(pages, input.document.today) };
+): ParsedDocument {
+  return spans.length === 0
+    ? document
+    : parsePages(replaceSpans(document.pages, spans, getMask), document.today);
 }
 
-/** Masks the card numbers and security codes in `pages`, and parses the result. */
+/** Parses `pages` with their card numbers and security codes masked. */
 export function redactPages(pages: readonly RecognizedPage[], today: IsoDate): Redaction {
-  const document = parsePages(pages, today);
-  const cardNumbers = findCardSpans(document);
-  const masked = maskSpans({ pages, document }, cardNumbers, formatMaskedCardNumber);
-  const isBankCard = cardNumbers.length > 0 && classifyDocument(masked.document).category === 'bank_card';
-  const securityCodes = findSecurityCodes(masked.document, isBankCard);
-  return { ...maskSpans(masked, securityCodes, () => MASKED_SECURITY_CODE), cardNumbers };
+  const original = parsePages(pages, today);
+  const cardNumbers = findCardSpans(original);
+  const masked = maskSpans(original, cardNumbers, (text) =>
+    formatMaskedCardNumber(restoreGroupOrder(text, isValidCardNumber)),
+  );
+  const isBankCard = cardNumbers.length > 0 && classifyDocument(masked).category === 'bank_card';
+  return {
+    document: maskSpans(masked, findSecurityCodes(masked, isBankCard), () => MASKED_SECURITY_CODE),
+    cardNumbers,
+  };
 }

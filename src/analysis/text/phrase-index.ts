@@ -1,138 +1,88 @@
-import { distance as getEditDistance } from 'fastest-levenshtein';
-
+import { groupBy } from '../group-by';
 import { expandPhrases } from './expand-phrases';
-import { splitWords, type TextRange, type Word } from './words';
+import { createSimilarPhraseFinder, type Spelling } from './find-similar-phrase';
+import type { TextRange } from './text-range';
+import { splitWords, type Word } from './words';
 
-export interface PhraseMatch<Value> extends TextRange {
-  /** The key of the listed phrase: the same for all its spellings. */
-  key: string;
+interface Phrase<Value> extends Spelling {
   /** The value of each entry that lists the phrase. */
   values: readonly Value[];
 }
+
+type PhraseMatch<Value> = Phrase<Value> & TextRange;
+type PhraseEntry<Value> = readonly [value: Value, phraseList: string];
 
 interface SplitText {
   folded: string;
   words: readonly Word[];
 }
 
-/** Letters that recognition confuses. The Arabic ones differ only in dots, which covers Persian read as Arabic. */
-const SIMILAR_LETTERS = [
-  'بپتثني',
-  'حجچخ',
-  'دذ',
-  'رزژ',
-  'سش',
-  'صض',
-  'طظ',
-  'عغ',
-  'فق',
-  'كگ',
-  'il1',
-  'o0',
-  's5',
-];
-const LETTER_SHAPES = new Map(
-  SIMILAR_LETTERS.flatMap((letters) => [...letters].map((letter) => [letter, letters.charAt(0)] as const)),
-);
-
-const MIN_LENGTH_FOR_SIMILAR_LETTERS = 5;
-const MIN_LENGTH_FOR_ONE_EDIT = 7;
-const MIN_LENGTH_FOR_TWO_EDITS = 18;
-const MAX_PHRASE_WORD_COUNT = 7;
-/** A misspelt phrase is looked up by this many letters from its start and from its end. */
-const AFFIX_LENGTH = 3;
+const MAX_PHRASE_WORD_COUNT = 6;
 const PHRASE_BREAK = /[\d:|]/;
 
-function getShape(key: string): string {
-  let shape = '';
-  for (const letter of key) shape += LETTER_SHAPES.get(letter) ?? letter;
-  return shape;
+function spellPhrase(phrase: string): Spelling {
+  const words = splitWords(phrase);
+  return { key: words.map((word) => word.key).join(''), shape: words.map((word) => word.shape).join('') };
 }
 
-function getAffixes(shape: string): string[] {
-  return [`${shape.slice(0, AFFIX_LENGTH)}-`, `-${shape.slice(-AFFIX_LENGTH)}`];
-}
-
-function getMaxEditCount(length: number, wordCount: number): number {
-  if (length >= MIN_LENGTH_FOR_TWO_EDITS) return 2;
-  // One edit often turns a single word into another, such as "contract" into "contact".
-  return length >= MIN_LENGTH_FOR_ONE_EDIT && wordCount > 1 ? 1 : 0;
-}
-
-function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
-  const values = map.get(key);
-  if (values) values.push(value);
-  else map.set(key, [value]);
+function createLookup<Value>(entries: readonly PhraseEntry<Value>[]) {
+  const spellings = entries.flatMap(([value, phraseList]) =>
+    expandPhrases(phraseList).map((phrase) => ({ value, ...spellPhrase(phrase) })),
+  );
+  const phrasesByKey = new Map<string, Phrase<Value>>();
+  for (const [key, group] of groupBy(spellings, (spelling) => spelling.key)) {
+    phrasesByKey.set(key, {
+      key,
+      shape: group[0]?.shape ?? key,
+      values: [...new Set(group.map(({ value }) => value))],
+    });
+  }
+  return { phrasesByKey, findSimilarPhrases: createSimilarPhraseFinder([...phrasesByKey.values()]) };
 }
 
 /** Finds listed phrases at word boundaries, ignoring spaces and punctuation and tolerating recognition errors. */
 export class PhraseIndex<Value> {
-  private readonly valuesByKey = new Map<string, Value[]>();
-  private readonly phrasesByAffix = new Map<string, { key: string; shape: string }[]>();
+  /** Built on first use, which keeps it out of the app's launch. */
+  private lookup: ReturnType<typeof createLookup<Value>> | undefined;
 
-  constructor(entries: Iterable<readonly [value: Value, phraseList: string]>) {
-    for (const [value, phraseList] of entries) {
-      const keys = expandPhrases(phraseList).map((phrase) =>
-        splitWords(phrase).reduce((key, word) => key + word.key, ''),
-      );
-      for (const key of new Set(keys)) appendValue(this.valuesByKey, key, value);
-    }
-    for (const key of this.valuesByKey.keys()) {
-      const shape = getShape(key);
-      for (const affix of getAffixes(shape)) appendValue(this.phrasesByAffix, affix, { key, shape });
-    }
-  }
+  constructor(private readonly entries: readonly PhraseEntry<Value>[]) {}
 
   /** Returns the phrases in `text` from first to last. Of those that start at one word, the longest wins. */
   findPhrases(text: SplitText): PhraseMatch<Value>[] {
     const matches: PhraseMatch<Value>[] = [];
-    const shapes = text.words.map((word) => getShape(word.key));
+    let matchedEnd = 0;
     text.words.forEach((word, wordIndex) => {
-      if (word.start < (matches.at(-1)?.end ?? 0)) return;
-      const match = this.findLongestPhrase(text, shapes, wordIndex);
-      if (match) matches.push({ ...match, start: word.start, values: this.valuesByKey.get(match.key) ?? [] });
+      const match = word.start < matchedEnd ? undefined : this.findLongestPhrase(text, wordIndex);
+      if (!match) return;
+      matches.push({ ...match.phrase, start: word.start, end: match.end });
+      matchedEnd = match.end;
     });
     return matches;
   }
 
-  private findLongestPhrase({ folded, words }: SplitText, shapes: readonly string[], firstIndex: number) {
-    let longest: { key: string; end: number } | undefined;
-    let printedKey = '';
-    let shape = '';
-    for (let index = firstIndex; index < firstIndex + MAX_PHRASE_WORD_COUNT; index++) {
+  private findLongestPhrase({ folded, words }: SplitText, firstIndex: number) {
+    const { phrasesByKey, findSimilarPhrases } = (this.lookup ??= createLookup(this.entries));
+    let longest: { phrase: Phrase<Value>; end: number } | undefined;
+    const printed = { key: '', shape: '' };
+    for (let wordCount = 1; wordCount <= MAX_PHRASE_WORD_COUNT; wordCount++) {
+      const index = firstIndex + wordCount - 1;
       const word = words[index];
-      if (!word) break;
-      if (index > firstIndex && PHRASE_BREAK.test(folded.slice(words[index - 1]?.end, word.start))) break;
-      printedKey += word.key;
-      shape += shapes[index];
-      if (this.valuesByKey.has(printedKey)) {
-        longest = { key: printedKey, end: word.end };
-      } else {
-        const key = this.findSimilarKey(shape, index - firstIndex + 1);
-        if (key && key.length > (longest?.key.length ?? 0)) longest = { key, end: word.end };
-      }
+      if (!word || (wordCount > 1 && PHRASE_BREAK.test(folded.slice(words[index - 1]?.end, word.start))))
+        break;
+      printed.key += word.key;
+      printed.shape += word.shape;
+      const phrase = phrasesByKey.get(printed.key) ?? findUnambiguous(findSimilarPhrases(printed, wordCount));
+      if (phrase && (phrase.key === printed.key || phrase.key.length > (longest?.phrase.key.length ?? 0)))
+        longest = { phrase, end: word.end };
     }
     return longest;
   }
+}
 
-  /** Returns the key nearest to `shape`, unless keys with different values are equally near. */
-  private findSimilarKey(shape: string, wordCount: number): string | undefined {
-    if (shape.length < MIN_LENGTH_FOR_SIMILAR_LETTERS) return undefined;
-    let minEditCount = getMaxEditCount(shape.length, wordCount);
-    let nearestKeys: string[] = [];
-    for (const affix of getAffixes(shape)) {
-      for (const phrase of this.phrasesByAffix.get(affix) ?? []) {
-        if (Math.abs(phrase.shape.length - shape.length) > minEditCount) continue;
-        const editCount = getEditDistance(phrase.shape, shape);
-        if (editCount > minEditCount) continue;
-        nearestKeys = editCount < minEditCount ? [phrase.key] : [...nearestKeys, phrase.key];
-        minEditCount = editCount;
-      }
-    }
-    const isAmbiguous =
-      nearestKeys.length > 1 && new Set(nearestKeys.map((key) => this.valuesByKey.get(key)?.[0])).size > 1;
-    return isAmbiguous ? undefined : nearestKeys[0];
-  }
+/** Returns the first of `phrases`, unless they have different values. */
+function findUnambiguous<Value>(phrases: readonly Phrase<Value>[]): Phrase<Value> | undefined {
+  const first = phrases[0];
+  return first && phrases.every(({ values }) => values[0] === first.values[0]) ? first : undefined;
 }
 
 /** Returns a function that tells whether a text contains a phrase of `phraseList`. */

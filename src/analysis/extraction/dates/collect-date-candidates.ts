@@ -1,6 +1,6 @@
 import { findDates } from '../../dates/find-dates';
 import { findKeywordLabels } from '../../labels/find-keyword-labels';
-import { findDatePrepositions } from '../../labels/find-labels';
+import { findDatePrepositions, isContentWord } from '../../labels/find-labels';
 import { isDirectPair, type LabelledValue, pairLabels } from '../../labels/pair-labels';
 import { isProse } from '../../layout/lay-out-pages';
 import { getFoldedText, getLineSpan, getWords } from '../../layout/span';
@@ -14,7 +14,7 @@ type DatePair = LabelledValue<DateSpan>;
 /** A preposition governs a date that follows it in its line, or that is in the next cell when it ends its line. */
 function governsDate({ label, position, gapWordCount }: DatePair): boolean {
   const wordsAfter = getWords(getLineSpan(label.line, label.end));
-  const endsLine = position !== 'behind_in_row' && !wordsAfter.some((word) => word.script === label.script);
+  const endsLine = !wordsAfter.some((word) => word.script === label.script && isContentWord(word));
   return gapWordCount === 0 && (position === 'later_in_line' || endsLine);
 }
 

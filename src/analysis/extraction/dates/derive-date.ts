@@ -7,7 +7,7 @@ import type { TextLine } from '../../layout/lay-out-pages';
 import type { Span } from '../../layout/span';
 import type { ParsedDocument } from '../../parse-pages';
 import { createPhraseTest } from '../../text/phrase-index';
-import { getMatchRange } from '../../text/words';
+import { getMatchRange } from '../../text/text-range';
 import type { FoundDate } from '../found-value';
 import type { DateRule } from './choose-date';
 

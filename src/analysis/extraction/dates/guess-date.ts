@@ -3,7 +3,7 @@ import type { IsoDate } from '../../../domain/time';
 import { isContentWord } from '../../labels/find-labels';
 import type { LabelRole } from '../../labels/label-roles';
 import type { ParsedDocument } from '../../parse-pages';
-import { rangesOverlap } from '../../text/words';
+import { rangesOverlap } from '../../text/text-range';
 import type { FoundDate } from '../found-value';
 import {
   chooseAmongEquals,

@@ -1,7 +1,7 @@
 import { findLineBelow, type TextLine } from '../../layout/lay-out-pages';
 import { getFoldedText, getLineSpan, getPrintedText, type Span } from '../../layout/span';
 import type { ParsedDocument } from '../../parse-pages';
-import { rangesOverlap } from '../../text/words';
+import { rangesOverlap } from '../../text/text-range';
 import { findNameVocabulary, isOrganizationKind, type NameVocabulary } from './name-vocabulary';
 import type { Name } from './read-name';
 

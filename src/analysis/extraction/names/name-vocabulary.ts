@@ -2,7 +2,8 @@ import { DOCUMENT_TYPES } from '../../document-types/document-types';
 import { getWords, type Span } from '../../layout/span';
 import { COUNTRIES } from '../../origin/countries';
 import { PhraseIndex } from '../../text/phrase-index';
-import { rangesOverlap, type Word } from '../../text/words';
+import { rangesOverlap } from '../../text/text-range';
+import type { Word } from '../../text/words';
 
 /** `heading` is a document title, a place or a greeting. */
 export type NamePhraseKind = 'legal_form' | 'trade' | 'address' | 'heading';

@@ -3,7 +3,7 @@ import { type LabelledValue, pairLabels } from '../../labels/pair-labels';
 import type { TextLine } from '../../layout/lay-out-pages';
 import { getFoldedText, getLineSpan, getWords, type Span } from '../../layout/span';
 import type { ParsedDocument } from '../../parse-pages';
-import { rangesOverlap } from '../../text/words';
+import { rangesOverlap } from '../../text/text-range';
 
 export type TextPair = LabelledValue<Span>;
 

@@ -2,7 +2,6 @@ import type { RecognizedLine, RecognizedPage } from '../../domain/recognized-lin
 import { findLineBelow, getHorizontalOverlap, layOutPages, type TextLine } from './lay-out-pages';
 import { uniteBoxes } from './span';
 
-const BIDIRECTIONAL_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 /** `4000`, `4000 0566` */
 const DIGIT_GROUPS_LINE = /^\d{4}(?: \d{4}){0,2}$/;
 const CARD_GROUP_COUNT = 4;
@@ -20,6 +19,7 @@ function listStackedGroups(line: TextLine | undefined, maxCount: number): TextLi
 
 /** Returns the row or the column of `line` when it holds the four groups of a card number. */
 function findCardPieces(line: TextLine): TextLine[] | undefined {
+  if (!isDigitGroups(line)) return undefined;
   const pieces = line.row.length > 1 ? line.row : listStackedGroups(line, CARD_GROUP_COUNT);
   const isCardNumber =
     pieces.every(isDigitGroups) &&
@@ -53,30 +53,24 @@ function joinLines(pieces: readonly RecognizedLine[]): RecognizedLine {
   };
 }
 
-function joinSplitLines(lines: RecognizedLine[]): RecognizedLine[] {
-  const groups = layOutPages([{ lines }])
+/**
+ * Joins the pieces into which recognition has split a phrase or a card number. `lines` is the layout of `pages`.
+ * Returns null when nothing is split.
+ */
+export function joinSplitLines(
+  pages: readonly RecognizedPage[],
+  lines: readonly TextLine[],
+): RecognizedPage[] | null {
+  const groups = lines
     .map((line) => (findCardPieces(line) ?? findPhrasePieces(line)).map((piece) => piece.source))
     .filter((pieces) => pieces.length > 1)
     .sort((first, second) => second.length - first.length);
+  if (groups.length === 0) return null;
 
   const replacements = new Map<RecognizedLine, RecognizedLine[]>();
   for (const pieces of groups) {
     if (pieces.some((piece) => replacements.has(piece))) continue;
     pieces.forEach((piece, index) => replacements.set(piece, index === 0 ? [joinLines(pieces)] : []));
   }
-  return lines.flatMap((line) => replacements.get(line) ?? line);
-}
-
-/**
- * Removes invisible direction marks and surplus white space from `page`, and joins the pieces into which
- * recognition has split a phrase or a card number.
- */
-export function cleanPage(page: RecognizedPage): RecognizedPage {
-  const lines = page.lines
-    .map((line) => ({
-      ...line,
-      text: line.text.replace(BIDIRECTIONAL_CONTROLS, '').replace(/\s+/g, ' ').trim(),
-    }))
-    .filter((line) => line.text !== '');
-  return { lines: joinSplitLines(lines) };
+  return pages.map((page) => ({ lines: page.lines.flatMap((line) => replacements.get(line) ?? line) }));
 }

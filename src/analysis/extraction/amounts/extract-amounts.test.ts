@@ -1,0 +1,54 @@
+import { extractField } from '../../../../test/analyze-table';
+
+const IRANIAN_BILL = 'قبض برق\nشناسه قبض: 1234567804121\nشناسه پرداخت: 125050608';
+
+it.each([
+  [
+    'the amount due, not the largest',
+    'Gas Bill\nPrevious Balance | 900.00\nAmount Due | AED 75.50',
+    7550,
+    'AED',
+  ],
+  [
+    'the amount due, not a prior one',
+    'Gas Bill\nPrior Amount Due | 900.00\nYou Pay | AED 75.50',
+    7550,
+    'AED',
+  ],
+  ['the price, not the quantity', 'Receipt\nTotal | 3 | QR 75.50', 7550, 'QAR'],
+  [
+    'the total that the change confirms',
+    'Receipt\nTotal | 80.00\nTotal | SAR 75.50\nCash | 100.00\nChange | 24.50',
+    7550,
+    'SAR',
+  ],
+  [
+    'the premium, not the cover',
+    'Insurance Policy\nSum Insured | 9,000.000\nPremium | BD 75.500',
+    75500,
+    'BHD',
+  ],
+  ['the currency of the country', 'فاتورة مياه - مسقط\nالمبلغ المستحق | 7.550 ريال', 7550, 'OMR'],
+  ['the unit in the label', 'رسید خرید\nجمع کل (تومان) | ۷۵,۵۰۰', 755000, 'IRR'],
+])('takes %s', async (_choice, table, amountMinor, currency) => {
+  expect(await extractField(table, 'amount')).toMatchObject({ amountMinor, currency, reviewReasons: [] });
+});
+
+it.each([
+  ['two different amounts due', 'Gas Bill\nAmount Due | 75.50\nAmount Due | 76.50', 'conflicting_values'],
+  ['a lost decimal point', 'Gas Bill\nVAT | 3.60\nAmount Due | AED 7550', 'ambiguous_amount'],
+  ['the monthly charges in place of the total', 'Gas Bill\nCurrent Charges | AED 75.50', 'missing_label'],
+  [
+    'an amount that the payment ID contradicts',
+    `${IRANIAN_BILL}\nمبلغ قابل پرداخت: 1,350,000`,
+    'conflicting_values',
+  ],
+])('flags %s', async (_fault, table, reason) => {
+  expect((await extractField(table, 'amount')).reviewReasons).toEqual([reason]);
+});
+
+it('proposes the sum of the other amounts when no label is readable', async () => {
+  const field = await extractField('Gas Bill\nAED 70.00\nAED 5.50\nAED 75.50\nAED 200.00', 'amount');
+
+  expect(field).toMatchObject({ amountMinor: 7550, reviewReasons: ['missing_label'] });
+});
