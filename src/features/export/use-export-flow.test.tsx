@@ -55,6 +55,7 @@ describe('during a slow export', () => {
     services.pdfPrinter.printHtml = () =>
       new Promise((resolve) => setTimeout(() => resolve(new Uint8Array()), PRINT_DURATION_MS));
     await pressControl('Share');
+    await pressControl(/Include card images/, 'switch');
     await pressControl(/Export as PDF/);
     await advanceTimers(PRINT_DURATION_MS / 2);
     return services;

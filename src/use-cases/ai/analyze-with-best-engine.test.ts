@@ -1,6 +1,10 @@
 import { createTestServices, type TestServices } from '../../../test/create-test-services';
+import { importDocument } from '../../../test/import-document';
 import { analyzePages } from '../../analysis/analyze-pages';
 import { findField } from '../../analysis/document-facts';
+import { listDocumentTasks } from '../../database/queries/document-contents';
+import { confirmField } from '../documents/confirm-field';
+import { deriveFieldId } from '../documents/derive-record-ids';
 import { analyzeWithBestEngine } from './analyze-with-best-engine';
 
 const OPTIONS = { today: '2027-01-09' };
@@ -269,4 +273,20 @@ describe('actions', () => {
 
     expect(tasks).toEqual([]);
   });
+});
+
+it("moves the model's task when the user corrects the date that it selected", async () => {
+  services.analyzer.responseJson = JSON.stringify({
+    ...EMPTY_OUTPUT,
+    dates: [ENTRY_DEADLINE],
+    actions: [ENTRY_ACTION],
+  });
+  const documentId = await importDocument(services, [CLUB_NOTE.split('\n')]);
+  const fieldId = deriveFieldId(documentId, { key: 'due_date', qualifier: null });
+
+  confirmField(services, fieldId, { date: '2027-01-25', calendar: 'gregorian' });
+
+  expect(listDocumentTasks(services.database, documentId)).toMatchObject([
+    { title: { en: ENTRY_ACTION.title }, dueDate: '2027-01-25' },
+  ]);
 });

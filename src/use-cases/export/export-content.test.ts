@@ -49,6 +49,13 @@ describe.each(['text', 'pdf', 'json'])('the %s format', (format) => {
     expect(await exportContent(format)).not.toContain('4111');
   });
 
+  it('does not state a date that a correction has made obsolete', async () => {
+    insertDocument(services, { id: ID, summary: buildText('Bill, due on 1 February 2027.') });
+    insertField(services, ID, { ...DUE_DATE_FIELD, valueEdited: true });
+
+    expect(await exportContent(format)).not.toContain('February');
+  });
+
   it('keeps a printed cheque identifier that resembles a card number', async () => {
     const identifier = '4111111111111111';
     insertDocument(services, { id: ID, subtype: 'cheque' });

@@ -1,8 +1,7 @@
-import { findDocumentContents } from '../../database/queries/document-contents';
-import { toExportedDocument } from '../../export/exported-document';
 import type { Services } from '../../services/services';
 import type { WriteBytes } from '../files/write-temporary-file';
 import type { ExportJob } from './export-job';
+import { readExportedDocument } from './read-exported-document';
 
 const FORMAT_NAME = 'document-reminder-export';
 /** Increase it when a property of `ExportedDocument` is removed or changes its meaning. */
@@ -22,9 +21,9 @@ export async function writeJsonExport(
   let separator = '\n';
   for (const [index, documentId] of job.documentIds.entries()) {
     await job.reportProgress(index);
-    const contents = findDocumentContents(database, documentId);
-    if (!contents) continue;
-    writeText(separator + JSON.stringify(toExportedDocument(contents), null, 2));
+    const exported = readExportedDocument(database, documentId);
+    if (!exported) continue;
+    writeText(separator + JSON.stringify(exported, null, 2));
     separator = ',\n';
   }
   writeText('\n]}\n');

@@ -12,19 +12,17 @@ import { IconTile } from '../../ui/icon-tile';
 import { ListCard } from '../../ui/layout/card';
 import { ListRow } from '../../ui/layout/list-row';
 import { useLocale } from '../../ui/locale-scope';
-import { Sheet } from '../../ui/overlays/sheet';
 import type { ExportRequest } from '../../use-cases/export/export-job';
 import { MAX_SHARED_DOCUMENT_COUNT } from '../../use-cases/export/share-documents-as-text';
 import { useDatabaseQuery } from '../shared/use-database-query';
 
-interface ExportOptionsSheetProps {
+interface ExportOptionsProps {
   documentIds: readonly string[];
-  onShareText: (documentIds: readonly string[], language: Language) => void;
+  onShareText: (language: Language) => void;
   onExport: (request: ExportRequest) => void;
-  onClose: () => void;
 }
 
-export function ExportOptionsSheet({ documentIds, onShareText, onExport, onClose }: ExportOptionsSheetProps) {
+export function ExportOptions({ documentIds, onShareText, onExport }: ExportOptionsProps) {
   const { t, language: appLanguage } = useLocale();
   const [language, setLanguage] = useState(appLanguage);
   const [includesCardImages, setIncludesCardImages] = useState(false);
@@ -35,11 +33,7 @@ export function ExportOptionsSheet({ documentIds, onShareText, onExport, onClose
     onExport({ documentIds, format, language, includesCardImages });
 
   return (
-    <Sheet
-      title={t('export.title')}
-      message={isMultiple ? t('export.documentCount', { count: documentIds.length }) : undefined}
-      onClose={onClose}
-    >
+    <>
       <SegmentedControl
         label={t('export.language')}
         options={LANGUAGES.map((value) => ({ value, label: t(`common.languageNames.${value}`) }))}
@@ -63,7 +57,7 @@ export function ExportOptionsSheet({ documentIds, onShareText, onExport, onClose
             title={t('export.formats.text.title')}
             subtitle={t('export.formats.text.description')}
             leading={<IconTile icon={MessageSquareText} tone="accent" />}
-            onPress={() => onShareText(documentIds, language)}
+            onPress={() => onShareText(language)}
           />
         )}
         <ListRow
@@ -79,6 +73,6 @@ export function ExportOptionsSheet({ documentIds, onShareText, onExport, onClose
           onPress={() => exportAs('json')}
         />
       </ListCard>
-    </Sheet>
+    </>
   );
 }
