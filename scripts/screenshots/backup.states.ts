@@ -17,8 +17,8 @@ async function submitBackup(page: Page, t: Translate): Promise<void> {
   await pressButton(page, t, 'backup.create.submit');
 }
 
-/** Backs up the samples, then restores the downloaded file into an empty app with `passphrase`. */
-function restoreWith(passphrase: string) {
+/** Backs up the samples, then restores the downloaded file into an empty app and waits for `expectedMessage`. */
+function createRestoreSteps(passphrase: string, expectedMessage: MessageKey) {
   return async (page: Page, t: Translate, language: Language) => {
     const [download] = await Promise.all([page.waitForEvent('download'), submitBackup(page, t)]);
     const filePath = await download.path();
@@ -30,6 +30,7 @@ function restoreWith(passphrase: string) {
     await page.getByText(t('backup.restore.fileChosen')).waitFor();
     await page.getByLabel(t('backup.passphrase.label'), { exact: true }).fill(passphrase);
     await pressButton(page, t, 'backup.restore.submit');
+    await page.getByText(t(expectedMessage)).waitFor();
   };
 }
 
@@ -54,7 +55,13 @@ defineState('backup-progress', {
   reach: submitBackup,
 });
 
-defineState('backup-made', { url: BACKUP_URL, reach: submitBackup });
+defineState('backup-made', {
+  url: BACKUP_URL,
+  reach: async (page, t) => {
+    await submitBackup(page, t);
+    await page.getByText(t('backup.create.doneTitle'), { exact: true }).waitFor();
+  },
+});
 
 defineState('backup-failed', {
   url: '/backup',
@@ -64,7 +71,10 @@ defineState('backup-failed', {
 
 defineState('backup-restore-form', { url: '/restore' });
 
-defineState('backup-restore-wrong-passphrase', { url: '/backup', reach: restoreWith('another passphrase') });
+defineState('backup-restore-wrong-passphrase', {
+  url: '/backup',
+  reach: createRestoreSteps('another passphrase', 'backup.passphrase.wrong'),
+});
 
 defineState('backup-restore-rejected', {
   url: '/backup',
@@ -75,7 +85,10 @@ defineState('backup-restore-rejected', {
       readEntry: async () => new TextEncoder().encode('{"format":"document-reminder-backup","version":2}'),
     });
   },
-  reach: restoreWith(PASSPHRASE),
+  reach: createRestoreSteps(PASSPHRASE, 'backup.restore.errors.newer_version.title'),
 });
 
-defineState('backup-restored', { url: BACKUP_URL, reach: restoreWith(PASSPHRASE) });
+defineState('backup-restored', {
+  url: BACKUP_URL,
+  reach: createRestoreSteps(PASSPHRASE, 'backup.restore.doneTitle'),
+});

@@ -10,6 +10,7 @@ import { ProgressBar } from '../../ui/feedback/progress-bar';
 import { IconTile } from '../../ui/icon-tile';
 import { ListRow } from '../../ui/layout/list-row';
 import { useLocale } from '../../ui/locale-scope';
+import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/tokens';
 import { getSyncRunner } from '../../use-cases/sync/sync-runner';
 import { useServices } from '../shared/services-context';
@@ -42,12 +43,17 @@ export function SyncStatusRow() {
 
   if (failure) {
     return (
-      <ListRow
-        title={t('sync.unavailable')}
-        subtitle={`${t(`sync.failures.${failure}`)}\n${lastSyncText}`}
-        leading={<IconTile icon={TriangleAlert} tone="warning" />}
-        trailing={syncButton}
-      />
+      <View>
+        <ListRow
+          title={t('sync.unavailable')}
+          subtitle={lastSyncText}
+          leading={<IconTile icon={TriangleAlert} tone="warning" />}
+          trailing={syncButton}
+        />
+        <Text variant="label" weight="regular" style={styles.detail}>
+          {t(`sync.failures.${failure}`)}
+        </Text>
+      </View>
     );
   }
   if (lastSyncedAt === null) {
@@ -81,7 +87,7 @@ function SyncProgressRow({ progress }: { progress: SyncProgress }) {
         {...rowProps}
         subtitle={t(`sync.status.${phase}`, { completed: completedCount, total: totalCount })}
       />
-      <View style={styles.progress}>
+      <View style={styles.detail}>
         <ProgressBar fraction={completedCount / totalCount} label={rowProps.title} />
       </View>
     </View>
@@ -89,5 +95,5 @@ function SyncProgressRow({ progress }: { progress: SyncProgress }) {
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  detail: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -7,7 +7,7 @@ export const ar: ArabicCatalog<typeof en> = {
   noBackup: 'لم تُنشئ أي نسخة بعد',
   passphrase: {
     label: 'عبارة المرور',
-    placeholder: 'بضع كلمات، {{minimum}} أحرف على الأقل',
+    placeholder: '{{minimum}} أحرف على الأقل',
     repeatLabel: 'تأكيد عبارة المرور',
     repeatPlaceholder: 'اكتبها مرة أخرى',
     restorePlaceholder: 'التي اخترتها لهذه النسخة',
@@ -22,7 +22,7 @@ export const ar: ArabicCatalog<typeof en> = {
   create: {
     title: 'إنشاء نسخة احتياطية',
     heading: 'كل شيء في ملف واحد مقفل',
-    message: 'مستنداتك وصورك ومهامك. احفظ الملف خارج هذا الجهاز، واستعده على آيفون أو أندرويد.',
+    message: 'مستنداتك وصورك ومهامك. احفظ الملف خارج هذا الجهاز، واستعده على أي هاتف أو جهاز لوحي.',
     warningTitle: 'دوِّن عبارة المرور',
     warningMessage: 'لا أحد يستطيع فتح النسخة من دونها، ولا يمكن إعادة تعيينها.',
     submit: 'إنشاء النسخة',
@@ -39,7 +39,7 @@ export const ar: ArabicCatalog<typeof en> = {
   },
   restore: {
     title: 'استعادة نسخة احتياطية',
-    description: 'من آيفون أو أندرويد',
+    description: 'من أي هاتف أو جهاز لوحي',
     heading: 'استعد مستنداتك',
     message: 'تُضاف النسخة إلى ما لديك. لا يُحذف شيء، وتبقى التغييرات الأحدث كما هي.',
     file: 'ملف النسخة الاحتياطية',

@@ -4,10 +4,10 @@ export const en = {
   noBackup: 'No backup made yet',
   passphrase: {
     label: 'Passphrase',
-    placeholder: 'A few words, {{minimum}} characters or more',
+    placeholder: 'At least {{minimum}} characters',
     repeatLabel: 'Repeat passphrase',
     repeatPlaceholder: 'Type it again',
-    restorePlaceholder: 'The one you chose for this backup',
+    restorePlaceholder: 'The one you chose',
     show: 'Show passphrase',
     hide: 'Hide passphrase',
     tooShort: 'Use at least {{minimum}} characters.',
@@ -20,7 +20,7 @@ export const en = {
     title: 'Make a backup',
     heading: 'Everything in one locked file',
     message:
-      'Your documents, images and tasks. Save it somewhere other than this device, and restore it on iPhone or Android.',
+      'Your documents, images and tasks. Save it somewhere other than this device, and restore it on any phone or tablet.',
     warningTitle: 'Write the passphrase down',
     warningMessage: 'Nobody can open the backup without it, and it cannot be reset.',
     submit: 'Make backup',
@@ -39,7 +39,7 @@ export const en = {
   },
   restore: {
     title: 'Restore a backup',
-    description: 'From iPhone or Android',
+    description: 'From any phone or tablet',
     heading: 'Bring your documents back',
     message: 'The backup is added to what you have. Nothing is deleted, and newer changes are kept.',
     file: 'Backup file',

@@ -7,10 +7,10 @@ export const fa: PersianCatalog<typeof en> = {
   noBackup: 'هنوز پشتیبان نگرفته‌اید',
   passphrase: {
     label: 'گذرواژه',
-    placeholder: 'چند کلمه، دست‌کم {{minimum}} حرف',
+    placeholder: 'دست‌کم {{minimum}} حرف',
     repeatLabel: 'تکرار گذرواژه',
     repeatPlaceholder: 'دوباره بنویسید',
-    restorePlaceholder: 'همان که برای این نسخه گذاشتید',
+    restorePlaceholder: 'همان که انتخاب کرده‌اید',
     show: 'نمایش گذرواژه',
     hide: 'پنهان کردن گذرواژه',
     tooShort: 'دست‌کم {{minimum}} حرف بنویسید.',
@@ -23,7 +23,7 @@ export const fa: PersianCatalog<typeof en> = {
     title: 'تهیهٔ نسخهٔ پشتیبان',
     heading: 'همه‌چیز در یک فایل رمزدار',
     message:
-      'مدارک، تصویرها و کارهایتان. فایل را بیرون از این دستگاه نگه دارید و در آیفون یا اندروید بازیابی کنید.',
+      'مدارک، تصویرها و کارهایتان. فایل را بیرون از این دستگاه نگه دارید و در هر گوشی یا تبلتی بازیابی کنید.',
     warningTitle: 'گذرواژه را جایی یادداشت کنید',
     warningMessage: 'بدون آن هیچ‌کس نمی‌تواند فایل را باز کند و راهی برای بازنشانی‌اش نیست.',
     submit: 'پشتیبان‌گیری',
@@ -41,7 +41,7 @@ export const fa: PersianCatalog<typeof en> = {
   },
   restore: {
     title: 'بازیابی نسخهٔ پشتیبان',
-    description: 'از آیفون یا اندروید',
+    description: 'از هر گوشی یا تبلت',
     heading: 'مدارکتان را برگردانید',
     message: 'نسخهٔ پشتیبان به آنچه دارید اضافه می‌شود. چیزی حذف نمی‌شود و تغییرات جدیدتر می‌ماند.',
     file: 'فایل پشتیبان',
