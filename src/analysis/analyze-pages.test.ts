@@ -21,6 +21,12 @@ it('gives a clear bill the status ready and a task', async () => {
   });
 });
 
+it('suggests one task for one date that two phrases describe', async () => {
+  const { tasks } = await analyzeTable('Dear Ms Reyes,\nYour parking permit is valid until 15 March 2027.');
+
+  expect(tasks).toMatchObject([{ action: 'renew', dueDate: '2027-03-15' }]);
+});
+
 describe('source of a field', () => {
   it('has the page and the printed text', async () => {
     const { fields } = await analyzePages([buildPage('ID Card'), buildPage('تاريخ الانتهاء: ٢٠٢٨/٠٣/١٧')], {

@@ -1,8 +1,7 @@
-import type { LabelRole } from './labels/label-roles';
+import { hasLabel } from './labels/find-labels';
 import type { ParsedDocument } from './parse-pages';
 import { findMaskedCardNumbers } from './redaction/masked-card-numbers';
 
-const SENSITIVE_ROLES: readonly LabelRole[] = ['id_number', 'passport_number'];
 /** `784-1990-1234567-6`, the only national number that can be told without a label */
 const EMIRATES_ID_NUMBER = /\b784[ -]?\d{4}[ -]?\d{7}[ -]?\d\b/;
 
@@ -11,10 +10,7 @@ export function hasSensitiveContent({ lines, labels, mrz }: ParsedDocument): boo
   return (
     mrz !== null ||
     findMaskedCardNumbers(lines).length > 0 ||
-    lines.some(
-      (line) =>
-        EMIRATES_ID_NUMBER.test(line.folded) ||
-        labels.get(line)?.some(({ role }) => SENSITIVE_ROLES.includes(role)),
-    )
+    hasLabel(labels, 'id_number', 'passport_number') ||
+    lines.some((line) => EMIRATES_ID_NUMBER.test(line.folded))
   );
 }

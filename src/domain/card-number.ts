@@ -8,8 +8,8 @@ export interface CardNumberMatch {
 }
 
 const STANDARD_DIGIT_COUNT = 16;
-const MIN_DIGIT_COUNT = 14;
-const MAX_DIGIT_COUNT = 19;
+export const MIN_CARD_DIGIT_COUNT = 14;
+const MAX_CARD_DIGIT_COUNT = 19;
 const MIN_LEADING_GROUP_LENGTH = 4;
 
 const DIGIT_GROUP = /[0-9٠-٩۰-۹]+/g;
@@ -21,7 +21,7 @@ const MAX_IBAN_PREFIX_LENGTH = 11;
 
 /** Returns whether the ASCII `digits` have the prefix, length and check digit of a payment card. */
 export function isValidCardNumber(digits: string): boolean {
-  if (digits.length < MIN_DIGIT_COUNT || digits.length > MAX_DIGIT_COUNT) return false;
+  if (digits.length < MIN_CARD_DIGIT_COUNT || !/^[2-6]/.test(digits)) return false;
   const { isValid, card } = validateCardNumber(digits, { luhnValidateUnionPay: true });
   // Maestro's ranges, which include Iranian cards, allow every length and would match many other numbers.
   return isValid && (card?.type !== 'maestro' || digits.length === STANDARD_DIGIT_COUNT);
@@ -32,7 +32,7 @@ function findCardNumberEnd(groups: readonly RegExpExecArray[]): number | null {
   let digits = '';
   for (const group of groups) {
     digits += extractDigits(group[0]);
-    if (digits.length < MIN_LEADING_GROUP_LENGTH || digits.length > MAX_DIGIT_COUNT) return null;
+    if (digits.length < MIN_LEADING_GROUP_LENGTH || digits.length > MAX_CARD_DIGIT_COUNT) return null;
     if (isValidCardNumber(digits)) return group.index + group[0].length;
   }
   return null;
@@ -42,11 +42,11 @@ function findCardNumberEnd(groups: readonly RegExpExecArray[]): number | null {
 export function findCardNumbers(text: string): CardNumberMatch[] {
   const matches: CardNumberMatch[] = [];
   for (const run of text.matchAll(DIGIT_GROUP_RUN)) {
-    if (run[0].length < MIN_DIGIT_COUNT) continue;
+    if (run[0].length < MIN_CARD_DIGIT_COUNT) continue;
     if (IBAN_PREFIX.test(text.slice(Math.max(0, run.index - MAX_IBAN_PREFIX_LENGTH), run.index))) continue;
     const groups = [...run[0].matchAll(DIGIT_GROUP)];
     groups.forEach((group, groupIndex) => {
-      const end = findCardNumberEnd(groups.slice(groupIndex, groupIndex + MAX_DIGIT_COUNT));
+      const end = findCardNumberEnd(groups.slice(groupIndex, groupIndex + MAX_CARD_DIGIT_COUNT));
       if (end === null) return;
       const match = { start: run.index + group.index, end: run.index + end };
       const previous = matches.at(-1);

@@ -45,11 +45,14 @@ const SUFFIX = new RegExp(
 /** What follows a percentage, a time or a measurement: `%`, `:30`, ` kwh` */
 const NON_MONETARY_SUFFIX = /^(?: ?[%٪]|:\d| ?(?:kwh|days?|months?|years?)\b| (?:يوم|روز))/;
 
+/** What precedes minutes, a percentage or the end of a masked card number: `8:`, `%`, `**` */
+const NON_MONETARY_PREFIX = /(?:\d:|[%٪]|• |\*\*|xx)$/;
+
 function readToken(foldedText: string, match: RegExpExecArray): AmountToken[] {
   const { start, end } = getMatchRange(match);
   const textBefore = foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start);
   const textAfter = foldedText.slice(end, end + CONTEXT_LENGTH);
-  if (NON_MONETARY_SUFFIX.test(textAfter) || /(?:\d:|[%٪]|• )$/.test(textBefore)) return [];
+  if (NON_MONETARY_SUFFIX.test(textAfter) || NON_MONETARY_PREFIX.test(textBefore.slice(-2))) return [];
 
   const [prefix = '', outerSign, prefixUnit, innerSign] = PREFIX.exec(textBefore) ?? [];
   const [suffix = '', trailingSign, scaleWord = '', suffixUnit, creditMark] = SUFFIX.exec(textAfter) ?? [];

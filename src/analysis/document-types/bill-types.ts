@@ -17,9 +17,9 @@ export const BILL: DocumentType = {
     قبض, صورتحساب`,
   cues: `
     due {date|by|on}, {amount|balance|total|payment} due, {pay|payable} {by|before|on or before}, previous balance
-    {account|a c} {no|number}, billed, {bill|billing} {period|cycle}, {bill|billed|ship} to, meter, payments received, current charges
+    {account|a c} {no|number}, invoice {no|number|#|date}, due, billed, {bill|billing} {period|cycle}, {bill|billed|ship} to, meter, payments received, current charges
     payment terms, {bank|banking} details, iban, swift, remit, purchase order, po number, late payment
-    تاريخ {الاستحقاق|الفصل|الفاتورة}, {المبلغ|الإجمالي} {المستحق|المطلوب}, آخر موعد, الرصيد السابق, رقم {الحساب|المشترك}
+    تاريخ {الاستحقاق|الفصل|الفاتورة}, {المبلغ|الإجمالي} {المستحق|المطلوب}, آخر موعد, الرصيد السابق, رقم {الحساب|المشترك|الفاتورة}
     فترة الفاتورة, العداد, الاستهلاك, يرجى {السداد|الدفع}
     شناسه {قبض|پرداخت}, مهلت پرداخت, سررسید, بدهی, قرائت, شماره اشتراک, آبونمان`,
   namedAfter: 'issuer',

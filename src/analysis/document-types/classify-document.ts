@@ -1,5 +1,6 @@
 import type { Category } from '../../domain/document';
 import { looksLikeMoney } from '../amounts/find-amounts';
+import { hasLabel } from '../labels/find-labels';
 import type { TextLine } from '../layout/lay-out-pages';
 import type { ParsedDocument } from '../parse-pages';
 import { findMaskedCardNumbers } from '../redaction/masked-card-numbers';
@@ -9,7 +10,10 @@ import type { DocumentType } from './document-type';
 import { DOCUMENT_TYPES, getDocumentType } from './document-types';
 
 function createIndex(property: 'titles' | 'cues' | 'topics'): PhraseIndex<DocumentType> {
-  return new PhraseIndex(DOCUMENT_TYPES.map((type) => [type, type[property] ?? '']));
+  return new PhraseIndex(
+    DOCUMENT_TYPES.map((type) => [type, type[property] ?? '']),
+    { allowsEdits: property === 'titles' },
+  );
 }
 
 const titleIndex = createIndex('titles');
@@ -103,10 +107,10 @@ function scoreStructure({
   const hasPrices = amounts.some((amount) => looksLikeMoney(amount) && /[.,٫٬]/.test(amount.numberText));
   const isCard = !hasPrices && lines.length <= MAX_CARD_LINE_COUNT && findMaskedCardNumbers(lines).length > 0;
   const hasTimeOfSale = hasPrices && dates.length > 0 && lines.some((line) => TIME_OF_DAY.test(line.folded));
-  const roles = new Set([...labels.values()].flat().map((label) => label.role));
   return {
-    bill: hasPrices && roles.has('due') ? SCORES.priceAndDeadline : 0,
-    id_card: !hasPrices && roles.has('birth') && roles.has('expiry') ? SCORES.birthAndExpiry : 0,
+    bill: hasPrices && hasLabel(labels, 'due') ? SCORES.priceAndDeadline : 0,
+    id_card:
+      !hasPrices && hasLabel(labels, 'birth') && hasLabel(labels, 'expiry') ? SCORES.birthAndExpiry : 0,
     bank_card: isCard ? SCORES.cardNumber : hasPrices ? -SCORES.cardNumber : 0,
     receipt: hasTimeOfSale ? SCORES.timeOfSale : 0,
     ...(mrz && { [mrz.documentKind === 'passport' ? 'passport' : 'id_card']: SCORES.unreadableMrz }),

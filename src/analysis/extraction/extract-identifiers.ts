@@ -53,6 +53,7 @@ function findPrintedIdentifier(rule: FieldRule, pairs: readonly IdentifierPair[]
     .filter((span) => /^[\d -]+$/.test(getFoldedText(span)) && !pairs.some((pair) => pair.value === span))
     .map((span) => createIdentifier(rule, span, false));
   return (
+    labelled.find(({ reviewReasons }) => reviewReasons.length === 0) ??
     labelled.find(({ content }) => fitsFormat(content.text, format)) ??
     unlabelled.find(({ content }) => passesFormat(content.text, format)) ??
     labelled[0] ??

@@ -30,7 +30,7 @@ export const AMOUNT_LABELS = {
   balance: `payable, outstanding, {current|account|} balance, المستحق, المطلوب, المستحقات, الرصيد {الحالي|}, بدهی, مانده`,
   credit: `credit balance, {amount|balance|account} in credit, {رصيد|مبلغ} دائن, {مبلغ|مانده} بستانکاری`,
   paid: `
-    {total|} {amount|amt|} {paid|received}, {paid|received|payment|purchase|transaction} amount, {total|} payment
+    {total|} {amount|amt|} {paid|received}, {paid|received|payment|purchase|sale|transaction} amount, {total|} payment
     visa, master, mastercard, amex, mada, knet, {credit|debit} card, card
     {إجمالي|} {المبلغ|} {المدفوع|المستلم|المسدد}, مبلغ {الشراء|العملية}, مدى, فيزا
     مبلغ {پرداخت شده|دریافتی|تراکنش|خرید|واریزی}, پرداختی, کارتخوان`,

@@ -93,7 +93,7 @@ export const DATE_LABELS = {
     تاريخ {الموعد|الجلسة|المقابلة|الزيارة|الحضور}, موعدكم, موعد {الجلسة|المقابلة|الحضور}
     {تاریخ|زمان|وقت} {مراجعه|جلسه|حضور|نوبت|مصاحبه}`,
   period: `
-    period of {insurance|cover|coverage|validity|lease|tenancy|contract}, cover effective dates, valid for, duration
+    period of {insurance|cover|coverage|validity|lease|tenancy|contract}, cover effective dates, valid for, duration, term
     {insurance|policy|cover|coverage|contract|lease|tenancy|rental|validity|warranty} {period|term|duration|dates}
     {مدة|فترة} {التأمين|التغطية|الوثيقة|العقد|الإيجار|الصلاحية|السريان|الضمان}
     {مدت|دوره} {اعتبار|بیمه|بیمه نامه|اعتبار بیمه نامه|قرارداد|اجاره|پوشش|گارانتی|ضمانت}, اعتبار`,

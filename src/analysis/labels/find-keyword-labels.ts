@@ -16,7 +16,10 @@ const KEYWORD_STEMS: Record<KeywordKind, [LabelRole, string][]> = {
     ],
     ['birth', 'birth, ميلاد, ولاد, مواليد, تولد'],
     ['start', 'start, begin, commenc, بداي, بدء, ابتدا, شروع, آغاز'],
-    ['due', 'due, deadline, pay, settle, remit, استحق, مستحق, سداد, دفع, تسديد, مهل, پرداخت, سررسید, تسویه'],
+    [
+      'due',
+      'due, deadline, pay, settle, remit, debit, استحق, مستحق, سداد, دفع, تسديد, مهل, پرداخت, سررسید, تسویه',
+    ],
     [
       'expiry',
       'expir, valid, ceas, laps, terminat, finish, انته, نتهي, نهاي, صلاح, صالح, انقض, اعتبار, معتبر, پایان, خاتمه',
@@ -55,6 +58,7 @@ const WORD_RUN = /[a-z]+(?:[ .'/-]{1,2}[a-z]+)*|[\u0621-\u06d3]+(?: [\u0621-\u06
 const NUMBER_WORD = /\b(?:no|number|ref|reference|id|code)\b|رقم|مرجع|معرف|شماره|شناسه|كد|^ش /;
 
 function findLineKeywordLabels(line: TextLine, kind: KeywordKind): Label[] {
+  if (line.words.length === 0 || (kind === 'identifier' && !NUMBER_WORD.test(line.folded))) return [];
   return findMatches(line.folded, WORD_RUN).flatMap((match) => {
     const [words] = match;
     if (kind === 'identifier' && !NUMBER_WORD.test(words)) return [];

@@ -31,12 +31,13 @@ function listEntries(kind: string, phraseLists: Record<string, string>) {
 
 const labelIndex = new PhraseIndex(
   Object.entries(LABELS_BY_VALUE_KIND).flatMap(([kind, phraseLists]) => listEntries(kind, phraseLists)),
+  { allowsEdits: true },
 );
 const prepositionIndex = new PhraseIndex(listEntries('date', DATE_PREPOSITIONS));
 
 const FILLER_WORDS = new Set(
   expandPhrases(`
-    the, your, this, and, are, was, will, for, from, please, midnight, noon, hrs, hours, yyyy, gregorian, hijri
+    the, your, this, new, and, are, was, will, for, from, please, midnight, noon, hrs, hours, yyyy, gregorian, hijri
     {mon|tues|wednes|thurs|fri|satur|sun}day, mon, tue, wed, thu, fri, sat, sun, before, until, till
     يوم, الموافق, الساعة, ميلادي, هجري, بالميلادي, بالهجري, وقدره, الأحد, الاثنين, الثلاثاء, الأربعاء, الخميس, الجمعة, السبت
     ساعت, روز, مورخ, تاریخ, پایان, وقت, اداری, {یک|دو|سه|چهار|پنج|}شنبه`).flatMap((phrase) =>
@@ -50,19 +51,34 @@ export function isContentWord(word: Word): boolean {
   return word.end - word.start >= MIN_CONTENT_WORD_LENGTH && !FILLER_WORDS.has(word.key);
 }
 
+/** Returns the words before `label` that are in its clause. */
+function getClauseWords({ line, start, script }: Omit<Label, 'isQualified'>): Word[] {
+  const words: Word[] = [];
+  for (let index = line.words.findIndex((word) => word.start === start); index > 0; index--) {
+    const word = line.words[index - 1];
+    if (word?.script !== script || line.words[index]?.start !== word.end + 1) break;
+    words.push(word);
+  }
+  return words;
+}
+
 /** An English modifier precedes its noun, and an Arabic or Persian one follows it. "Dated" follows what it dates. */
 function hasUnknownModifier(label: Omit<Label, 'isQualified'>, labelRanges: readonly TextRange[]): boolean {
-  const { line, start, end, script, role } = label;
-  const isModifierPosition = (word: Word) =>
-    (word.end === start - 1 && (script === 'latin' || role === 'date')) ||
-    (word.start === end + 1 && script === 'arabic');
-  return line.words.some(
+  const { line, end, script, role, kind } = label;
+  const modifiers = [
+    ...(script === 'latin' || role === 'date' ? getClauseWords(label) : []),
+    ...(script === 'arabic'
+      ? line.words.filter((word) => word.start === end + 1 && word.script === script)
+      : []),
+  ];
+  // Outside a row of headings, an English label can modify the next: "CPR expiry".
+  const ignoresLabels =
+    kind !== 'date' || script === 'arabic' || !line.row.some((other) => /\d/.test(other.folded));
+  return modifiers.some(
     (word) =>
-      isModifierPosition(word) &&
-      word.script === script &&
       isContentWord(word) &&
       !isCurrencyWord(word) &&
-      !labelRanges.some((range) => rangesOverlap(range, word)),
+      !(ignoresLabels && labelRanges.some((range) => rangesOverlap(range, word))),
   );
 }
 
@@ -71,6 +87,7 @@ const LABEL_END = /:|\d(?![\d.]{0,5} ?[%٪])/;
 
 function findLineLabels(line: TextLine, index: PhraseIndex<LabelMeaning>): Label[] {
   const matches = index.findPhrases(line);
+  if (matches.length === 0) return [];
   const labels: Label[] = [];
   for (const { start, end, key, values } of matches) {
     const [meaning] = values;
@@ -100,6 +117,19 @@ export function findLabels(lines: readonly TextLine[]): LabelsByLine {
       ];
     }),
   );
+}
+
+/** Returns those of `labels` that satisfy `predicate`. */
+export function filterLabels(labels: LabelsByLine, predicate: (label: Label) => boolean): Label[] {
+  const matches: Label[] = [];
+  for (const lineLabels of labels.values()) {
+    if (lineLabels.length > 0) matches.push(...lineLabels.filter(predicate));
+  }
+  return matches;
+}
+
+export function hasLabel(labels: LabelsByLine, ...roles: readonly LabelRole[]): boolean {
+  return filterLabels(labels, ({ role }) => roles.includes(role)).length > 0;
 }
 
 export function findDatePrepositions(lines: readonly TextLine[]): LabelsByLine {

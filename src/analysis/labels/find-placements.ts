@@ -74,7 +74,9 @@ function findInLine<Value extends Span>(label: Label, values: readonly Value[]):
 /** A label reads in the direction of its script, unless its bilingual row has labels at one end only. */
 function readsRightward(label: Label, labels: LabelsByLine): boolean {
   const rowLabels = label.line.row.map((line) => labels.get(line) ?? []);
-  const isBilingual = rowLabels.flat().some((other) => other.script !== label.script);
+  const isBilingual = rowLabels.some((lineLabels) =>
+    lineLabels.some((other) => other.script !== label.script),
+  );
   const startsWithLabel = Boolean(rowLabels[0]?.length);
   const endsWithLabel = Boolean(rowLabels.at(-1)?.length);
   return isBilingual && startsWithLabel !== endsWithLabel ? startsWithLabel : label.script === 'latin';
@@ -87,6 +89,7 @@ function getLineRemainder({ line, start, end }: Span, isRightSide: boolean): Spa
 
 function findInRow<Value extends Span>(label: Label, context: PlacementContext<Value>): Placement<Value>[] {
   const { row } = label.line;
+  if (row.length === 1) return [];
   const labelIndex = row.indexOf(label.line);
   return row.flatMap((line, index) => {
     const values = index === labelIndex ? [] : context.getValues(line);
@@ -139,6 +142,7 @@ function findCellLines(label: Label, { labels, getValues }: PlacementContext<Spa
 }
 
 function findBelow<Value extends Span>(label: Label, context: PlacementContext<Value>): Placement<Value>[] {
+  if (!label.line.linesBelow.some((line) => context.getValues(line).length > 0)) return [];
   // A sentence continues in the next line only from its last word.
   const lastLabelEnd = context.labels.get(label.line)?.at(-1)?.end;
   if (isProse(label.line) && hasOwnScriptWords(getLineSpan(label.line, lastLabelEnd), label)) return [];

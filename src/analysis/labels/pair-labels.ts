@@ -3,7 +3,7 @@ import { groupBy } from '../group-by';
 import type { TextLine } from '../layout/lay-out-pages';
 import { getWords, type Span } from '../layout/span';
 import { rangesOverlap } from '../text/text-range';
-import { isContentWord, type Label, type LabelsByLine } from './find-labels';
+import { filterLabels, isContentWord, type Label, type LabelsByLine } from './find-labels';
 import { findPlacements, type Placement } from './find-placements';
 import type { LabelRole, ValueKind } from './label-roles';
 
@@ -29,6 +29,7 @@ function assessGap<Value extends Span>(
   let gapWordCount = 0;
   let cost = placement.cost + (label.isSubordinate ? SUBORDINATE_LABEL_COST : 0);
   for (const span of placement.gap) {
+    if (span.start === span.end) continue;
     const spanLabels = (labels.get(span.line) ?? []).filter((other) => rangesOverlap(other, span));
     const rivals = spanLabels.filter((other) => other.role !== label.role && !other.isSubordinate);
     if (rivals.some((rival) => rival.script === label.script)) return [];
@@ -69,15 +70,11 @@ export function pairLabels<Value extends Span>(
   const valuesByLine = groupBy(values, (value) => value.line);
   const context = { labels, getValues: (line: TextLine) => valuesByLine.get(line) ?? [] };
 
-  const candidates = [...labels.values()]
-    .flat()
-    .filter((label) => label.kind === kind)
-    .flatMap((label) =>
-      findPlacements(label, context).flatMap((placement) => assessGap(label, placement, labels)),
-    )
-    .sort(
-      (first, second) => first.cost + getValueCost(first.value) - second.cost - getValueCost(second.value),
-    );
+  const candidates = filterLabels(labels, (label) => label.kind === kind).flatMap((label) =>
+    findPlacements(label, context).flatMap((placement) => assessGap(label, placement, labels)),
+  );
+  for (const candidate of candidates) candidate.cost += getValueCost(candidate.value);
+  candidates.sort((first, second) => first.cost - second.cost);
 
   const pairedLabels = new Set<Label>();
   const pairsByValue = new Map<Value, LabelledValue<Value>[]>(values.map((value) => [value, []]));

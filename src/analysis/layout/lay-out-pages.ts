@@ -21,6 +21,7 @@ export interface TextLine extends HorizontalRange {
   row: TextLine[];
   /** The nearby lines under this one in any column, nearest first. */
   linesBelow: TextLine[];
+  linesAbove: TextLine[];
 }
 
 /** Distances between the centres of two lines, in text heights. */
@@ -71,7 +72,14 @@ function createTextLine(source: RecognizedLine, pageIndex: number, slope: number
     height: Math.max(height - Math.abs(slope) * width, height / 3),
     row: [],
     linesBelow: [],
+    linesAbove: [],
   };
+}
+
+function sharesColumn(first: TextLine, second: TextLine): boolean {
+  return (
+    getHorizontalOverlap(first, second) > Math.min(first.right - first.left, second.right - second.left) / 2
+  );
 }
 
 function linkNeighbours(lines: readonly TextLine[]): void {
@@ -80,10 +88,9 @@ function linkNeighbours(lines: readonly TextLine[]): void {
     for (const other of lines.slice(index + 1, index + 1 + NEIGHBOUR_COUNT)) {
       const offset = getVerticalOffset(line, other);
       if (offset > MAX_BELOW_OFFSET) break;
-      const narrowerWidth = Math.min(line.right - line.left, other.right - other.left);
-      const isStacked = getHorizontalOverlap(line, other) > narrowerWidth / 2;
-      if (offset >= (isStacked ? MIN_STACKED_OFFSET : MAX_ROW_OFFSET)) {
+      if (offset >= MAX_ROW_OFFSET || (offset >= MIN_STACKED_OFFSET && sharesColumn(line, other))) {
         line.linesBelow.push(other);
+        other.linesAbove.push(line);
       } else {
         line.row.push(other);
         other.row.push(line);

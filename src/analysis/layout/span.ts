@@ -59,6 +59,12 @@ export function getBoundingBox({ line, start, end }: Span): BoundingBox {
   return { ...line.source.boundingBox, x: Math.max(left, line.left), width: right - left };
 }
 
+/** Returns those of `lines` that hold one of `spans`, or are beside or just above one. */
+export function findLinesNear(lines: readonly TextLine[], spans: readonly Span[]): TextLine[] {
+  const nearLines = new Set(spans.flatMap(({ line }) => [...line.row, ...line.linesAbove]));
+  return lines.filter((line) => nearLines.has(line));
+}
+
 export function uniteBoxes(boxes: readonly BoundingBox[]): BoundingBox {
   const x = Math.min(...boxes.map((box) => box.x));
   const y = Math.min(...boxes.map((box) => box.y));

@@ -1,4 +1,5 @@
-import { findCardNumbers } from '../../domain/card-number';
+import { findCardNumbers, MIN_CARD_DIGIT_COUNT } from '../../domain/card-number';
+import { extractDigits } from '../../domain/digits';
 import type { LabelRole } from '../labels/label-roles';
 import { isDirectPair, pairLabels } from '../labels/pair-labels';
 import type { TextLine } from '../layout/lay-out-pages';
@@ -47,7 +48,12 @@ function findCandidates(line: TextLine): CardCandidate[] {
  */
 export function findCardSpans({ lines, labels }: ParsedDocument): Span[] {
   const candidates = lines
-    .filter(({ folded }) => /\d{4}/.test(folded) && !folded.includes('<<'))
+    .filter(
+      ({ folded }) =>
+        folded.length >= MIN_CARD_DIGIT_COUNT &&
+        extractDigits(folded).length >= MIN_CARD_DIGIT_COUNT &&
+        !folded.includes('<<'),
+    )
     .flatMap(findCandidates);
   if (candidates.length === 0) return [];
   const hasCardContext = lines.some(mentionsCard);

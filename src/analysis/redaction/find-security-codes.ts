@@ -1,3 +1,4 @@
+import { hasLabel } from '../labels/find-labels';
 import { pairLabels } from '../labels/pair-labels';
 import type { Span } from '../layout/span';
 import type { ParsedDocument } from '../parse-pages';
@@ -10,8 +11,7 @@ const UNLABELLED_CODE_LINE = /^(?:(?:•••• )?\d{4} )?\d{3,4}$/;
 
 /** Returns the card security codes in `document`. On a bank card, any short number that stands alone may be one. */
 export function findSecurityCodes({ lines, labels }: ParsedDocument, isBankCard: boolean): Span[] {
-  const hasLabel = [...labels.values()].flat().some((label) => label.role === 'security_code');
-  if (!hasLabel && !isBankCard) return [];
+  if (!hasLabel(labels, 'security_code') && !isBankCard) return [];
   const numbers = lines.flatMap((line) =>
     findMatches(line.folded, SHORT_NUMBER).map((match) => ({ line, ...getMatchRange(match) })),
   );

@@ -2,16 +2,18 @@ import { foldText } from '../../domain/fold-text';
 import { PhraseIndex } from './phrase-index';
 import { splitWords } from './words';
 
-const index = new PhraseIndex([
-  ['expiry', 'expiry {date|}, پایان اعتبار'],
-  ['passport_expiry', 'passport expiry'],
-  ['due', 'تاريخ الاستحقاق, مهلت پرداخت'],
-  ['contract', 'contract'],
-]);
+const index = new PhraseIndex(
+  [
+    ['expiry', 'expiry {date|}, پایان اعتبار'],
+    ['passport_expiry', 'passport expiry'],
+    ['due', 'تاريخ الاستحقاق, مهلت پرداخت'],
+    ['contract', 'contract'],
+  ],
+  { allowsEdits: true },
+);
 
 function findValues(text) {
-  const folded = foldText(text);
-  return index.findPhrases({ folded, words: splitWords(folded) }).flatMap((match) => match.values);
+  return index.findPhrases({ words: splitWords(foldText(text)) }).flatMap((match) => match.values);
 }
 
 it.each([

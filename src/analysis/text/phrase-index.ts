@@ -1,6 +1,6 @@
 import { groupBy } from '../group-by';
 import { expandPhrases } from './expand-phrases';
-import { createSimilarPhraseFinder, type Spelling } from './find-similar-phrase';
+import { createMisspellingFinder, type Spelling } from './find-misspelt-phrases';
 import type { TextRange } from './text-range';
 import { splitWords, type Word } from './words';
 
@@ -9,80 +9,113 @@ interface Phrase<Value> extends Spelling {
   values: readonly Value[];
 }
 
-type PhraseMatch<Value> = Phrase<Value> & TextRange;
+interface PhraseMatch<Value> extends TextRange, Pick<Phrase<Value>, 'key' | 'values'> {
+  wordCount: number;
+}
+
 type PhraseEntry<Value> = readonly [value: Value, phraseList: string];
 
 interface SplitText {
-  folded: string;
   words: readonly Word[];
 }
 
 const MAX_PHRASE_WORD_COUNT = 6;
-const PHRASE_BREAK = /[\d:|]/;
-
-function spellPhrase(phrase: string): Spelling {
-  const words = splitWords(phrase);
-  return { key: words.map((word) => word.key).join(''), shape: words.map((word) => word.shape).join('') };
-}
+const MIN_LENGTH_FOR_SIMILAR_LETTERS = 5;
+/** A misspelt phrase also needs one correct word, because an edit turns "contract" alone into "contact". */
+const MAX_MISSPELT_WORD_COUNT = 2;
 
 function createLookup<Value>(entries: readonly PhraseEntry<Value>[]) {
   const spellings = entries.flatMap(([value, phraseList]) =>
-    expandPhrases(phraseList).map((phrase) => ({ value, ...spellPhrase(phrase) })),
+    expandPhrases(phraseList).map((phrase) => ({ value, words: splitWords(phrase) })),
   );
-  const phrasesByKey = new Map<string, Phrase<Value>>();
-  for (const [key, group] of groupBy(spellings, (spelling) => spelling.key)) {
-    phrasesByKey.set(key, {
+  const phrases = [...groupBy(spellings, ({ words }) => words.map((word) => word.key).join(''))].map(
+    ([key, group]): Phrase<Value> => ({
       key,
-      shape: group[0]?.shape ?? key,
+      shape: group[0]?.words.map((word) => word.shape).join('') ?? key,
       values: [...new Set(group.map(({ value }) => value))],
-    });
+    }),
+  );
+  const shapePrefixes = new Set<string>();
+  for (const { shape } of phrases) {
+    for (let length = 1; length <= shape.length; length++) shapePrefixes.add(shape.slice(0, length));
   }
-  return { phrasesByKey, findSimilarPhrases: createSimilarPhraseFinder([...phrasesByKey.values()]) };
+  return {
+    byKey: new Map(phrases.map((phrase) => [phrase.key, phrase])),
+    byShape: groupBy(phrases, (phrase) => phrase.shape),
+    shapePrefixes,
+    wordKeys: new Set(spellings.flatMap(({ words }) => words.map((word) => word.key))),
+    findMisspeltPhrases: createMisspellingFinder(phrases),
+  };
 }
 
-/** Finds listed phrases at word boundaries, ignoring spaces and punctuation and tolerating recognition errors. */
+/** Returns the first of `phrases`, unless they have different values. */
+function findUnambiguous<Value>(phrases: readonly Phrase<Value>[] | undefined): Phrase<Value> | undefined {
+  const first = phrases?.[0];
+  return first && phrases.every(({ values }) => values[0] === first.values[0]) ? first : undefined;
+}
+
+/**
+ * Finds listed phrases at word boundaries, ignoring spaces, punctuation and the difference between similar letters.
+ * With `allowsEdits`, a phrase of several words may also have a wrong, missing or extra letter.
+ */
 export class PhraseIndex<Value> {
   /** Built on first use, which keeps it out of the app's launch. */
   private lookup: ReturnType<typeof createLookup<Value>> | undefined;
 
-  constructor(private readonly entries: readonly PhraseEntry<Value>[]) {}
+  constructor(
+    private readonly entries: readonly PhraseEntry<Value>[],
+    private readonly options = { allowsEdits: false },
+  ) {}
 
   /** Returns the phrases in `text` from first to last. Of those that start at one word, the longest wins. */
-  findPhrases(text: SplitText): PhraseMatch<Value>[] {
+  findPhrases({ words }: SplitText): PhraseMatch<Value>[] {
     const matches: PhraseMatch<Value>[] = [];
-    let matchedEnd = 0;
-    text.words.forEach((word, wordIndex) => {
-      const match = word.start < matchedEnd ? undefined : this.findLongestPhrase(text, wordIndex);
-      if (!match) return;
-      matches.push({ ...match.phrase, start: word.start, end: match.end });
-      matchedEnd = match.end;
-    });
+    for (let index = 0; index < words.length; index++) {
+      const match = this.findLongestPhrase(words, index);
+      if (!match) continue;
+      matches.push(match);
+      index += match.wordCount - 1;
+    }
     return matches;
   }
 
-  private findLongestPhrase({ folded, words }: SplitText, firstIndex: number) {
-    const { phrasesByKey, findSimilarPhrases } = (this.lookup ??= createLookup(this.entries));
-    let longest: { phrase: Phrase<Value>; end: number } | undefined;
-    const printed = { key: '', shape: '' };
+  private findLongestPhrase(words: readonly Word[], firstIndex: number): PhraseMatch<Value> | undefined {
+    const lookup = (this.lookup ??= createLookup(this.entries));
+    const { allowsEdits } = this.options;
+    let longest: PhraseMatch<Value> | undefined;
+    let key = '';
+    let shape = '';
+    let unknownWordCount = 0;
     for (let wordCount = 1; wordCount <= MAX_PHRASE_WORD_COUNT; wordCount++) {
-      const index = firstIndex + wordCount - 1;
-      const word = words[index];
-      if (!word || (wordCount > 1 && PHRASE_BREAK.test(folded.slice(words[index - 1]?.end, word.start))))
+      const word = words[firstIndex + wordCount - 1];
+      if (!word || (wordCount > 1 && word.followsBreak)) break;
+      key += word.key;
+      shape += word.shape;
+      if (allowsEdits && !lookup.wordKeys.has(word.key)) unknownWordCount++;
+
+      let phrase: Phrase<Value> | undefined;
+      if (lookup.shapePrefixes.has(shape)) {
+        const similarPhrases =
+          shape.length >= MIN_LENGTH_FOR_SIMILAR_LETTERS ? lookup.byShape.get(shape) : undefined;
+        phrase = lookup.byKey.get(key) ?? findUnambiguous(similarPhrases);
+      } else if (!allowsEdits || unknownWordCount > MAX_MISSPELT_WORD_COUNT) {
         break;
-      printed.key += word.key;
-      printed.shape += word.shape;
-      const phrase = phrasesByKey.get(printed.key) ?? findUnambiguous(findSimilarPhrases(printed, wordCount));
-      if (phrase && (phrase.key === printed.key || phrase.key.length > (longest?.phrase.key.length ?? 0)))
-        longest = { phrase, end: word.end };
+      }
+      if (!phrase && unknownWordCount > 0 && unknownWordCount < wordCount) {
+        phrase = findUnambiguous(lookup.findMisspeltPhrases({ key, shape }));
+      }
+      // A stray letter after a phrase is no misspelling of it.
+      if (!phrase || (phrase.key !== key && phrase.key.length <= (longest?.key.length ?? 0))) continue;
+      longest = {
+        key: phrase.key,
+        values: phrase.values,
+        start: words[firstIndex]?.start ?? 0,
+        end: word.end,
+        wordCount,
+      };
     }
     return longest;
   }
-}
-
-/** Returns the first of `phrases`, unless they have different values. */
-function findUnambiguous<Value>(phrases: readonly Phrase<Value>[]): Phrase<Value> | undefined {
-  const first = phrases[0];
-  return first && phrases.every(({ values }) => values[0] === first.values[0]) ? first : undefined;
 }
 
 /** Returns a function that tells whether a text contains a phrase of `phraseList`. */

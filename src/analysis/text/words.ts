@@ -7,6 +7,8 @@ export interface Word extends TextRange {
   /** `key` with one letter for each group of similar letters. */
   shape: string;
   script: Script;
+  /** True when a number, a colon or a table rule separates the word from the one before it. */
+  followsBreak: boolean;
 }
 
 /** The letters of folded text, as the content of a character class. */
@@ -29,10 +31,13 @@ function getArabicWordKey(word: string): string {
 }
 
 export function splitWords(foldedText: string): Word[] {
+  let previousEnd = 0;
   return findMatches(foldedText, WORD).map(({ 0: word, index }) => {
     const script = word < '\u0621' ? 'latin' : 'arabic';
     const key = script === 'latin' ? word : getArabicWordKey(word);
     const shape = key.replace(LETTER_WITH_SHAPE, (letter) => LETTER_SHAPES.get(letter) ?? letter);
-    return { start: index, end: index + word.length, key, shape, script };
+    const followsBreak = /[\d:|]/.test(foldedText.slice(previousEnd, index));
+    previousEnd = index + word.length;
+    return { start: index, end: previousEnd, key, shape, script, followsBreak };
   });
 }

@@ -1,9 +1,11 @@
 import { findUnitInText } from '../../amounts/currencies';
 import { looksLikeMoney } from '../../amounts/find-amounts';
 import { type AmountReading, readAmount } from '../../amounts/read-amount';
+import { groupBy } from '../../group-by';
 import { findKeywordLabels } from '../../labels/find-keyword-labels';
 import type { LabelsByLine } from '../../labels/find-labels';
 import { isDirectPair, type LabelledValue, pairLabels } from '../../labels/pair-labels';
+import type { TextLine } from '../../layout/lay-out-pages';
 import { getFoldedText, getLineSpan } from '../../layout/span';
 import type { AmountSpan, ParsedDocument } from '../../parse-pages';
 
@@ -11,61 +13,67 @@ export type Amount = AmountSpan & AmountReading;
 export type AmountPair = LabelledValue<Amount>;
 
 export interface AmountCandidates {
-  /** Amounts with a label from the tables. */
   pairs: AmountPair[];
-  /** Amounts with a label that is recognized by a keyword alone. */
-  keywordPairs: AmountPair[];
   /** Every number that looks like money, in reading order. */
   prices: Amount[];
-  /** Those of `prices` that no label explains. */
-  unlabelledPrices: Amount[];
 }
 
 /** Makes a label take the price in its row, and not the quantity before it. */
 const BARE_NUMBER_COST = 2;
 
+/** Makes a label take the gross amount of a row with net, tax and gross columns. */
+const ROW_SUM_COST = -1;
+
+function isRowSum(amount: Amount, amountsByLine: ReadonlyMap<TextLine, Amount[]>): boolean {
+  const terms = amount.line.row
+    .flatMap((line) => amountsByLine.get(line) ?? [])
+    .filter((other) => other !== amount);
+  return terms.length > 1 && terms.reduce((sum, term) => sum + term.amountMinor, 0) === amount.amountMinor;
+}
+
 function pairAmounts(labels: LabelsByLine, amounts: readonly Amount[]): AmountPair[] {
-  return pairLabels(labels, 'amount', amounts, (amount) =>
-    looksLikeMoney(amount) ? 0 : BARE_NUMBER_COST,
-  ).filter((pair) => pair.gapWordCount === 0 || looksLikeMoney(pair.value));
+  const amountsByLine = groupBy(amounts, (amount) => amount.line);
+  const getCost = (amount: Amount) => {
+    if (!looksLikeMoney(amount)) return BARE_NUMBER_COST;
+    return isRowSum(amount, amountsByLine) ? ROW_SUM_COST : 0;
+  };
+  return pairLabels(labels, 'amount', amounts, getCost).filter(
+    (pair) => pair.gapWordCount === 0 || looksLikeMoney(pair.value),
+  );
 }
 
-/** Applies a unit that is printed with the label and not with the number, as in "Total (toman)". */
-function applyLabelUnit(pair: AmountPair, documentCurrency: string | null): AmountPair {
-  const { label, value, gap, position } = pair;
+/** Returns the amount of `pair`, in a unit that is printed with its label if it has none: "Total (toman)". */
+export function applyLabelUnit(
+  { label, value, gap, position }: AmountPair,
+  documentCurrency: string | null,
+): Amount {
   const spans = position === 'below' ? [getLineSpan(label.line, label.end)] : gap;
-  const unit = value.unit ? undefined : findUnitInText(spans.map(getFoldedText).join(' '));
-  return unit
-    ? { ...pair, value: { ...value, unit, ...readAmount({ ...value, unit }, documentCurrency) } }
-    : pair;
+  const unit = value.unit ?? findUnitInText(spans.map(getFoldedText).join(' '));
+  return { ...value, unit, ...readAmount({ ...value, unit }, documentCurrency) };
 }
 
-/** Returns the amounts of `document` with their labels. */
-export function collectAmounts({ amounts: spans, labels, lines, origin }: ParsedDocument): AmountCandidates {
+/** Returns the amounts of `document` with their labels from the tables. */
+export function collectAmounts({ amounts: spans, labels, origin }: ParsedDocument): AmountCandidates {
   const amounts = spans.flatMap((span) => {
     const reading = readAmount(span, origin.currency);
     return reading ? { ...span, ...reading } : [];
   });
-  const listedPairs = pairAmounts(labels, amounts);
-  const directAmounts = new Set(listedPairs.filter(isDirectPair).map((pair) => pair.value));
-  const prices = amounts.filter(looksLikeMoney);
-  const otherPrices = prices.filter((price) => !directAmounts.has(price));
-  const keywordPairs = pairAmounts(findKeywordLabels(lines, 'amount'), otherPrices);
+  return { pairs: pairAmounts(labels, amounts), prices: amounts.filter(looksLikeMoney) };
+}
 
+/** Returns `candidates` with the labels that are recognized by a keyword alone. */
+export function addKeywordLabels(
+  { pairs, prices }: AmountCandidates,
+  { lines }: ParsedDocument,
+): AmountCandidates {
+  const directAmounts = new Set(pairs.filter(isDirectPair).map((pair) => pair.value));
+  const otherPrices = prices.filter((price) => !directAmounts.has(price));
+  const allPairs = [...pairs, ...pairAmounts(findKeywordLabels(lines, 'amount'), otherPrices)];
   // "Prior amount due" is a previous balance, although it contains the label of an amount due.
-  const excludedAmounts = new Set(
-    [...listedPairs, ...keywordPairs]
-      .filter(({ label }) => label.role === 'other_amount')
-      .map((pair) => pair.value),
+  const otherAmounts = new Set(
+    allPairs.filter(({ label }) => label.role === 'other_amount').map((pair) => pair.value),
   );
-  const finishPairs = (pairs: readonly AmountPair[]) =>
-    pairs
-      .filter((pair) => isDirectPair(pair) || !excludedAmounts.has(pair.value))
-      .map((pair) => applyLabelUnit(pair, origin.currency));
-  return {
-    pairs: finishPairs(listedPairs),
-    keywordPairs: finishPairs(keywordPairs),
-    prices,
-    unlabelledPrices: otherPrices.filter((price) => !excludedAmounts.has(price)),
-  };
+  const isKept = (pair: AmountPair) =>
+    isDirectPair(pair) || pair.label.role === 'other_amount' || !otherAmounts.has(pair.value);
+  return { pairs: allPairs.filter(isKept), prices };
 }

@@ -15,6 +15,7 @@ it.each([
     7550,
     'AED',
   ],
+  ['the gross column', 'Invoice\nTotal AED | 70.00 | 5.50 | 75.50', 7550, 'AED'],
   ['the price, not the quantity', 'Receipt\nTotal | 3 | QR 75.50', 7550, 'QAR'],
   [
     'the total that the change confirms',

@@ -4,7 +4,13 @@ import type { DocumentType, FieldRule } from '../../document-types/document-type
 import { isDirectPair } from '../../labels/pair-labels';
 import type { ParsedDocument } from '../../parse-pages';
 import { type FoundValue, getRecognitionDoubts, listReasons } from '../found-value';
-import { type Amount, type AmountCandidates, collectAmounts } from './collect-amounts';
+import {
+  addKeywordLabels,
+  type Amount,
+  type AmountCandidates,
+  applyLabelUnit,
+  collectAmounts,
+} from './collect-amounts';
 import { guessAmount } from './guess-amount';
 import { hasVagueRole, rankAmounts } from './rank-amounts';
 
@@ -52,24 +58,26 @@ function createFoundAmount(rule: FieldRule, amount: Amount, reasons: FieldReview
 
 function chooseAmount(
   rule: FieldRule,
-  candidates: AmountCandidates,
+  listed: AmountCandidates,
   isReceipt: boolean,
   document: ParsedDocument,
 ) {
-  const { pairs, keywordPairs, prices } = candidates;
-  const hasClearLabel = pairs.some(
+  const hasClearLabel = listed.pairs.some(
     (pair) => rule.roles.includes(pair.label.role) && isDirectPair(pair) && !hasVagueRole(pair),
   );
-  const [best, ...others] = rankAmounts(hasClearLabel ? pairs : [...pairs, ...keywordPairs], rule, isReceipt);
+  const candidates = hasClearLabel ? listed : addKeywordLabels(listed, document);
+  const [best, ...others] = rankAmounts(candidates.pairs, rule, isReceipt);
   if (!best) {
     const guess =
       rule.isRequired || rule.isUsual ? guessAmount(candidates, rule.isRequired ?? false) : undefined;
     return guess && createFoundAmount(rule, guess, ['missing_label']);
   }
 
-  const { label, value, score } = best;
-  const rival = others.find((other) => other.value.amountMinor !== value.amountMinor);
-  const isWeak = label.role === 'current_charges' || (score < MIN_CERTAIN_SCORE && prices.length !== 1);
+  const { label, score } = best;
+  const value = applyLabelUnit(best, document.origin.currency);
+  const rival = others.find((other) => other.value.amountMinor !== best.value.amountMinor);
+  const isWeak =
+    label.role === 'current_charges' || (score < MIN_CERTAIN_SCORE && candidates.prices.length !== 1);
   return createFoundAmount(
     rule,
     label.role === 'credit' ? { ...value, amountMinor: -Math.abs(value.amountMinor) } : value,

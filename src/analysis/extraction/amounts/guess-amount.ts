@@ -1,3 +1,4 @@
+import { isDirectPair } from '../../labels/pair-labels';
 import { isProse } from '../../layout/lay-out-pages';
 import type { Amount, AmountCandidates } from './collect-amounts';
 
@@ -16,10 +17,13 @@ function isSumOfPrevious(total: Amount, prices: readonly Amount[]): boolean {
 }
 
 /** Proposes an unlabelled amount as the total: the last one that adds up those before it, or else the last one. */
-export function guessAmount(
-  { prices, unlabelledPrices }: AmountCandidates,
-  isRequired: boolean,
-): Amount | undefined {
+export function guessAmount({ prices, pairs }: AmountCandidates, isRequired: boolean): Amount | undefined {
+  const explainedAmounts = new Set(
+    pairs
+      .filter((pair) => isDirectPair(pair) || pair.label.role === 'other_amount')
+      .map((pair) => pair.value),
+  );
+  const unlabelledPrices = prices.filter((price) => !explainedAmounts.has(price));
   const withUnit = unlabelledPrices.filter(({ unit, line }) => unit && (isRequired || !isProse(line)));
   const withDecimals = unlabelledPrices.filter(
     ({ numberText, isAmbiguous }) => isRequired && !isAmbiguous && /[.,٫٬]\d{2}/.test(numberText),

@@ -1,9 +1,9 @@
 import { findDates } from '../../dates/find-dates';
 import { findKeywordLabels } from '../../labels/find-keyword-labels';
-import { findDatePrepositions, isContentWord } from '../../labels/find-labels';
+import { findDatePrepositions, isContentWord, type Label } from '../../labels/find-labels';
 import { isDirectPair, type LabelledValue, pairLabels } from '../../labels/pair-labels';
 import { isProse } from '../../layout/lay-out-pages';
-import { getFoldedText, getLineSpan, getWords } from '../../layout/span';
+import { findLinesNear, getFoldedText, getLineSpan, getWords } from '../../layout/span';
 import type { DateSpan, ParsedDocument } from '../../parse-pages';
 import { groupBy } from '../../group-by';
 import { type DateCandidate, hasRole, type RoleEvidence } from './date-candidate';
@@ -29,13 +29,15 @@ function hasUnknownColumnOrder({ label, value, position }: DatePair): boolean {
   );
 }
 
-/** A preposition says more than the bare word "date", as in "until date". */
+/** A general label gives way to a more specific translation or preposition, as "date" does in "until date". */
 function listEvidence(
   labelPairs: readonly DatePair[],
   prepositionPairs: readonly DatePair[],
 ): RoleEvidence[] {
+  const roles = [...labelPairs, ...prepositionPairs].map(({ label }) => label.role);
   const labels = labelPairs
-    .filter(({ label }) => label.role !== 'date' || prepositionPairs.length === 0)
+    .filter(({ label }) => label.role !== 'date' || roles.every((role) => role === 'date'))
+    .filter(({ label }) => label.role !== 'expiry' || !roles.includes('passport_expiry'))
     .map((pair) => ({
       role: pair.label.role,
       isDirect: isDirectPair(pair) && !hasUnknownColumnOrder(pair),
@@ -45,21 +47,25 @@ function listEvidence(
   return [...labels, ...prepositions];
 }
 
+/** A sentence can have a keyword that is not about its date: "to avoid disconnection, pay by". */
+function isIncidentalKeyword({ role, line }: Label, hasOtherEvidence: boolean): boolean {
+  if (role === 'other_date') return hasOtherEvidence || isProse(line);
+  return role !== 'due' && hasOtherEvidence && isProse(line);
+}
+
 function addKeywordEvidence(candidates: readonly DateCandidate[], { lines }: ParsedDocument): void {
   const unlabelled = new Map(
     candidates
       .filter(({ span, evidence }) => !span.needsLabel && !evidence.some(({ isDirect }) => isDirect))
       .map((candidate) => [candidate.span, candidate]),
   );
-  if (unlabelled.size === 0) return;
-  for (const { label, value } of pairLabels(findKeywordLabels(lines, 'date'), 'date', [
-    ...unlabelled.keys(),
-  ])) {
+  const spans = [...unlabelled.keys()];
+  const keywordLabels = findKeywordLabels(findLinesNear(lines, spans), 'date');
+  for (const { label, value } of pairLabels(keywordLabels, 'date', spans)) {
     const candidate = unlabelled.get(value);
     if (!candidate || (isProse(value.line) && label.line !== value.line)) continue;
     const otherEvidence = candidate.evidence.filter(({ role }) => role !== 'date');
-    // "To avoid disconnection, pay by" still introduces a deadline.
-    if (label.role === 'other_date' && otherEvidence.length > 0) continue;
+    if (isIncidentalKeyword(label, otherEvidence.length > 0)) continue;
     candidate.evidence = [...otherEvidence, { role: label.role, isDirect: false }];
   }
 }
@@ -74,7 +80,7 @@ export function collectDateCandidates(document: ParsedDocument): DateCandidate[]
     (pair) => pair.value,
   );
   const prepositionPairs = groupBy(
-    pairLabels(findDatePrepositions(lines), 'date', dates).filter(governsDate),
+    pairLabels(findDatePrepositions(findLinesNear(lines, dates)), 'date', dates).filter(governsDate),
     (pair) => pair.value,
   );
 

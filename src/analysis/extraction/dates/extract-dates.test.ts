@@ -63,6 +63,21 @@ describe('deadlines in text', () => {
     expect(field).toMatchObject({ dateValue: '2027-01-28', reviewReasons: [] });
   });
 
+  it.each([
+    [
+      'an earlier bill',
+      'Gas Bill\nYour previous bill was due on 24/12/2026\nNew due date | 24/01/2027',
+      'due_date',
+    ],
+    [
+      "the tenant's ID",
+      'Lease Agreement\nCPR Expiry: 15/05/2029\nTerm: 25/01/2026 to 24/01/2027',
+      'expiry_date',
+    ],
+  ])('prefers its own deadline to that of %s', async (_subject, table, key) => {
+    expect((await extractField(table, key)).dateValue).toBe('2027-01-24');
+  });
+
   it('proposes the next of several instalments', async () => {
     const field = await extractField('Invoice\nDue Date\n15/09/2026\n15/01/2027\n15/04/2027', 'due_date');
 
@@ -120,6 +135,16 @@ describe('review', () => {
     ['implausible_date', 'Gas Bill\nBill Date 04/01/2027\nDue Date 25/01/2021', 'due_date'],
   ])('flags %s', async (reason, table, key) => {
     expect((await extractField(table, key)).reviewReasons).toEqual([reason]);
+  });
+
+  it.each([
+    ['a digit of the day', '4/03/2029'],
+    ['the end of the year', '14/03/20'],
+    ['the day', '03/2029'],
+  ])('flags an expiry date that has lost %s', async (_part, date) => {
+    const field = await extractField(`ID Card\nDate of Birth 25/01/1990\nExpiry Date ${date}`, 'expiry_date');
+
+    expect(field.reviewReasons).toContain('unverified_digits');
   });
 
   it.each([

@@ -1,10 +1,10 @@
-import { type DateFieldKey, type FieldReviewReason, isDateFieldKey } from '../../../domain/extracted-field';
-import { countDaysBetween, type IsoDate } from '../../../domain/time';
+import { type DateFieldKey, isDateFieldKey } from '../../../domain/extracted-field';
 import type { DocumentType, FieldRule } from '../../document-types/document-type';
 import { getLineSpan } from '../../layout/span';
 import type { Mrz } from '../../mrz/read-mrz';
 import type { ParsedDocument } from '../../parse-pages';
 import { type FoundDate, listReasons } from '../found-value';
+import { checkDeadline } from './check-deadline';
 import { chooseLabelledDate, type DateRule, readCandidates } from './choose-date';
 import { collectDateCandidates } from './collect-date-candidates';
 import { type DateCandidate, hasRole } from './date-candidate';
@@ -19,11 +19,6 @@ const EXTRACTION_ORDER: DateFieldKey[] = [
   'expiry_date',
   'due_date',
 ];
-
-/** The longest usual time from a bill or letter to its deadline. */
-const MAX_DAYS_TO_DEADLINE = 200;
-/** A deadline further in the past than this, with no issue date to support it, probably has a misread year. */
-const MAX_DAYS_OVERDUE = 300;
 
 function isDateRule(rule: FieldRule): rule is DateRule {
   return isDateFieldKey(rule.key);
@@ -55,21 +50,6 @@ function mergeMrzDate(
   };
 }
 
-function checkChronology(
-  { rule, content: { date } }: FoundDate,
-  bases: BaseDates,
-  today: IsoDate,
-): FieldReviewReason[] {
-  if (rule.qualifier) return [];
-  const start = bases.start ?? bases.issue;
-  if (rule.key === 'expiry_date')
-    return listReasons({ expiry_before_issue: start !== undefined && date <= start.date });
-  if (rule.key !== 'due_date') return [];
-  const dayCount = countDaysBetween(bases.issue?.date ?? today, date);
-  const minDayCount = bases.issue ? 0 : -MAX_DAYS_OVERDUE;
-  return listReasons({ implausible_date: dayCount < minDayCount || dayCount > MAX_DAYS_TO_DEADLINE });
-}
-
 function getBaseDates(dates: readonly FoundDate[]): BaseDates {
   const find = (key: DateFieldKey, qualifier?: string) =>
     dates.find(({ rule }) => rule.key === key && rule.qualifier === qualifier)?.content;
@@ -81,19 +61,21 @@ function isFirstIssue(date: FoundDate, candidates: readonly DateCandidate[]): bo
   return candidates.some((candidate) => candidate.span === date.span && hasRole(candidate, 'first_issue'));
 }
 
-/** On a bill, a "payment date" is the deadline only when it is still to come on the day of issue. */
-function omitPastPayments(
+/** Omits the expiry date, and a "payment date" that had passed on the day of issue and so is the previous payment. */
+function listDueDateCandidates(
   candidates: readonly DateCandidate[],
-  issueDate: IsoDate,
+  dates: readonly FoundDate[],
   document: ParsedDocument,
 ) {
+  const issueDate = getBaseDates(dates).issue?.date ?? document.today;
   const payments = candidates.filter(
     (candidate) => hasRole(candidate, 'payment', 'last_payment') && !hasRole(candidate, 'due'),
   );
-  const pastSpans = readCandidates(payments, 'due_date', document)
-    .filter(({ reading }) => reading.date <= issueDate)
-    .map(({ span }) => span);
-  return candidates.filter(({ span }) => !pastSpans.includes(span));
+  const omitted = [
+    ...readCandidates(payments, 'due_date', document).filter(({ reading }) => reading.date <= issueDate),
+    ...dates.filter(({ rule }) => rule.key === 'expiry_date'),
+  ];
+  return candidates.filter(({ span }) => !omitted.some((other) => other.span === span));
 }
 
 /** Returns the dates of `document`: labelled or from the MRZ, else calculated from a term, else guessed and flagged. */
@@ -108,9 +90,7 @@ export function extractDates(document: ParsedDocument, { category, fields }: Doc
     const bases = getBaseDates(dates);
     const issueDate = bases.issue?.date;
     const candidates =
-      rule.key === 'due_date'
-        ? omitPastPayments(allCandidates, issueDate ?? document.today, document)
-        : allCandidates;
+      rule.key === 'due_date' ? listDueDateCandidates(allCandidates, dates, document) : allCandidates;
     const unusedCandidates = candidates.filter(({ span }) => !dates.some((date) => date.span === span));
     const date =
       mergeMrzDate(rule, chooseLabelledDate(rule, candidates, document), document.mrz) ??
@@ -119,7 +99,7 @@ export function extractDates(document: ParsedDocument, { category, fields }: Doc
     if (!date) continue;
     dates.push({
       ...date,
-      reviewReasons: [...date.reviewReasons, ...checkChronology(date, bases, document.today)],
+      reviewReasons: [...date.reviewReasons, ...checkDeadline(date, bases, category, document)],
     });
   }
   return dates;

@@ -31,7 +31,8 @@ function findNamePart(line: TextLine, { labels }: ParsedDocument): NamePart[] {
   const letterCount = freeWords.reduce((count, word) => count + word.end - word.start, 0);
   const isOtherText =
     part.kinds.includes('address') ||
-    ((part.kinds.includes('heading') || lineLabels.length > 0) && freeWords.length < 2);
+    part.kinds.includes('heading') ||
+    ((part.kinds.includes('place') || lineLabels.length > 0) && freeWords.length < 2);
   return letterCount >= MIN_NAME_LETTER_COUNT && !isOtherText ? [part] : [];
 }
 
@@ -58,7 +59,7 @@ function listLetterheadLines({ lines }: ParsedDocument): TextLine[] {
 
 function scoreName(parts: readonly NamePart[], index: number): number {
   const kinds = parts.flatMap((part) => part.kinds);
-  const hasOwnWords = parts.some((part) => part.ownWords.length > 0 || part.kinds.includes('heading'));
+  const hasOwnWords = parts.some((part) => part.ownWords.length > 0 || part.kinds.includes('place'));
   const kindScore = kinds.includes('legal_form')
     ? SCORES.legalForm
     : kinds.includes('trade')

@@ -5,8 +5,8 @@ import { PhraseIndex } from '../../text/phrase-index';
 import { rangesOverlap } from '../../text/text-range';
 import type { Word } from '../../text/words';
 
-/** `heading` is a document title, a place or a greeting. */
-export type NamePhraseKind = 'legal_form' | 'trade' | 'address' | 'heading';
+/** `heading` is a document title or a greeting. */
+type NamePhraseKind = 'legal_form' | 'trade' | 'address' | 'place' | 'heading';
 
 const phraseIndex = new PhraseIndex<NamePhraseKind>([
   [
@@ -32,7 +32,7 @@ const phraseIndex = new PhraseIndex<NamePhraseKind>([
     بسم الله الرحمن الرحيم, عزيزي, {بسمه|باسمه} تعالی, به نام خدا, گرامی`,
   ],
   ...DOCUMENT_TYPES.map((type) => ['heading', type.titles ?? ''] as const),
-  ...Object.values(COUNTRIES).map((country) => ['heading', country.names] as const),
+  ...Object.values(COUNTRIES).map((country) => ['place', country.names] as const),
 ]);
 
 export interface NameVocabulary {
@@ -46,7 +46,7 @@ export interface NameVocabulary {
 /** Returns what the words of `span` say about the kind of name that it is. */
 export function findNameVocabulary(span: Span): NameVocabulary {
   const words = getWords(span);
-  const phrases = phraseIndex.findPhrases({ folded: span.line.folded, words });
+  const phrases = phraseIndex.findPhrases({ words });
   return {
     kinds: phrases.flatMap((phrase) => phrase.values.slice(0, 1)),
     leadingKind: phrases.find((phrase) => phrase.start === words[0]?.start)?.values[0],

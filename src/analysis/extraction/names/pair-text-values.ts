@@ -1,4 +1,4 @@
-import type { Label, LabelsByLine } from '../../labels/find-labels';
+import { filterLabels, type Label, type LabelsByLine } from '../../labels/find-labels';
 import { type LabelledValue, pairLabels } from '../../labels/pair-labels';
 import type { TextLine } from '../../layout/lay-out-pages';
 import { getFoldedText, getLineSpan, getWords, type Span } from '../../layout/span';
@@ -86,13 +86,15 @@ function findTextSpans(line: TextLine, captions: readonly Label[]): Span[] {
 
 /** Returns whether most labels of numbers have no number in their row. */
 function hasValuesBelowLabels(captions: LabelsByLine): boolean {
-  const numberLabels = [...captions.values()].flat().filter((label) => label.kind !== 'text');
+  const numberLabels = filterLabels(captions, (label) => label.kind !== 'text');
   const headings = numberLabels.filter(({ line }) => !line.row.some((other) => /\d/.test(other.folded)));
   return headings.length > numberLabels.length / 2;
 }
 
 /** Pairs the labels of names and other text with the text that follows them. */
 export function pairTextValues({ lines, labels }: ParsedDocument): TextPair[] {
+  if (filterLabels(labels, ({ kind, role }) => kind === 'text' && role !== 'other_text').length === 0)
+    return [];
   const captions: LabelsByLine = new Map(lines.map((line) => [line, findCaptions(labels.get(line) ?? [])]));
   const spans = lines.flatMap((line) => findTextSpans(line, captions.get(line) ?? []));
   const isStacked = hasValuesBelowLabels(captions);
