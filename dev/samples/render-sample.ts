@@ -20,6 +20,8 @@ export interface RenderedSample {
 
 export async function renderSample(sample: SampleDocument): Promise<RenderedSample> {
   await loadFonts(FONT_ASSETS);
+  // expo-font resolves as soon as a face is declared by an earlier call, but a canvas needs it downloaded.
+  await Promise.all(Array.from(document.fonts, (fontFace) => fontFace.load()));
   const { width, height } = PAGE_SIZES[sample.shape];
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');

@@ -8,6 +8,10 @@ describe('isolateGroupedNumbers', () => {
     },
   );
 
+  it('isolates a Latin name from the date that follows it', () => {
+    expect(isolateGroupedNumbers('Omar Haddad، 31 ديسمبر')).toBe('\u2066Omar Haddad\u2069، 31 ديسمبر');
+  });
+
   it.each(['14 مارس 2027', '642.50 د.إ', 'Due 12 Jan'])('leaves "%s" unchanged', (text) => {
     expect(isolateGroupedNumbers(text)).toBe(text);
   });

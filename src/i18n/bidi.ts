@@ -13,9 +13,14 @@ const LATIN_OR_DIGIT_RUN = /[A-Za-z0-9٠-٩۰-۹•]+(?:[-/.,:٫٬ ][A-Za-z0-9٠
 /** Two numeric groups that the bidirectional algorithm would swap: `784-1990`, `•••• 4242`. */
 const ADJACENT_NUMERIC_GROUPS = /[0-9٠-٩۰-۹•][- ][0-9٠-٩۰-۹•]|[0-9٠-٩۰-۹][-/][A-Za-z]/;
 
-/** Applies `isolateLeftToRight` to each number or code in `text` that has several groups. */
+/** After Latin text, an Arabic comma and the number that follows it would join that text: `Omar، 31 ديسمبر`. */
+const LEADING_ARABIC_COMMA = /^[.)]?،/;
+
+/** Applies `isolateLeftToRight` to each run in `text` that would otherwise reorder or displace a number. */
 export function isolateGroupedNumbers(text: string): string {
-  return text.replace(LATIN_OR_DIGIT_RUN, (run) =>
-    ADJACENT_NUMERIC_GROUPS.test(run) ? isolateLeftToRight(run) : run,
-  );
+  return text.replace(LATIN_OR_DIGIT_RUN, (run, offset: number) => {
+    const isLatinListItem =
+      /[A-Za-z]/.test(run) && LEADING_ARABIC_COMMA.test(text.slice(offset + run.length));
+    return isLatinListItem || ADJACENT_NUMERIC_GROUPS.test(run) ? isolateLeftToRight(run) : run;
+  });
 }
