@@ -73,6 +73,6 @@ defineState('documents-side-by-side', {
   async reach(page, t) {
     await page.setViewportSize({ width: 1080, height: 844 });
     await page.getByText(t('library.detailPlaceholder.title')).waitFor();
-    await page.getByText('Palm Coast').click();
+    await page.getByText('Al Waha').click();
   },
 });

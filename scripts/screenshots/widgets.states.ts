@@ -13,6 +13,8 @@ function bundleHomeScreen(): string | undefined {
     bundle: true,
     write: false,
     jsx: 'automatic',
+    // The library's ES module build names an export that react-native-web lacks.
+    mainFields: ['browser', 'main'],
     alias: { 'react-native': 'react-native-web' },
     define: { global: 'globalThis' },
   }).outputFiles[0]?.text;

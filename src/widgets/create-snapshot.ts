@@ -40,14 +40,24 @@ function formatSubtitle(task: TaskListItem, language: Language): string | null {
   return subtitle && sanitizeText(subtitle);
 }
 
-function formatDueLabel(task: TaskListItem, locale: Locale, now: ZonedTime): string {
-  const t = getTranslator(locale.language);
+function formatDeadlineLabels(
+  task: TaskListItem,
+  locale: Locale,
+  now: ZonedTime,
+): Pick<SnapshotTask, 'dueLabel' | 'lateLabel'> {
+  const { language } = locale;
+  const t = getTranslator(language);
   const dueTime = task.dueAt === null ? null : toZonedTime(task.dueAt, now.timeZone);
   const dueDate = dueTime?.date ?? task.dueDate;
-  if (dueDate === null) return t('widgets.noDate');
-  const date = formatShortDate(dueDate, locale, now.date);
-  if (task.isDateUnconfirmed) return t('tasks.row.unconfirmedDate', { date });
-  return joinDetails([date, dueTime && formatTime(dueTime, locale.language)], locale.language);
+  const date = dueDate && formatShortDate(dueDate, locale, now.date);
+  if (date === null || task.isDateUnconfirmed) {
+    const label = date === null ? t('widgets.noDate') : t('tasks.row.unconfirmedDate', { date });
+    return { dueLabel: label, lateLabel: label };
+  }
+  return {
+    dueLabel: joinDetails([date, dueTime && formatTime(dueTime, language)], language),
+    lateLabel: joinDetails([t('tasks.row.late'), date], language),
+  };
 }
 
 function createLabels(t: Translate): WidgetSnapshot['labels'] {
@@ -71,17 +81,14 @@ function createLabels(t: Translate): WidgetSnapshot['labels'] {
 export function createSnapshot(database: Database, locale: Locale, now: ZonedTime): WidgetSnapshot {
   const { language } = locale;
   const t = getTranslator(language);
-  const lateText = t('tasks.row.late');
   const counts = countTasks(database, now);
 
   function toSnapshotTask(task: TaskListItem): SnapshotTask {
-    const dueLabel = formatDueLabel(task, locale, now);
     return {
       url: getTaskUrl(task),
       title: sanitizeText(getText(task.title, language)),
       subtitle: formatSubtitle(task, language),
-      dueLabel,
-      lateLabel: task.isDateUnconfirmed ? dueLabel : joinDetails([lateText, dueLabel], language),
+      ...formatDeadlineLabels(task, locale, now),
       dueEpochDay: task.dueDate === null ? null : toEpochDay(task.dueDate),
       dueEpochSecond: task.dueAt === null ? null : toEpochSecond(task.dueAt),
     };

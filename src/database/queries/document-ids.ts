@@ -63,10 +63,11 @@ function buildSearchCondition(searchKey: SQLWrapper, searchTerms: readonly strin
   return sql`(${and(...patterns.map((pattern) => sql`${searchKey} glob ${pattern}`))})`;
 }
 
-function buildSortKeys(sortOrder: DocumentSortOrder, today: IsoDate): SQL[] {
+function buildSortKeys({ scope, sortOrder }: DocumentQuery, today: IsoDate): SQL[] {
   const { createdAt, documentId, keyDate } = documentIndex;
   const newestFirst = [desc(createdAt), asc(documentId)];
   if (sortOrder === 'newest') return newestFirst;
+  if (scope === 'expiring') return [asc(keyDate), ...newestFirst];
   // A date that has passed is still "next" while the document has an open task. The others follow, latest first.
   const hasOpenTask = sql`${documentId} in (select ${tasks.documentId} from ${tasks} where ${IS_OPEN_TASK})`;
   const nextDate = sql`case when ${keyDate} >= ${today} or ${hasOpenTask} then ${keyDate} end`;
@@ -83,9 +84,9 @@ export function listDocumentIds(
   today: IsoDate,
   limit?: number,
 ): string[] {
-  const { scope, searchTerms, sortOrder } = query;
+  const { scope, searchTerms } = query;
   const scopeCondition = buildScopeConditions(today)[scope];
-  const sortKeys = buildSortKeys(sortOrder, today);
+  const sortKeys = buildSortKeys(query, today);
   const statement = database.select({ id: documentIndex.documentId }).from(documentIndex).$dynamic();
   if (searchTerms.length === 0) {
     statement.where(and(scopeCondition, buildAttributeCondition(query))).orderBy(...sortKeys);

@@ -12,6 +12,7 @@ import { androidWidgetStore, registerAndroidWidgets } from './android-widgets';
 
 jest.mock('react-native', () => ({
   Platform: { OS: 'android' },
+  StyleSheet: { create: (styles) => styles },
   AppRegistry: { registerHeadlessTask: jest.fn() },
   NativeModules: { AndroidWidget: { drawWidgetById: jest.fn(), getWidgetInfo: jest.fn() } },
 }));

@@ -33,15 +33,15 @@ function EmptyState({ theme, icon, message }: { theme: WidgetTheme; icon: Widget
   );
 }
 
+function getTaskListLink({ labels, page }: PageProps) {
+  return { ...createOpenUrlAction(page.taskListUrl), accessibilityLabel: labels.filters[page.filter] };
+}
+
 function SmallWidget(props: PageProps) {
   const { theme, labels, page } = props;
   const [row] = page.rows;
   return (
-    <Surface
-      theme={theme}
-      {...createOpenUrlAction(page.taskListUrl)}
-      accessibilityLabel={labels.filters[page.filter]}
-    >
+    <Surface theme={theme} {...getTaskListLink(props)}>
       <Row theme={theme} style={{ width: 'match_parent' }}>
         <FillingColumn theme={theme}>
           <FilterChip {...props} hasCount={false} />
@@ -72,11 +72,7 @@ function ListWidget({ size, ...props }: PageProps & { size: 'medium' | 'large' }
     );
   });
   return (
-    <Surface
-      theme={theme}
-      {...createOpenUrlAction(page.taskListUrl)}
-      accessibilityLabel={labels.filters[page.filter]}
-    >
+    <Surface theme={theme} {...getTaskListLink(props)}>
       <Row theme={theme} style={{ width: 'match_parent' }}>
         <FillingColumn theme={theme}>
           <FilterChip {...props} hasCount />

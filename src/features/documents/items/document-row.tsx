@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '../../../ui/controls/touchable';
 import { IconTile } from '../../../ui/icon-tile';
 import { useLocale } from '../../../ui/locale-scope';
 import { Text } from '../../../ui/text';
@@ -10,7 +9,7 @@ import { getDocumentAppearance } from '../../shared/document-appearance';
 import { CheckMark } from './check-mark';
 import { describeListItem } from './describe-list-item';
 import { DocumentBadge } from './document-badge';
-import type { DocumentItemProps } from './document-item-props';
+import { type DocumentItemProps, DocumentTouchable } from './document-touchable';
 
 /** The badge wraps onto its own line before the text gets narrower than this. */
 const MIN_TEXT_WIDTH = 104;
@@ -20,17 +19,12 @@ export function DocumentRow({
   item,
   isChecked,
   children,
-  ...pressHandlers
+  ...touchableProps
 }: DocumentItemProps & { children?: ReactNode }) {
   const { language } = useLocale();
   const { title, subtitle } = describeListItem(item, language);
   return (
-    <Touchable
-      role={isChecked === undefined ? 'button' : 'checkbox'}
-      aria-checked={isChecked}
-      {...pressHandlers}
-      style={styles.row}
-    >
+    <DocumentTouchable {...touchableProps} style={styles.row}>
       {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
       <IconTile {...getDocumentAppearance(item)} />
       <View style={styles.content}>
@@ -47,7 +41,7 @@ export function DocumentRow({
         </View>
         {children}
       </View>
-    </Touchable>
+    </DocumentTouchable>
   );
 }
 

@@ -1,25 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '../../../ui/controls/touchable';
 import { useLocale } from '../../../ui/locale-scope';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { CheckMark } from './check-mark';
 import { describeListItem } from './describe-list-item';
 import { DocumentBadge } from './document-badge';
-import type { DocumentItemProps } from './document-item-props';
+import { type DocumentItemProps, DocumentTouchable } from './document-touchable';
 import { DocumentThumbnail } from './document-thumbnail';
 
-export function DocumentTile({ item, isChecked, ...pressHandlers }: DocumentItemProps) {
+export function DocumentTile({ item, isChecked, ...touchableProps }: DocumentItemProps) {
   const { language } = useLocale();
   const { title, subtitle } = describeListItem(item, language);
   return (
-    <Touchable
-      role={isChecked === undefined ? 'button' : 'checkbox'}
-      aria-checked={isChecked}
-      {...pressHandlers}
-      style={styles.tile}
-    >
+    <DocumentTouchable {...touchableProps} style={styles.tile}>
       <DocumentThumbnail item={item} />
       <View style={styles.text}>
         <Text variant="label" weight="semibold" numberOfLines={2}>
@@ -33,7 +27,7 @@ export function DocumentTile({ item, isChecked, ...pressHandlers }: DocumentItem
         <DocumentBadge item={item} />
       </View>
       {isChecked !== undefined && <CheckMark isChecked={isChecked} style={styles.checkMark} />}
-    </Touchable>
+    </DocumentTouchable>
   );
 }
 

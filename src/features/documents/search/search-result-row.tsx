@@ -1,7 +1,7 @@
 import { createSearchKey } from '../../../domain/search-key';
 import { useLocale } from '../../../ui/locale-scope';
 import { describeListItem } from '../items/describe-list-item';
-import type { DocumentItemProps } from '../items/document-item-props';
+import type { DocumentItemProps } from '../items/document-touchable';
 import { DocumentRow } from '../items/document-row';
 import { createExcerpt } from './create-excerpt';
 import { Excerpt } from './excerpt';
