@@ -7,6 +7,7 @@ import { compareLists, listUnmetConditions } from './project-tools';
 
 /** Each permission that the app may request, with its use. */
 const EXPECTED_PERMISSIONS = {
+  'android.permission.ACCESS_NETWORK_STATE': 'The constraints of the background task',
   'android.permission.CAMERA': 'Scanning',
   'android.permission.DETECT_SCREEN_CAPTURE': 'expo-screen-capture registers its callback at launch',
   'android.permission.INTERNET': 'Google Play Billing, and the bundler in a debug build',
