@@ -7,6 +7,16 @@ import { startReminders } from '../reminders/start-reminders';
 import { startSync } from '../sync/start-sync';
 import { startWidgetUpdates } from '../widgets/start-widget-updates';
 
+/** A failure, such as a full disk, must not keep the app from opening: the next launch tries again. */
+function recoverInterruptedWork(services: Services): void {
+  try {
+    services.temporaryFiles.deleteStaleFiles();
+    recoverDrafts(services);
+  } catch (error) {
+    services.logger.logError('recoverInterruptedWork', error);
+  }
+}
+
 function startAppSwitcherProtection({ device, logger }: Services): Unsubscribe {
   const setProtection = (isEnabled: boolean) => {
     device
@@ -19,8 +29,7 @@ function startAppSwitcherProtection({ device, logger }: Services): Unsubscribe {
 
 /** Starts the work that runs for as long as the app is open. Returns a function that stops it. */
 export function startApp(services: Services): Unsubscribe {
-  services.temporaryFiles.deleteStaleFiles();
-  recoverDrafts(services);
+  recoverInterruptedWork(services);
   return combineSubscriptions(
     startAppSwitcherProtection(services),
     startImageCleanup(services),
