@@ -1,13 +1,13 @@
 /** Printed pages, and steps that the tests of review, editing and re-analysis share. */
 import { analyzePages } from '../src/analysis/analyze-pages';
 import { findField } from '../src/analysis/document-facts';
-import { getDocumentContents } from '../src/use-cases/processing/get-document-contents';
 import { writeRecords } from '../src/database/write-records';
 import type { FieldKey } from '../src/domain/extracted-field';
 import { createEmptyRow, createFormValues } from '../src/use-cases/documents/form/create-form-values';
 import type { DocumentFormValues, RowValues } from '../src/use-cases/documents/form/document-form-schema';
 import { updateDocument } from '../src/use-cases/documents/update-document';
 import { writeAnalysis } from '../src/use-cases/documents/write-analysis';
+import { getDocumentContents } from '../src/use-cases/processing/get-document-contents';
 import { buildPage } from './build-page';
 import { createTestServices } from './create-test-services';
 import { importDocument } from './import-document';

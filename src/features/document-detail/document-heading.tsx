@@ -2,15 +2,33 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
 
 import type { Document } from '../../domain/document';
+import type { Language } from '../../domain/language';
+import { isSamePerson } from '../../domain/person';
 import { getText } from '../../domain/trilingual';
+import { joinDetails, splitDetails } from '../../i18n/join-details';
 import { Badge } from '../../ui/feedback/badge';
 import { useLocale } from '../../ui/locale-scope';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/tokens';
 import { getDocumentAppearance } from '../shared/document-appearance';
 
+/** Splits a generated title into the document's name and the details that the person badge does not show. */
+function splitTitle({ title, source, personName }: Document, language: Language) {
+  const text = getText(title, language);
+  if (source === 'manual' || title.userEdited[language]) return { name: text, details: '' };
+  const [name = text, ...details] = splitDetails(text, language);
+  return {
+    name,
+    details: joinDetails(
+      details.filter((detail) => !isSamePerson(detail, personName)),
+      language,
+    ),
+  };
+}
+
 export function DocumentHeading({ document }: { document: Document }) {
   const { t, language } = useLocale();
+  const { name, details } = splitTitle(document, language);
 
   return (
     <View style={styles.heading}>
@@ -25,13 +43,14 @@ export function DocumentHeading({ document }: { document: Document }) {
         )}
       </View>
       <Text role="heading" variant="title">
-        {getText(document.title, language)}
+        {name}
       </Text>
+      {details !== '' && <Text variant="rowTitle">{details}</Text>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginBottom: SPACING.xs },
+  heading: { paddingHorizontal: SPACING.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginBottom: SPACING.sm },
 });

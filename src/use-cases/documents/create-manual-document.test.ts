@@ -1,8 +1,8 @@
 import { createTestServices } from '../../../test/create-test-services';
 import { buildRow } from '../../../test/document-fixtures';
 import { countDocuments } from '../../database/queries/count-documents';
-import { getDocumentContents } from '../processing/get-document-contents';
 import { FREE_DOCUMENT_LIMIT, UpgradeRequiredError } from '../../domain/plan';
+import { getDocumentContents } from '../processing/get-document-contents';
 import { createManualDocument } from './create-manual-document';
 import { EMPTY_FORM_VALUES, EMPTY_READINGS } from './form/create-form-values';
 import type { DocumentFormValues } from './form/document-form-schema';

@@ -10,9 +10,9 @@ import type { RecordWriter } from '../../database/write-records';
 import type { AnalysisEngine, DocumentReviewReason } from '../../domain/document';
 import type { DocumentAnalysis } from '../../domain/document-analysis';
 import { mergeGeneratedText } from '../../domain/trilingual';
-import { mergeAnalyzedFields } from './merge-analyzed-fields';
 import { type DocumentState, getFacts, hasEditedStandardRow } from './document-state';
 import { mergeGeneratedTitle } from './edit-readings';
+import { mergeAnalyzedFields } from './merge-analyzed-fields';
 import { writeDocumentState } from './write-document-state';
 import { writeSuggestedTasks } from './write-suggested-tasks';
 

@@ -9,8 +9,8 @@ import type { RecordWriter } from '../../database/write-records';
 import type { Document, DocumentReviewReason } from '../../domain/document';
 import { mapLanguages } from '../../domain/language';
 import { mergeGeneratedText } from '../../domain/trilingual';
-import { mergeGeneratedTitle } from './edit-readings';
 import { type DocumentState, getFacts } from './document-state';
+import { mergeGeneratedTitle } from './edit-readings';
 import { writeDocumentState } from './write-document-state';
 import { writeSuggestedTasks } from './write-suggested-tasks';
 

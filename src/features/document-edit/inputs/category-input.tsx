@@ -1,16 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CATEGORIES, type Category } from '../../../domain/document';
-import { Touchable } from '../../../ui/controls/touchable';
 import { Icon } from '../../../ui/icon';
 import { IconTile } from '../../../ui/icon-tile';
 import { useLocale } from '../../../ui/locale-scope';
-import { OptionSheet } from '../../../ui/overlays/option-sheet';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { getDocumentAppearance } from '../../shared/document-appearance';
+import { OptionButton } from './option-button';
 
 const OPTION_ICON_SIZE = 32;
 
@@ -22,34 +20,28 @@ export function CategoryInput({
   onChange: (category: Category) => void;
 }) {
   const { t } = useLocale();
-  const [isOpen, setIsOpen] = useState(false);
   const options = CATEGORIES.map((category) => ({
     value: category,
     label: t(`common.categories.${category}`),
     leading: <IconTile {...getDocumentAppearance({ category, subtype: null })} size={OPTION_ICON_SIZE} />,
   }));
   return (
-    <>
-      <Touchable onPress={() => setIsOpen(true)} style={styles.row}>
-        <View style={styles.text}>
-          <Text variant="caption" color="textSecondary">
-            {t('document.form.category')}
-          </Text>
-          <Text variant="value">{t(`common.categories.${value}`)}</Text>
-        </View>
-        <IconTile {...getDocumentAppearance({ category: value, subtype: null })} size={OPTION_ICON_SIZE} />
-        <Icon icon={ChevronDown} color="textSecondary" />
-      </Touchable>
-      {isOpen && (
-        <OptionSheet
-          title={t('document.form.category')}
-          options={options}
-          value={value}
-          onSelect={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <OptionButton
+      title={t('document.form.category')}
+      options={options}
+      value={value}
+      onSelect={onChange}
+      style={styles.row}
+    >
+      <View style={styles.text}>
+        <Text variant="caption" color="textSecondary">
+          {t('document.form.category')}
+        </Text>
+        <Text variant="value">{t(`common.categories.${value}`)}</Text>
+      </View>
+      <IconTile {...getDocumentAppearance({ category: value, subtype: null })} size={OPTION_ICON_SIZE} />
+      <Icon icon={ChevronDown} color="textSecondary" />
+    </OptionButton>
   );
 }
 
