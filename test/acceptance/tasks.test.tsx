@@ -234,7 +234,9 @@ describe('Task editor', () => {
 
     await openTask();
 
-    expect(screen.getByText('You will not be reminded, because this time has passed.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('You will not be reminded, because the reminder time has passed.'),
+    ).toBeOnTheScreen();
   });
 
   it('repeats in the calendar that the picker shows', async () => {

@@ -30,8 +30,9 @@ const SCHEDULE_COLUMNS = {
 const getCandidateStatement = cacheStatement((database) => {
   const windowStart = sql.placeholder('windowStart');
   const isSnoozed = sql`${tasks.snoozedUntil} > ${windowStart}`;
+  const earlyOffsets = tasks.earlyReminderOffsetsMin;
   const maxOffsetMin = sql`max(${tasks.remindOffsetMin},
-    (select coalesce(max(value), 0) from json_each(${tasks.earlyReminderOffsetsMin})))`;
+    iif(${earlyOffsets} = '[]', 0, (select max(value) from json_each(${earlyOffsets}))))`;
   const lowerBound = sql<Timestamp>`iif(${isSnoozed}, 0,
     ${ESTIMATED_DEADLINE} - (${maxOffsetMin} + ${ALL_DAY_MARGIN_MIN}) * ${MS_PER_MINUTE})`.as('lower_bound');
   return database

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
@@ -21,28 +22,24 @@ export function DeliveryWarning({ isTimed, daysUntilReminder }: DeliveryWarningP
   const { permission } = useNotificationPermission();
   const restrictions = useAlarmRestrictions();
 
-  if (permission !== 'granted') return <NotificationsOffBanner />;
-  if (restrictions.isExemptFromHibernation === false && daysUntilReminder >= HIBERNATION_DAY_COUNT) {
+  function renderWarning(name: 'hibernation' | 'exactAlarms', icon: LucideIcon, openSettings: () => void) {
     return (
       <Banner
-        icon={CalendarClock}
+        icon={icon}
         tone="warning"
-        title={t('reminders.warnings.hibernation.title')}
-        message={t('reminders.warnings.hibernation.message')}
-        action={{ label: t('common.actions.openSettings'), onPress: restrictions.openHibernationSettings }}
+        title={t(`reminders.warnings.${name}.title`)}
+        message={t(`reminders.warnings.${name}.message`)}
+        action={{ label: t('common.actions.openSettings'), onPress: openSettings }}
       />
     );
   }
+
+  if (permission !== 'granted') return <NotificationsOffBanner />;
+  if (restrictions.isExemptFromHibernation === false && daysUntilReminder >= HIBERNATION_DAY_COUNT) {
+    return renderWarning('hibernation', CalendarClock, restrictions.openHibernationSettings);
+  }
   if (restrictions.canScheduleExactAlarms === false && isTimed) {
-    return (
-      <Banner
-        icon={AlarmClock}
-        tone="warning"
-        title={t('reminders.warnings.exactAlarms.title')}
-        message={t('reminders.warnings.exactAlarms.message')}
-        action={{ label: t('common.actions.openSettings'), onPress: restrictions.openExactAlarmSettings }}
-      />
-    );
+    return renderWarning('exactAlarms', AlarmClock, restrictions.openExactAlarmSettings);
   }
   return null;
 }

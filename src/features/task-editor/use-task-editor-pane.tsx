@@ -47,7 +47,7 @@ export function useTaskEditorPane(): TaskEditorPane {
         <TaskForm
           key={task.id}
           task={task}
-          isNew={task !== storedTask}
+          isNew={selection?.isNew === true}
           onDirtyChange={setIsDirty}
           onCancel={() => selectTask(null)}
           onFinish={() => setSelection(null)}

@@ -43,29 +43,27 @@ function describeUrgency(
   return { label: t('tasks.row.inDays', { count: dayCount }), tone: 'warning' };
 }
 
-/** Returns the second line and the badge of a task's row. The due date appears in exactly one of them. */
+/** Returns the badge of a task's row and its second line, which is kept short enough for one line. */
 export function describeTask(task: TaskListItem, locale: Locale, now: ZonedTime): TaskDescription {
   const { language } = locale;
   const t = getTranslator(language);
   const { kind, owner } = nameDocument(task.documentTitle, task.personName, language);
-  const amount = task.amountMinor === null ? null : formatAmount(task.amountMinor, task.currency, language);
+  const fact = task.amountMinor === null ? owner : formatAmount(task.amountMinor, task.currency, language);
   const repeatLabel = task.isRepeating ? t('tasks.row.repeats') : null;
-  const formatDetails = (...deadline: (string | null)[]) =>
-    joinDetails([kind, amount ?? owner, ...deadline, repeatLabel], language);
+  const formatDetails = (...parts: (string | null)[]) => joinDetails([...parts, repeatLabel], language);
 
   const dueDate = getLocalDueDate(task, now.timeZone);
-  if (dueDate === null) return { details: formatDetails(), badge: null };
+  if (dueDate === null) return { details: formatDetails(kind, fact), badge: null };
   const date = formatShortDate(dueDate, locale, now.date);
-  const time = task.dueAt === null ? null : formatTime(toZonedTime(task.dueAt, now.timeZone), language);
-  const isCompleted = task.completedAt !== null;
 
   if (task.isDateUnconfirmed) {
     return {
-      details: formatDetails(t('tasks.row.unconfirmedDate', { date })),
-      badge: isCompleted ? null : { label: t('deadline.checkDate'), tone: 'warning' },
+      details: formatDetails(fact ?? kind, t('tasks.row.unconfirmedDate', { date })),
+      badge: task.completedAt === null ? { label: t('deadline.checkDate'), tone: 'warning' } : null,
     };
   }
+  const time = task.dueAt === null ? null : formatTime(toZonedTime(task.dueAt, now.timeZone), language);
   const urgency = describeUrgency(task, dueDate, now, t);
-  if (isCompleted || urgency) return { details: formatDetails(date, time), badge: urgency };
-  return { details: formatDetails(time), badge: { label: date, tone: 'neutral' } };
+  if (!urgency) return { details: formatDetails(kind, fact, time), badge: { label: date, tone: 'neutral' } };
+  return { details: formatDetails(kind, fact ?? date, time), badge: urgency };
 }

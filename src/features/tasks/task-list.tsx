@@ -6,7 +6,7 @@ import { listTasks } from '../../database/queries/task-lists';
 import type { TaskFilter } from '../../domain/task-state';
 import { Section } from '../../ui/layout/section';
 import { useLocale } from '../../ui/locale-scope';
-import { MOTION_DURATION_MS, SCREEN_MARGIN, SPACING } from '../../ui/theme/tokens';
+import { SCREEN_MARGIN, SPACING } from '../../ui/theme/tokens';
 import { NotificationsOffBanner } from '../reminders/notifications-off-banner';
 import { useDatabaseQuery, useNow } from '../shared/use-database-query';
 import { EmptyTaskList } from './empty-task-list';

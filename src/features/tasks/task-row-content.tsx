@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   content: {
     flex: 1,
     justifyContent: 'center',
+    gap: 2,
     minHeight: 56,
     paddingEnd: SPACING.lg,
     paddingVertical: SPACING.md,

@@ -25,6 +25,12 @@ const dataSchema = z
   })
   .catch({ triggerAt: 0, target: null });
 
+/** Omits null values, because iOS stores the data as a property list, which has none. */
+function toData({ triggerAt, target }: LocalNotification): Record<string, unknown> {
+  if (!target) return { triggerAt };
+  return { triggerAt, target: target.seriesId === null ? { taskId: target.taskId } : target };
+}
+
 function toLocalNotification({
   identifier,
   content,
@@ -110,14 +116,15 @@ export function createPlatformNotifications({
       }));
     },
 
-    async schedule({ id, triggerAt, title, body, target }) {
+    async schedule(notification) {
+      const { id, triggerAt, title, body, target } = notification;
       await ExpoNotifications.scheduleNotificationAsync({
         identifier: id,
         content: {
           title,
           body,
           sound: true,
-          data: { triggerAt, target },
+          data: toData(notification),
           ...(target && { categoryIdentifier: CATEGORY_ID }),
         },
         trigger: {

@@ -5,7 +5,7 @@ import type { Locale } from '../../domain/settings';
 import { MS_PER_DAY, MS_PER_MINUTE, type ZonedTime } from '../../domain/time';
 import { getTranslator } from '../../i18n/translator';
 import type { LocalNotification } from '../../services/reminders/notifications';
-import { describeReminder } from './describe-reminder';
+import { createReminderDescriber } from './create-reminder-describer';
 import { selectReminders } from './select-reminders';
 
 /** iOS keeps 64 pending notifications. */
@@ -42,11 +42,12 @@ export function planNotifications(
     reminders.map(({ storedTaskId }) => storedTaskId),
   );
 
+  const describeReminder = createReminderDescriber(locale, now.timeZone);
   const notifications = reminders.flatMap((reminder): LocalNotification[] => {
     const { id, triggerAt, task, storedTaskId } = reminder;
     const item = itemsById.get(storedTaskId);
     const target = { taskId: task.id, seriesId: task.repeatRule?.seriesId ?? null };
-    return item ? [{ id, triggerAt, target, ...describeReminder(reminder, item, locale, now.timeZone) }] : [];
+    return item ? [{ id, triggerAt, target, ...describeReminder(reminder, item) }] : [];
   });
 
   const lastReminder = reminders.at(-1);

@@ -95,7 +95,7 @@ export const ar: ArabicCatalog<typeof en> = {
     noEarlyReminders: 'لا يوجد',
     nextReminder: 'التذكير التالي: {{date}}، الساعة {{time}}',
     noReminder: {
-      passed: 'لن يصلك تذكير لأن هذا الموعد قد مضى.',
+      passed: 'لن يصلك تذكير لأن وقته قد مضى.',
       completed: 'لن يصلك تذكير لأن المهمة مكتملة.',
       archived: 'لن يصلك تذكير لأن المستند في الأرشيف.',
     },

@@ -84,7 +84,7 @@ export const en = {
     noEarlyReminders: 'None',
     nextReminder: 'Next reminder: {{date}} at {{time}}',
     noReminder: {
-      passed: 'You will not be reminded, because this time has passed.',
+      passed: 'You will not be reminded, because the reminder time has passed.',
       completed: 'You will not be reminded, because this task is completed.',
       archived: 'You will not be reminded, because the document is archived.',
     },

@@ -87,7 +87,7 @@ export const fa: PersianCatalog<typeof en> = {
     noEarlyReminders: 'ندارد',
     nextReminder: 'یادآوری بعدی: {{date}}، ساعت {{time}}',
     noReminder: {
-      passed: 'این زمان گذشته است و یادآوری نمی‌شود.',
+      passed: 'زمان یادآوری گذشته است و دیگر اعلانی نمی‌گیرید.',
       completed: 'این کار انجام شده است و یادآوری نمی‌شود.',
       archived: 'مدرک بایگانی شده است و این کار یادآوری نمی‌شود.',
     },

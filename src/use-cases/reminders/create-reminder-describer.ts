@@ -1,4 +1,5 @@
 import type { TaskListItem } from '../../database/queries/task-lists';
+import type { Language } from '../../domain/language';
 import { maskIdentifiers } from '../../domain/mask-identifiers';
 import type { Reminder } from '../../domain/reminder-times';
 import type { Locale } from '../../domain/settings';
@@ -40,27 +41,41 @@ function describeDeadline(
   return t('reminders.due.inDays', { count: dayCount, deadline });
 }
 
-/** Returns the text of `reminder`, without any ID or card number. `item` is the stored task that it derives from. */
-export function describeReminder(
-  reminder: Reminder,
-  item: TaskListItem,
-  locale: Locale,
-  timeZone: string,
-): { title: string; body: string } {
-  const { language } = locale;
-  const { kind, owner } = nameDocument(item.documentTitle, item.personName, language);
-  const documentName = maskIdentifiers(joinDetails([kind, owner], language));
+function describeDocument(reminder: Reminder, storedTask: TaskListItem, language: Language): string {
+  const { documentTitle, personName, amountMinor, currency } = storedTask;
+  const { kind, owner } = nameDocument(documentTitle, personName, language);
+  // The amount of a bill does not apply to later occurrences.
   const amount =
-    item.amountMinor !== null && reminder.task.id === item.id
-      ? formatAmount(item.amountMinor, item.currency, language)
+    amountMinor !== null && reminder.task.id === storedTask.id
+      ? formatAmount(amountMinor, currency, language)
       : null;
-  const lines = [
-    describeDeadline(reminder, item.isDateUnconfirmed, locale, timeZone),
-    joinDetails([documentName, amount], language),
-  ];
-  const title = maskIdentifiers(getText(item.title, language));
-  const body = lines.filter(Boolean).join('\n');
-  return language === 'en'
-    ? { title, body }
-    : { title: isolateGroupedNumbers(title), body: isolateGroupedNumbers(body) };
+  return joinDetails([maskIdentifiers(joinDetails([kind, owner], language)), amount], language);
+}
+
+type DescribeReminder = (reminder: Reminder, storedTask: TaskListItem) => { title: string; body: string };
+
+/** Returns a function that writes the text of a reminder, without any ID or card number. */
+export function createReminderDescriber(locale: Locale, timeZone: string): DescribeReminder {
+  const { language } = locale;
+  // Translation is the slowest step, and the reminders of a busy day share their first line.
+  const deadlineLines = new Map<string, string | null>();
+
+  function getDeadlineLine(reminder: Reminder, isDateUnconfirmed: boolean): string | null {
+    const key = [reminder.task.dueDate, reminder.task.dueAt, reminder.triggerAt, isDateUnconfirmed].join();
+    const line = deadlineLines.get(key) ?? describeDeadline(reminder, isDateUnconfirmed, locale, timeZone);
+    deadlineLines.set(key, line);
+    return line;
+  }
+
+  return (reminder, storedTask) => {
+    const title = maskIdentifiers(getText(storedTask.title, language));
+    const lines = [
+      getDeadlineLine(reminder, storedTask.isDateUnconfirmed),
+      describeDocument(reminder, storedTask, language),
+    ];
+    const body = lines.filter(Boolean).join('\n');
+    return language === 'en'
+      ? { title, body }
+      : { title: isolateGroupedNumbers(title), body: isolateGroupedNumbers(body) };
+  };
 }
