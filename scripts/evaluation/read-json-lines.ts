@@ -4,7 +4,7 @@ import type { z } from 'zod';
 
 import { getErrorMessage } from './run-command';
 
-export interface JsonLines<Row> {
+interface JsonLines<Row> {
   rows: Row[];
   /** One message for each line that is no valid row, or one for a file that cannot be read or is empty. */
   errors: string[];

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { type IsoDate, toZonedTime } from '../../src/domain/time';
 
-export interface CommandArguments {
+interface CommandArguments {
   today: IsoDate;
   filePaths: string[];
 }
@@ -21,7 +21,7 @@ export function reportError(message: string): void {
   process.exitCode = 1;
 }
 
-export function parseCommandArguments(args: string[]): CommandArguments {
+function parseCommandArguments(args: string[]): CommandArguments {
   const { values, positionals } = parseArgs({
     args,
     options: { today: { type: 'string' } },

@@ -12,10 +12,10 @@ import { detectScript } from './text/script';
 import { SCRIPT_SUFFIXES } from './wording/field-labels';
 import {
   CATEGORY_CLAUSES,
-  NO_DETAILS_SUMMARY,
   SUMMARY_CLAUSES,
   type SummaryClause,
   UNCONFIRMED_VALUE,
+  UNDATED_SUMMARY,
 } from './wording/summary-templates';
 
 type Fields = readonly FieldFacts[];
@@ -73,14 +73,12 @@ function getDateClause(type: DocumentType, fields: Fields, language: Language): 
   return { [key]: writeDate(findField(fields, key), language) };
 }
 
+/** One short sentence. It omits the names, which the title and the rows have. */
 function writeSummary(type: DocumentType, fields: Fields, language: Language): string {
-  const issuer = getName(fields, 'issuing_authority', language);
-  const omitsHolder = issuer !== undefined && (type.category === 'bill' || type.category === 'letter');
+  const isAboutAmount = type.fields.some((rule) => rule.key === 'amount' && rule.isRequired);
   const values: ClauseValues = {
-    issuer,
-    holder: omitsHolder ? null : getName(fields, 'holder_name', language),
     subject: findField(fields, 'custom', 'subject')?.value[language],
-    ...getAmountClause(fields, language),
+    ...(isAboutAmount && getAmountClause(fields, language)),
     ...getDateClause(type, fields, language),
     insurance_expiry: writeDate(findField(fields, 'expiry_date', 'insurance'), language),
   };
@@ -89,7 +87,7 @@ function writeSummary(type: DocumentType, fields: Fields, language: Language): s
     const value = values[clause];
     return value ? fillTemplate(templates[clause][language], value) : [];
   });
-  if (clauses.length === 0) return fillTemplate(NO_DETAILS_SUMMARY[language], type.name[language]);
+  if (clauses.length === 0) return fillTemplate(UNDATED_SUMMARY[language], type.name[language]);
   return maskCardNumbers(type.name[language] + clauses.join('')).replace(/\.?$/, '.');
 }
 

@@ -2,7 +2,7 @@ import { number as validateCardNumber } from 'card-validator';
 
 import { extractDigits } from './digits';
 
-export interface CardNumberMatch {
+interface CardNumberMatch {
   start: number;
   end: number;
 }

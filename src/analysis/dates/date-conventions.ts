@@ -3,7 +3,7 @@ import { COUNTRIES, type Country } from '../origin/countries';
 import type { Origin } from '../origin/detect-origin';
 import type { DateToken } from './find-dates';
 
-export type DateOrder = 'day_first' | 'month_first';
+type DateOrder = 'day_first' | 'month_first';
 
 /** How one document writes its dates. */
 export interface DateConventions {

@@ -4,7 +4,7 @@ import { LETTERS } from '../text/words';
 import { DAY_WORD_PATTERN, parseDay } from './day-words';
 import { findMisspeltMonth, getNamedMonth, MONTH_NAME_PATTERN } from './month-names';
 
-export type DateShape =
+type DateShape =
   /** Three digit groups, or two for a month and a year, in printed order. */
   | { type: 'numeric'; groups: string[] }
   /** A null `day` means the last day of the month. */

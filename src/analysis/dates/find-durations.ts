@@ -1,7 +1,7 @@
 import { createAlternation, expandPhrases } from '../text/expand-phrases';
 import { findMatches, getMatchRange, type TextRange } from '../text/text-range';
 
-export interface Duration {
+interface Duration {
   unit: 'day' | 'month';
   count: number;
 }

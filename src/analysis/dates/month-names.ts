@@ -38,7 +38,7 @@ const OTHER_SPELLINGS: Record<Calendar, readonly string[]> = {
   ],
 };
 
-export interface NamedMonth {
+interface NamedMonth {
   calendar: Calendar;
   month: number;
 }

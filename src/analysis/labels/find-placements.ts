@@ -19,7 +19,7 @@ export interface Placement<Value extends Span> {
   gap: Span[];
 }
 
-export interface PlacementContext<Value extends Span> {
+interface PlacementContext<Value extends Span> {
   labels: LabelsByLine;
   getValues: (line: TextLine) => readonly Value[];
 }

@@ -11,10 +11,13 @@ export interface CleanPages {
 const BIDIRECTIONAL_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 
 function cleanText(text: string): string {
-  return text.replace(BIDIRECTIONAL_CONTROLS, '').replace(/\s+/g, ' ').trim();
+  return text
+    .replace(BIDIRECTIONAL_CONTROLS, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
-/** Removes invisible direction marks and surplus white space from `recognizedPages`, and joins split lines. */
+/** Removes invisible characters and surplus white space from `recognizedPages`, and joins split lines. */
 export function cleanPages(recognizedPages: readonly RecognizedPage[]): CleanPages {
   const pages = recognizedPages.map((page) => ({
     lines: page.lines

@@ -1,5 +1,5 @@
 import type { RecognizedLine, RecognizedPage } from '../../domain/recognized-line';
-import { findLineBelow, getHorizontalOverlap, layOutPages, type TextLine } from './lay-out-pages';
+import { findLineBelow, getHorizontalOverlap, type TextLine } from './lay-out-pages';
 import { uniteBoxes } from './span';
 
 /** `4000`, `4000 0566` */

@@ -1,7 +1,7 @@
 import type { TextLine } from '../layout/lay-out-pages';
 
 /** The lines of a machine-readable zone, with fillers and lengths repaired. A line that was not read is all fillers. */
-export interface MrzLines {
+interface MrzLines {
   texts: string[];
   numberLine: TextLine | undefined;
   dateLine: TextLine;

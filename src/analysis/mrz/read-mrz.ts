@@ -5,7 +5,7 @@ import type { IsoDate } from '../../domain/time';
 import type { TextLine } from '../layout/lay-out-pages';
 import { findMrzLines } from './find-mrz-lines';
 
-export interface MrzValue {
+interface MrzValue {
   value: string;
   printedText: string;
   line: TextLine;

@@ -6,14 +6,12 @@ import type { LocalizedText } from '../../domain/trilingual';
  * a summary is stored, and no Arabic clause agrees in gender with the name.
  */
 export const SUMMARY_CLAUSES = {
-  issuer: { en: ' from {}', ar: ' من {}', fa: ' از {}' },
-  holder: { en: ' in the name of {}', ar: ' باسم {}', fa: ' به نام {}' },
   subject: { en: ' about “{}”', ar: ' بشأن «{}»', fa: ' با موضوع «{}»' },
   amount: { en: ' for {}', ar: ' بمبلغ {}', fa: ' به مبلغ {}' },
   credit: { en: ', with a credit of {}', ar: '، برصيد دائن قدره {}', fa: '، با {} بستانکاری' },
-  due_date: { en: ', due on {}', ar: '، وتاريخ الاستحقاق {}', fa: '، با سررسید {}' },
-  expiry_date: { en: ', with an expiry date of {}', ar: '، وتاريخ الانتهاء {}', fa: '، با تاریخ انقضای {}' },
-  payment_date: { en: ', paid on {}', ar: '، وتاريخ الدفع {}', fa: '، پرداخت‌شده در {}' },
+  due_date: { en: ', due on {}', ar: '، تاريخ الاستحقاق {}', fa: '، با سررسید {}' },
+  expiry_date: { en: ' valid until {}', ar: '، تاريخ الانتهاء {}', fa: ' با اعتبار تا {}' },
+  payment_date: { en: ', paid on {}', ar: '، تاريخ الدفع {}', fa: '، پرداخت‌شده در {}' },
   issue_date: { en: ', dated {}', ar: '، بتاريخ {}', fa: '، به تاریخ {}' },
   insurance_expiry: { en: ' and insurance until {}', ar: '، والتأمين حتى {}', fa: ' و بیمه تا {}' },
 } satisfies Record<string, LocalizedText>;
@@ -23,14 +21,12 @@ export type SummaryClause = keyof typeof SUMMARY_CLAUSES;
 export const CATEGORY_CLAUSES: Partial<Record<Category, Partial<Record<SummaryClause, LocalizedText>>>> = {
   bill: { due_date: { ...SUMMARY_CLAUSES.due_date, fa: '، با مهلت پرداخت {}' } },
   insurance: {
-    amount: { en: ', at a premium of {}', ar: ' بقسط قدره {}', fa: ' با حق بیمه {}' },
-    expiry_date: { en: ', with cover until {}', ar: '، والتغطية حتى {}', fa: '، دارای پوشش تا {}' },
+    expiry_date: { en: ' with cover until {}', ar: ' بتغطية حتى {}', fa: ' با پوشش تا {}' },
   },
   contract: {
-    issuer: { en: ' with {}', ar: ' مع {}', fa: ' با {}' },
-    expiry_date: { en: ', ending on {}', ar: '، وتاريخ الانتهاء {}', fa: '، با تاریخ پایان {}' },
+    expiry_date: { en: ', ending on {}', ar: '، تاريخ الانتهاء {}', fa: '، با تاریخ پایان {}' },
   },
-  letter: { due_date: { en: ', with a deadline of {}', ar: '، وآخر موعد {}', fa: '، با مهلت {}' } },
+  letter: { due_date: { en: ', with a deadline of {}', ar: '، آخر موعد {}', fa: '، با مهلت {}' } },
 };
 
 /** Wraps a date or an amount that is flagged for review. */
@@ -40,8 +36,8 @@ export const UNCONFIRMED_VALUE: LocalizedText = {
   fa: '{} (تأییدنشده)',
 };
 
-export const NO_DETAILS_SUMMARY: LocalizedText = {
-  en: '{} with no recorded details.',
-  ar: '{} بلا تفاصيل مسجّلة.',
-  fa: '{} بدون جزئیات ثبت‌شده.',
+export const UNDATED_SUMMARY: LocalizedText = {
+  en: '{} with no recorded date.',
+  ar: '{} بلا تاريخ مسجّل.',
+  fa: '{} بدون تاریخ ثبت‌شده.',
 };

@@ -4,7 +4,7 @@ import type { LabelRole } from '../../labels/label-roles';
 import { isDirectPair } from '../../labels/pair-labels';
 import type { AmountPair } from './collect-amounts';
 
-export interface RankedAmount extends AmountPair {
+interface RankedAmount extends AmountPair {
   score: number;
 }
 
