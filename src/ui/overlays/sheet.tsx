@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
 import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, FadeInDown, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/icon-button';
@@ -56,11 +56,7 @@ function SheetOverlay({ title, message, onClose, children }: SheetProps) {
     marginBottom: Math.max(insets.bottom, SPACING.sm),
   };
   return (
-    <Animated.View
-      entering={FadeIn.duration(MOTION_DURATION_MS)}
-      exiting={FadeOut.duration(MOTION_DURATION_MS)}
-      style={StyleSheet.absoluteFill}
-    >
+    <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={StyleSheet.absoluteFill}>
       <Pressable
         aria-hidden
         onPress={() => onClose?.()}
