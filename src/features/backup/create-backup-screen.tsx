@@ -1,7 +1,7 @@
 import FileLock from 'lucide-react-native/icons/file-lock';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_BACKUP_GIGABYTES, MAX_ENTRY_MEGABYTES } from '../../sync/backup/backup-format';
@@ -63,28 +63,20 @@ export function CreateBackupScreen() {
         />
       )}
       <ListCard>
-        <Controller
+        <PassphraseField
           control={control}
           name="passphrase"
           rules={{
             validate: (value) =>
               hasMinimumLength(value) || t('backup.passphrase.tooShort', { minimum: MIN_PASSPHRASE_LENGTH }),
           }}
-          render={({ field, fieldState }) => (
-            <PassphraseField
-              ref={field.ref}
-              label={t('backup.passphrase.label')}
-              placeholder={t('backup.passphrase.placeholder', { minimum: MIN_PASSPHRASE_LENGTH })}
-              value={field.value}
-              error={fieldState.error?.message}
-              returnKeyType="next"
-              submitBehavior="submit"
-              onChangeText={field.onChange}
-              onSubmitEditing={() => setFocus('confirmation')}
-            />
-          )}
+          label={t('backup.passphrase.label')}
+          placeholder={t('backup.passphrase.placeholder', { minimum: MIN_PASSPHRASE_LENGTH })}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('confirmation')}
         />
-        <Controller
+        <PassphraseField
           control={control}
           name="confirmation"
           rules={{
@@ -92,18 +84,10 @@ export function CreateBackupScreen() {
               normalizePassphrase(value) === normalizePassphrase(passphrase) ||
               t('backup.passphrase.mismatch'),
           }}
-          render={({ field, fieldState }) => (
-            <PassphraseField
-              ref={field.ref}
-              label={t('backup.passphrase.repeatLabel')}
-              placeholder={t('backup.passphrase.repeatPlaceholder')}
-              value={field.value}
-              error={fieldState.error?.message}
-              returnKeyType="done"
-              onChangeText={field.onChange}
-              onSubmitEditing={submitForm}
-            />
-          )}
+          label={t('backup.passphrase.repeatLabel')}
+          placeholder={t('backup.passphrase.repeatPlaceholder')}
+          returnKeyType="done"
+          onSubmitEditing={submitForm}
         />
       </ListCard>
       <Banner

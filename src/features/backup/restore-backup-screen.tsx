@@ -1,7 +1,7 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
-import { Controller, useController, useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 
 import { MAX_BACKUP_GIGABYTES, MAX_ENTRY_MEGABYTES } from '../../sync/backup/backup-format';
 import { Button } from '../../ui/controls/button';
@@ -75,23 +75,15 @@ export function RestoreBackupScreen() {
             resetState();
           }}
         />
-        <Controller
+        <PassphraseField
           control={control}
           name="passphrase"
           rules={{ required: t('backup.passphrase.required'), onChange: resetState }}
-          render={({ field, fieldState }) => (
-            <PassphraseField
-              label={t('backup.passphrase.label')}
-              placeholder={t('backup.passphrase.restorePlaceholder')}
-              value={field.value}
-              error={
-                failure === 'wrong_passphrase' ? t('backup.passphrase.wrong') : fieldState.error?.message
-              }
-              returnKeyType="done"
-              onChangeText={field.onChange}
-              onSubmitEditing={submitForm}
-            />
-          )}
+          label={t('backup.passphrase.label')}
+          placeholder={t('backup.passphrase.restorePlaceholder')}
+          error={failure === 'wrong_passphrase' ? t('backup.passphrase.wrong') : undefined}
+          returnKeyType="done"
+          onSubmitEditing={submitForm}
         />
       </ListCard>
       {state.status === 'running' && (

@@ -57,7 +57,7 @@ export const en = {
     message:
       'This device will hold the only copy of what you add or change, and your documents will be left out of its iCloud backup. If you lose it, only a backup file can bring them back.',
     confirm: 'Turn off sync',
-    cancel: 'Keep syncing',
+    cancel: 'Not now',
   },
   removal: {
     row: 'Remove copies from iCloud',
