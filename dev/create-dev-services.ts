@@ -19,7 +19,7 @@ import { createDevPaidServices } from './paid/create-paid-services';
 import { createDevRecognitionServices } from './recognition/create-recognition-services';
 import { createDevReminderServices } from './reminders/create-reminder-services';
 import { createDevSyncServices } from './sync/create-sync-services';
-import { createDevWidgetServices } from './widgets/create-widget-services';
+import { createInMemoryWidgetStore } from './widgets/in-memory-widget-store';
 
 export type DevServices = Awaited<ReturnType<typeof createStandIns>>;
 
@@ -55,7 +55,7 @@ async function createStandIns() {
     ...createDevCaptureServices(environment),
     ...createDevRecognitionServices(),
     ...createDevReminderServices(environment),
-    ...createDevWidgetServices(environment),
+    widgetStore: createInMemoryWidgetStore(),
     ...createDevPaidServices(environment),
     ...createDevSyncServices(environment),
   } satisfies Services;

@@ -5,6 +5,7 @@ import { createInMemoryFileSystem } from '../dev/files/in-memory-file-system';
 import { createInMemoryImageStore } from '../dev/files/in-memory-image-store';
 import { createInMemoryTemporaryFiles } from '../dev/files/in-memory-temporary-files';
 import { createDevReminderServices } from '../dev/reminders/create-reminder-services';
+import { createInMemoryWidgetStore } from '../dev/widgets/in-memory-widget-store';
 import type { ChangeEvent } from '../src/database/database';
 import { saveEntitlement } from '../src/database/queries/entitlement';
 import { updateSettings } from '../src/database/queries/settings';
@@ -19,7 +20,6 @@ import { createFakeLogger } from './fakes/fake-logger';
 import { createFakePaidServices } from './fakes/paid/create-paid-services';
 import { createFakeRecognitionServices } from './fakes/recognition/create-recognition-services';
 import { createFakeSyncServices } from './fakes/sync/create-sync-services';
-import { createFakeWidgetServices } from './fakes/widgets/create-widget-services';
 import { openTestDatabase } from './open-test-database';
 
 interface TestServicesOptions {
@@ -59,7 +59,7 @@ export async function createTestServices({
     ...createFakeCaptureServices(environment),
     ...createFakeRecognitionServices(),
     ...createDevReminderServices(environment),
-    ...createFakeWidgetServices(environment),
+    widgetStore: createInMemoryWidgetStore(),
     ...createFakePaidServices(environment),
     ...createFakeSyncServices(environment),
   } satisfies Services;
