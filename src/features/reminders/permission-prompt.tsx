@@ -1,12 +1,15 @@
 import { useSegments } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 
+import { toZonedTime } from '../../domain/time';
+import { formatShortDate, formatTime } from '../../i18n/format-date';
 import { Button } from '../../ui/controls/button';
 import { IconTile } from '../../ui/icon-tile';
 import { Card } from '../../ui/layout/card';
 import { ListRow } from '../../ui/layout/list-row';
 import { useLocale } from '../../ui/locale-scope';
 import { Sheet } from '../../ui/overlays/sheet';
+import { Text } from '../../ui/text';
 import {
   dismissPermissionPrompt,
   findPromptNotification,
@@ -38,9 +41,17 @@ function PermissionSheet({ onAllow }: { onAllow: () => void }) {
   );
   const dismiss = useAction(() => dismissPermissionPrompt(services));
   if (!notification) return null;
+  const now = services.clock.getNow();
+  const triggerTime = toZonedTime(notification.triggerAt, now.timeZone);
 
   return (
     <Sheet title={t('reminders.prompt.title')} message={t('reminders.prompt.message')} onClose={dismiss.run}>
+      <Text variant="caption" weight="semibold" color="textSecondary" centered>
+        {t('reminders.prompt.preview', {
+          date: formatShortDate(triggerTime.date, { language, calendar }, now.date),
+          time: formatTime(triggerTime, language),
+        })}
+      </Text>
       <Card>
         <ListRow
           title={notification.title}

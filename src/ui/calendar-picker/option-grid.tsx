@@ -2,8 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../controls/touchable';
 import { Text } from '../text';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../theme/tokens';
+import { MIN_TARGET_SIZE, RADIUS } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
+
+/** The columns have a fixed width, so their text scales less than body text. */
+const MAX_OPTION_FONT_SCALE = 1.3;
 
 interface OptionGridProps {
   /** Read by screen readers. */
@@ -34,11 +37,11 @@ export function OptionGrid({ label, options, value, columnCount, onSelect }: Opt
             ]}
           >
             <Text
-              weight={isSelected ? 'bold' : 'regular'}
+              variant="label"
+              weight={isSelected ? 'bold' : 'medium'}
               color={isSelected ? 'onAccent' : 'text'}
               centered
-              numberOfLines={1}
-              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_OPTION_FONT_SCALE}
             >
               {option.label}
             </Text>
@@ -60,7 +63,6 @@ const styles = StyleSheet.create({
   option: {
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.tile,
   },
 });

@@ -8,7 +8,7 @@ import type { Task } from '../../../domain/task';
 import { normalizeOffsets, type TaskInput } from '../../../domain/task-input';
 import { countDaysBetween, MINUTES_PER_DAY, toZonedTime } from '../../../domain/time';
 import { formatShortDate, formatTime, formatWeekday } from '../../../i18n/format-date';
-import { Chip, ChipRow } from '../../../ui/controls/chip';
+import { Chip } from '../../../ui/controls/chip';
 import { Icon } from '../../../ui/icon';
 import { Section } from '../../../ui/layout/section';
 import { useLocale } from '../../../ui/locale-scope';
@@ -61,16 +61,17 @@ export function ReminderSection({ control, editedTask, isArchived }: ReminderSec
   return (
     <>
       <Section title={t('tasks.editor.reminder')}>
-        <ChipRow>
+        <View style={styles.chips}>
           {offsetsMin.map((offsetMin) => (
             <Chip
               key={offsetMin}
               label={offsetMin === 0 ? zeroOffsetLabel : formatOffset(offsetMin, t)}
               isSelected={offsetMin === selectedOffsetMin}
               onPress={() => setOffsetMin(offsetMin)}
+              style={styles.chip}
             />
           ))}
-        </ChipRow>
+        </View>
         <View style={styles.status}>
           <Icon icon={reminderTime ? Bell : BellOff} size={16} color={statusColor} />
           <Text aria-live="polite" variant="caption" color={statusColor} style={styles.statusText}>
@@ -89,12 +90,14 @@ export function ReminderSection({ control, editedTask, isArchived }: ReminderSec
 }
 
 const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  chip: { flexGrow: 1, flexBasis: '40%', justifyContent: 'center' },
   status: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     padding: SPACING.xs,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.md,
   },
   statusText: { flex: 1 },
 });

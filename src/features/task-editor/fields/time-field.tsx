@@ -12,6 +12,9 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../ui/theme/tokens';
 import { useColors } from '../../../ui/theme/use-colors';
 import { TimeSheet } from './time-sheet';
 
+/** The button shares its row with the date, so it scales less than body text. */
+const MAX_TIME_FONT_SCALE = 1.3;
+
 export function TimeField({ control }: { control: Control<TaskInput> }) {
   const colors = useColors();
   const { t, language } = useLocale();
@@ -26,7 +29,7 @@ export function TimeField({ control }: { control: Control<TaskInput> }) {
         onPress={() => setIsOpen(true)}
         style={[styles.button, { backgroundColor: colors.surfaceVariant }]}
       >
-        <Text variant="label" weight="semibold">
+        <Text variant="label" weight="semibold" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
           {label}
         </Text>
       </Touchable>

@@ -25,6 +25,7 @@ export const ar: ArabicCatalog<typeof en> = {
   prompt: {
     title: 'لا تفوّت أي موعد',
     message: 'اسمح بالإشعارات لنذكّرك بالفواتير والتجديدات قبل موعدها. لن نرسل إليك أي شيء آخر.',
+    preview: 'سيصلك في {{date}} الساعة {{time}}:',
     allow: 'تفعيل التذكيرات',
     dismiss: 'ليس الآن',
   },

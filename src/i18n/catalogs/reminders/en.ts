@@ -18,6 +18,7 @@ export const en = {
   prompt: {
     title: 'Get reminded in time',
     message: 'Allow notifications to hear about a bill or a renewal before it is due. We send nothing else.',
+    preview: 'On {{date}} at {{time}} you would get:',
     allow: 'Turn on reminders',
     dismiss: 'Not now',
   },
