@@ -2,11 +2,11 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createTestServices } from './create-test-services';
-import { insertTask } from './insert-records';
 import { COLORS } from '../src/ui/theme/tokens';
 import { createSnapshot } from '../src/widgets/create-snapshot';
 import { SNAPSHOT_VERSION, WIDGET_FILTERS } from '../src/widgets/widget-snapshot';
+import { createTestServices } from './create-test-services';
+import { insertTask } from './insert-records';
 
 const readSwiftFile = (name) =>
   readFileSync(path.join(__dirname, '../targets/widget', `${name}.swift`), 'utf8');

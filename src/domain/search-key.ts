@@ -14,12 +14,26 @@ const LATIN_WORD_OR_SEPARATORS = /([a-z])([a-z]*)|[\s\p{Cc}\p{Pd},،٬]+/gu;
 /** Separates the alternative forms of one text within a key. No term contains it. */
 export const KEY_FORM_SEPARATOR = '\t';
 
+/** The 28 letters that remain of the Arabic alphabet after folding. */
+const ARABIC_ALPHABET = 'ابتثجحخدذرزسشصضطظعغفقكلمنهوي';
+const ARABIC_LETTER = new RegExp(`[${ARABIC_ALPHABET}]`, 'g');
+
+/**
+ * Returns the control character that stands for `letter` in a key, because SQLite finds a one-byte character
+ * several times faster. The codes 9 and 10 are skipped: tab and line feed are separators.
+ */
+function encodeArabicLetter(letter: string): string {
+  const code = ARABIC_ALPHABET.indexOf(letter) + 1;
+  return String.fromCharCode(code < 9 ? code : code + 2);
+}
+
 /** In the result, a capital letter marks the start of a Latin word: `id no. 784-1990` becomes `IdNo.7841990`. */
 function compactText(foldedText: string): string {
   return foldedText
     .replace(LATIN_WORD_OR_SEPARATORS, (_match, initial?: string, remainder?: string) =>
       initial ? `${initial.toUpperCase()}${remainder}` : '',
     )
+    .replace(ARABIC_LETTER, encodeArabicLetter)
     .replace(/[‘’]/g, "'")
     .replace(/[“”«»]/g, '"')
     .replace(/٫/g, '.')

@@ -4,12 +4,12 @@ import { listUpcomingDeadlines } from '../database/queries/upcoming-deadlines';
 import { getDirection, type Language } from '../domain/language';
 import { maskIdentifiers } from '../domain/mask-identifiers';
 import type { Locale } from '../domain/settings';
-import type { TaskFilter } from '../domain/task-state';
+import type { TaskState } from '../domain/task-state';
 import { toZonedTime, type ZonedTime } from '../domain/time';
 import { getText } from '../domain/trilingual';
+import { isolateGroupedNumbers } from '../i18n/bidi';
 import { formatShortDate, formatTime } from '../i18n/format-date';
 import { localizeDigits } from '../i18n/format-number';
-import { isolateGroupedNumbers } from '../i18n/bidi';
 import { joinDetails } from '../i18n/join-details';
 import { nameDocument } from '../i18n/name-document';
 import { getTranslator, type Translate } from '../i18n/translator';
@@ -17,8 +17,8 @@ import { toEpochDay, toEpochSecond } from './epoch-time';
 import { SNAPSHOT_VERSION, type SnapshotTask, type WidgetSnapshot } from './widget-snapshot';
 
 const APP_URL_PREFIX = 'documentreminder://';
-// These two limits keep the snapshot under 200 KB with 10,000 tasks.
-const MAX_TASK_COUNT_PER_STATE = 24;
+// These limits bound the snapshot's size and the time to write it. Each count is a whole number of pages.
+const MAX_TASK_COUNTS: Record<TaskState, number> = { late: 12, upcoming: 24, undated: 12, completed: 12 };
 const MAX_TEXT_LENGTH = 64;
 
 function sanitizeText(text: string): string {
@@ -93,8 +93,8 @@ export function createSnapshot(database: Database, locale: Locale, now: ZonedTim
       dueEpochSecond: task.dueAt === null ? null : toEpochSecond(task.dueAt),
     };
   }
-  const listSnapshotTasks = (filter: TaskFilter) =>
-    listTasks(database, filter, now, MAX_TASK_COUNT_PER_STATE).map(toSnapshotTask);
+  const listSnapshotTasks = (state: TaskState) =>
+    listTasks(database, state, now, MAX_TASK_COUNTS[state]).map(toSnapshotTask);
 
   return {
     version: SNAPSHOT_VERSION,

@@ -121,7 +121,7 @@ describe('with 10,000 tasks that have long titles and distinct deadlines', () =>
   it('ends with a link to the tasks that the snapshot omits', () => {
     expect(getPage(snapshot, { filter: 'undated', pageIndex: 99 }).rows.at(-1)).toMatchObject({
       title: 'More in the app',
-      detail: '26',
+      detail: '38',
       url: 'documentreminder://tasks?filter=undated',
     });
   });

@@ -18,7 +18,7 @@ import { systemClock } from '../system-clock';
 
 const SNAPSHOT_KEY = 'widget-snapshot';
 
-/** The names are those of the widgets in `app.config.ts`. */
+/** The names are those of the widgets in `app.json`. */
 const SIZE_BY_WIDGET_NAME: Record<string, WidgetSize> = {
   SmallTasks: 'small',
   MediumTasks: 'medium',

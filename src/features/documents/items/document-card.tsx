@@ -7,8 +7,8 @@ import { useColors } from '../../../ui/theme/use-colors';
 import { useIsPaid } from '../../shared/use-database-query';
 import { SearchResultRow } from '../search/search-result-row';
 import type { Selection } from '../selection/use-selection';
-import type { DocumentItemProps } from './document-touchable';
 import { DocumentTile } from './document-tile';
+import type { DocumentItemProps } from './document-touchable';
 
 export interface DocumentCardActions {
   /** The document shown in the detail pane. */

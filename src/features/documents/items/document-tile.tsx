@@ -6,8 +6,8 @@ import { SPACING } from '../../../ui/theme/tokens';
 import { CheckMark } from './check-mark';
 import { describeListItem } from './describe-list-item';
 import { DocumentBadge } from './document-badge';
-import { type DocumentItemProps, DocumentTouchable } from './document-touchable';
 import { DocumentThumbnail } from './document-thumbnail';
+import { type DocumentItemProps, DocumentTouchable } from './document-touchable';
 
 export function DocumentTile({ item, isChecked, ...touchableProps }: DocumentItemProps) {
   const { language } = useLocale();

@@ -1,8 +1,8 @@
 import { createSearchKey } from '../../../domain/search-key';
 import { useLocale } from '../../../ui/locale-scope';
 import { describeListItem } from '../items/describe-list-item';
-import type { DocumentItemProps } from '../items/document-touchable';
 import { DocumentRow } from '../items/document-row';
+import type { DocumentItemProps } from '../items/document-touchable';
 import { createExcerpt } from './create-excerpt';
 import { Excerpt } from './excerpt';
 
