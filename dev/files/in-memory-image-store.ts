@@ -3,11 +3,16 @@ import { fromByteArray as encodeBase64 } from 'base64-js';
 import type { ImageStore } from '../../src/services/image-store';
 import type { InMemoryFileSystem } from './in-memory-file-system';
 
+export interface InMemoryImageStore extends ImageStore {
+  listFileNames(): string[];
+}
+
 /** Each image is its own thumbnail. */
-export function createInMemoryImageStore(fileSystem: InMemoryFileSystem): ImageStore {
+export function createInMemoryImageStore(fileSystem: InMemoryFileSystem): InMemoryImageStore {
   const uriByFileName = new Map<string, string>();
   const getImageUri = (fileName: string) => uriByFileName.get(fileName) ?? `missing:${fileName}`;
   const readBytes = (fileName: string) => fileSystem.readFile(getImageUri(fileName));
+  const listFileNames = () => [...uriByFileName.keys()];
 
   async function writeImage(fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
     const uri = fileSystem.addFile(fileName, bytes);
@@ -27,6 +32,7 @@ export function createInMemoryImageStore(fileSystem: InMemoryFileSystem): ImageS
       fileSystem.deleteFile(getImageUri(fileName));
       uriByFileName.delete(fileName);
     },
-    listFileNames: () => [...uriByFileName.keys()],
+    listFileNames,
+    listEarlierFileNames: async () => listFileNames(),
   };
 }

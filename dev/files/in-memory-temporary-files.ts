@@ -1,11 +1,11 @@
 import type { TemporaryFiles } from '../../src/services/files';
-import type { ImageStore } from '../../src/services/image-store';
 import type { InMemoryFileSystem } from './in-memory-file-system';
+import type { InMemoryImageStore } from './in-memory-image-store';
 
 /** Every file of `fileSystem` that is not in `imageStore` is temporary. */
 export function createInMemoryTemporaryFiles(
   fileSystem: InMemoryFileSystem,
-  imageStore: ImageStore,
+  imageStore: InMemoryImageStore,
 ): TemporaryFiles & { listUris(): string[] } {
   function listUris(): string[] {
     const imageUris = new Set(imageStore.listFileNames().map((fileName) => imageStore.getImageUri(fileName)));

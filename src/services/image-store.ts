@@ -17,5 +17,6 @@ export interface ImageStore {
   getThumbnailUri(fileName: string): string;
   /** Deletes the image and its thumbnail. Does nothing when `fileName` is not stored. */
   deleteImage(fileName: string): void;
-  listFileNames(): string[];
+  /** Lists the files that earlier runs of the app stored, and none that is written while it is pending. */
+  listEarlierFileNames(): Promise<string[]>;
 }

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import type { ImageStore } from '../../services/image-store';
@@ -19,6 +20,7 @@ export function createPlatformImageStore(): ImageStore {
   const thumbnailDirectory = new Directory(Paths.document, 'thumbnails');
   imageDirectory.create({ idempotent: true });
   thumbnailDirectory.create({ idempotent: true });
+  const writtenFileNames = new Set<string>();
 
   const getImage = (fileName: string) => new File(imageDirectory, fileName);
   const getThumbnail = (fileName: string) => new File(thumbnailDirectory, fileName);
@@ -35,6 +37,7 @@ export function createPlatformImageStore(): ImageStore {
     writeFile: (file: File) => void | Promise<void>,
   ): Promise<void> {
     const partialFileName = `partial-${fileName}`;
+    writtenFileNames.add(fileName).add(partialFileName);
     try {
       await writeFile(getImage(partialFileName));
       await createThumbnail(getImage(partialFileName), getThumbnail(fileName));
@@ -44,6 +47,15 @@ export function createPlatformImageStore(): ImageStore {
     } finally {
       deleteImage(partialFileName);
     }
+  }
+
+  /** Includes the thumbnails, because a restart just before the rename leaves one without an image. */
+  async function listEarlierFileNames(): Promise<string[]> {
+    // `Directory.list` would block the JavaScript thread while it creates a native object for each file.
+    const listings = await Promise.all(
+      [imageDirectory, thumbnailDirectory].map(({ uri }) => readDirectoryAsync(uri)),
+    );
+    return [...new Set(listings.flat())].filter((fileName) => !writtenFileNames.has(fileName));
   }
 
   return {
@@ -56,9 +68,6 @@ export function createPlatformImageStore(): ImageStore {
     getImageUri: (fileName) => getImage(fileName).uri,
     getThumbnailUri: (fileName) => getThumbnail(fileName).uri,
     deleteImage,
-    // A restart just before the rename leaves a thumbnail without an image. Listing it lets the cleanup delete it.
-    listFileNames: () => [
-      ...new Set([...imageDirectory.list(), ...thumbnailDirectory.list()].map(({ name }) => name)),
-    ],
+    listEarlierFileNames,
   };
 }

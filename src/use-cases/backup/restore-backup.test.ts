@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import {
   createArchiveBytes,
   createBackupBytes,
@@ -210,6 +212,8 @@ describe('interruptions', () => {
       });
 
       const restartedDevice = restartDevice(target);
+      // The launch deletes orphan images asynchronously.
+      await setImmediate();
 
       expectOnlyCompleteBills(restartedDevice);
       await expectRepeatToComplete(restartedDevice);

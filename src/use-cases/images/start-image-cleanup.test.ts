@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createTestServices } from '../../../test/create-test-services';
 import { insertDocument, insertPage } from '../../../test/insert-records';
 import { writeRecords } from '../../database/write-records';
@@ -18,8 +20,18 @@ it('deletes only the files without a page at launch', async () => {
   await services.imageStore.writeImage('orphan.jpg', new Uint8Array(1));
 
   startImageCleanup(services);
+  await setImmediate();
 
   expect(services.imageStore.listFileNames()).toEqual([page.fileName]);
+});
+
+it('logs a failure to list the files at launch', async () => {
+  services.imageStore.listEarlierFileNames = () => Promise.reject(new Error('The directory is unreadable'));
+
+  startImageCleanup(services);
+  await setImmediate();
+
+  expect(services.logger.errors).toHaveLength(1);
 });
 
 it('deletes the files of a deleted document', () => {
