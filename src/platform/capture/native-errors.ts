@@ -1,4 +1,5 @@
 import { CaptureError, type CaptureProblem } from '../../domain/capture/capture-problem';
+import { getErrorCode } from '../get-error-code';
 
 const PROBLEMS_BY_CODE = new Map<unknown, CaptureProblem>([
   // modules/page-scanner
@@ -10,10 +11,6 @@ const PROBLEMS_BY_CODE = new Map<unknown, CaptureProblem>([
   ['E_NO_IMAGE_DATA_FOUND', 'undecodable_image'],
   ['E_CANNOT_SAVE_IMAGE', 'storage_full'],
 ]);
-
-export function getErrorCode(error: unknown): unknown {
-  return error instanceof Error && 'code' in error ? error.code : undefined;
-}
 
 /** Throws the CaptureError for the code of `error`, or `error` itself when the code has none. */
 export function rethrowNativeError(error: unknown): never {

@@ -5,8 +5,9 @@ import { clean, type Image, openCropper, openPicker } from 'react-native-image-c
 import type { PhotoPicker } from '../../services/capture/photo-picker';
 import type { IncomingFile } from '../../services/capture/shared-files';
 import { platformTemporaryFiles } from '../files/platform-temporary-files';
+import { getErrorCode } from '../get-error-code';
 import { copyIncomingFiles } from './copy-incoming-files';
-import { getErrorCode, rethrowNativeError } from './native-errors';
+import { rethrowNativeError } from './native-errors';
 
 /** The library returns an unescaped path, with a `file://` prefix on Android only. */
 function toFileUri(path: string): string {

@@ -4,10 +4,11 @@ import { Vazirmatn_400Regular } from '@expo-google-fonts/vazirmatn/400Regular';
 import { Vazirmatn_600SemiBold } from '@expo-google-fonts/vazirmatn/600SemiBold';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { printToFileAsync } from 'expo-print';
 
 import { PDF_PAGE, type PdfPrinter } from '../../services/paid/pdf-printer';
+import { saveManipulatedImage } from '../files/save-manipulated-image';
 
 const FONTS = [
   { family: 'Inter', weight: 400, assetId: Inter_400Regular },
@@ -47,14 +48,8 @@ export const platformPdfPrinter: PdfPrinter = {
   async encodeImage({ uri, width, height }) {
     const scale = Math.min(1, MAX_IMAGE_SIDE / Math.max(width, height));
     const context = ImageManipulator.manipulate(uri).resize({ width: Math.round(width * scale) });
-    const image = await context.renderAsync();
-    try {
-      const savedImage = await image.saveAsync({ format: SaveFormat.JPEG, compress: IMAGE_QUALITY });
-      return await readAndDeleteFile(savedImage.uri, (file) => file.base64());
-    } finally {
-      image.release();
-      context.release();
-    }
+    const savedImage = await saveManipulatedImage(context, IMAGE_QUALITY);
+    return readAndDeleteFile(savedImage.uri, (file) => file.base64());
   },
 
   async printHtml(html) {

@@ -13,13 +13,10 @@ import {
 import { Platform } from 'react-native';
 
 import type { Ownership, Purchases } from '../../services/paid/purchases';
+import { getErrorCode } from '../get-error-code';
 
 /** The same id in App Store Connect and in the Play Console. */
 const PRODUCT_ID = 'app.documentreminder.full_version';
-
-function getErrorCode(error: unknown): unknown {
-  return error instanceof Error && 'code' in error ? error.code : undefined;
-}
 
 function toOwnership(purchases: readonly Purchase[]): Ownership {
   const productPurchases = purchases.filter(({ productId }) => productId === PRODUCT_ID);
