@@ -8,6 +8,7 @@ import { platformSharedFiles } from './platform-shared-files';
 const mockDisk = { uris: new Set(), remainingCopyCount: Infinity };
 
 jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
+jest.mock('expo', () => ({ requireNativeModule: () => ({}) }));
 jest.mock('expo-application', () => ({ applicationId: 'app.documentreminder' }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-sharing', () => ({ getSharedPayloads: jest.fn(), clearSharedPayloads: jest.fn() }));

@@ -1,6 +1,8 @@
+import { applicationId } from 'expo-application';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import { pageScannerModule } from '../../../modules/page-scanner';
 import type { TemporaryFiles } from '../../services/files';
 
 export const OWN_DIRECTORY_NAME = 'Temporary';
@@ -15,6 +17,23 @@ const TEMPORARY_DIRECTORY_NAMES = [
   'Print',
   'react-native-image-crop-picker',
 ];
+
+/** The subdirectories of `getPickerDirectoryUri`. */
+const PICKER_DIRECTORY_NAMES = [
+  // The iOS document picker
+  `${String(applicationId)}-Inbox`,
+  // The iOS photo picker
+  'react-native-image-crop-picker',
+  // The Android photo picker
+  'temp',
+];
+
+function deleteDirectories(parent: Directory | string, directoryNames: readonly string[]): void {
+  for (const directoryName of directoryNames) {
+    const directory = new Directory(parent, directoryName);
+    if (directory.exists) directory.delete();
+  }
+}
 
 export const platformTemporaryFiles: TemporaryFiles = {
   createFile(fileName) {
@@ -40,9 +59,8 @@ export const platformTemporaryFiles: TemporaryFiles = {
   },
 
   deleteStaleFiles() {
-    for (const directoryName of TEMPORARY_DIRECTORY_NAMES) {
-      const directory = new Directory(Paths.cache, directoryName);
-      if (directory.exists) directory.delete();
-    }
+    deleteDirectories(Paths.cache, TEMPORARY_DIRECTORY_NAMES);
+    const pickerDirectoryUri = pageScannerModule.getPickerDirectoryUri();
+    if (pickerDirectoryUri !== null) deleteDirectories(pickerDirectoryUri, PICKER_DIRECTORY_NAMES);
   },
 };
