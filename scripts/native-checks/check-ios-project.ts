@@ -9,6 +9,9 @@ import { compareLists, listFiles, listUnmetConditions } from './project-tools';
 const APP_GROUP = 'group.app.documentreminder';
 const WIDGET_TARGET_NAME = 'TasksWidgetExtension';
 const EXPECTED_USAGE_KEYS = [
+  // The app never requests calendar access, but App Store Connect requires these of any binary that can.
+  'NSCalendarsFullAccessUsageDescription',
+  'NSCalendarsUsageDescription',
   'NSCameraUsageDescription',
   'NSFaceIDUsageDescription',
   'NSPhotoLibraryUsageDescription',
@@ -37,6 +40,8 @@ export function checkIosProject(projectDirectory: string): string[] {
     ...compareLists('usage description', usageKeys, EXPECTED_USAGE_KEYS),
     ...untranslatedProblems,
     ...listUnmetConditions({
+      'The app must use the scene life cycle, or a build with Xcode 27 does not launch':
+        'UIApplicationSceneManifest' in readPlist('DocumentReminder/Info.plist'),
       'The Xcode project must have the widget target': readText(
         'DocumentReminder.xcodeproj/project.pbxproj',
       ).includes(`${WIDGET_TARGET_NAME}.appex`),
