@@ -24,7 +24,7 @@ export function DocumentRow({
   const { language } = useLocale();
   const { title, subtitle } = describeListItem(item, language);
   return (
-    <DocumentTouchable {...touchableProps} style={styles.row}>
+    <DocumentTouchable {...touchableProps} isChecked={isChecked} style={styles.row}>
       {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
       <IconTile {...getDocumentAppearance(item)} />
       <View style={styles.content}>

@@ -13,7 +13,7 @@ export function DocumentTile({ item, isChecked, ...touchableProps }: DocumentIte
   const { language } = useLocale();
   const { title, subtitle } = describeListItem(item, language);
   return (
-    <DocumentTouchable {...touchableProps} style={styles.tile}>
+    <DocumentTouchable {...touchableProps} isChecked={isChecked} style={styles.tile}>
       <DocumentThumbnail item={item} />
       <View style={styles.text}>
         <Text variant="label" weight="semibold" numberOfLines={2}>
