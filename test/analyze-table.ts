@@ -5,7 +5,10 @@ import { buildPage } from './build-page';
 
 export const TODAY = '2027-01-09';
 
-/** Analyzes the page that `table` draws (see `buildPage`). A table that starts in Arabic script is right-to-left. */
+/**
+ * Analyzes the page that `table` draws (see `buildPage`). A table that starts in Arabic script is
+ * right-to-left.
+ */
 export function analyzeTable(table: string, options: Partial<AnalysisOptions> = {}) {
   const isRightToLeft = detectScript(table.trim().charAt(0)) === 'arabic';
   return analyzePages([buildPage(table, { isRightToLeft })], { today: TODAY, ...options });

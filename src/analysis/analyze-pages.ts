@@ -26,8 +26,8 @@ export interface AnalysisOptions {
 }
 
 /**
- * Analyzes the recognized `pages` of one document. The result holds a full card number only in its `card_number`
- * fields. Analyzing the result's redacted pages gives the same result, without those fields.
+ * Analyzes the recognized `pages` of one document. The result holds a full card number only in its
+ * `card_number` fields. Analyzing the result's redacted pages gives the same result, without those fields.
  */
 export async function analyzePages(
   pages: readonly RecognizedPage[],
@@ -45,19 +45,21 @@ export async function analyzePages(
   const cardFields = createCardFields(cardNumbers, category);
   const otherFields = values.map((value) => createField(value, category, document.origin));
   const fields = category === 'bank_card' ? [...cardFields, ...otherFields] : [...otherFields, ...cardFields];
+  // The description uses the masked numbers, which a later analysis of the redacted pages also finds.
   const maskedCardFields = createCardFields(findMaskedCardNumbers(document.lines), category);
   const facts = { category, subtype, fields: [...otherFields, ...maskedCardFields] };
   const description = describeDocument(facts);
 
   await options.onStageStart?.('suggest_tasks');
   const reviewReasons = findReviewReasons(facts, document, options);
+  const isUnreadable =
+    reviewReasons.includes('no_text') || (reviewReasons.includes('unknown_category') && fields.length === 0);
   const needsReview = reviewReasons.length > 0 || fields.some((field) => field.reviewReasons.length > 0);
   return {
     category,
     subtype,
     ...description,
-    sensitive:
-      isSensitiveCategory(category) || hasSensitiveContent(document) || reviewReasons.includes('no_text'),
+    sensitive: isSensitiveCategory(category) || hasSensitiveContent(document) || isUnreadable,
     personName: findField(fields, 'holder_name')?.value.en ?? null,
     status: needsReview ? 'needs_review' : 'ready',
     reviewReasons,

@@ -9,7 +9,10 @@ export function isSensitiveCategory(category: Category): boolean {
   return SENSITIVE_CATEGORIES.includes(category);
 }
 
-/** Returns a review reason for the deadline and for the amount, where the type always has one and `fields` lack it. */
+/**
+ * Returns a review reason for the deadline and for the amount, where the type always has one and `fields`
+ * lack it.
+ */
 export function findMissingValueReasons({
   category,
   subtype,

@@ -9,8 +9,8 @@ import { collectDateCandidates } from './extraction/dates/collect-date-candidate
 import { parsePages } from './parse-pages';
 
 /**
- * Returns each date printed in `pages` as the field that it would be under `key`, with the doubts about its reading.
- * Dates that are labelled as no deadline, such as a meter reading's, are left out.
+ * Returns each date printed in `pages` as the field that it would be under `key`, with the doubts about its
+ * reading. Dates that are labelled as no deadline, such as a meter reading's, are left out.
  */
 export function listPrintedDates(
   pages: readonly RecognizedPage[],

@@ -38,7 +38,9 @@ function findCardNumberEnd(groups: readonly RegExpExecArray[]): number | null {
   return null;
 }
 
-/** Returns the ranges of `text` that hold a valid card number in any digit script. Overlapping ranges merge. */
+/**
+ * Returns the ranges of `text` that hold a valid card number in any digit script. Overlapping ranges merge.
+ */
 export function findCardNumbers(text: string): CardNumberMatch[] {
   const matches: CardNumberMatch[] = [];
   for (const run of text.matchAll(DIGIT_GROUP_RUN)) {

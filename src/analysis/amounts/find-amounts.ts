@@ -28,10 +28,13 @@ const NUMBER = new RegExp(
     // 12 345.50, but not the quantity and the price in "total 2 450.00"
     String.raw`(?<![${LETTERS}]{4} |\d )\d{1,3}(?: \d{3}){1,4}(?:[.,]\d{2})?(?![\d.,])`,
     // 1,234.50, 1.234,50, 1٬234٫50, 1/250/000, "1, 234.50" and "12 .50"
-    String.raw`\d+(?:[.,٫٬،/']\d+|[,٬،] \d{3}(?!\d)|(?: \.|\. )\d{2}(?![\d.,]))*`,
+    String.raw`\d+(?:[,٬]?[.,٫٬،/']\d+|[,٬،] \d{3}(?!\d)|(?: \.|\. )\d{2}(?![\d.,]))*`,
   ].join('|'),
   'g',
 );
+
+/** A separator with a space or a second separator that recognition added: `, `, `,.` */
+const NOISY_SEPARATOR = /[ ,٬]?([.,٫٬،]) ?/g;
 
 /** `aed `, `-rm `, `dhs. -`, `(` */
 const PREFIX = new RegExp(
@@ -61,7 +64,7 @@ function readToken(foldedText: string, match: RegExpExecArray): AmountToken[] {
     {
       start: start - prefix.length,
       end: end + suffix.length,
-      numberText: match[0].replace(/ ?([.,٬،]) ?/g, '$1'),
+      numberText: match[0].replace(NOISY_SEPARATOR, '$1'),
       unit: getCurrencyUnit(prefixUnit ?? suffixUnit ?? ''),
       scaleExponent: SCALE_EXPONENTS[scaleWord] ?? 0,
       isNegative: creditMark !== undefined || /[-−]|\(\)/.test(signs),
@@ -69,7 +72,9 @@ function readToken(foldedText: string, match: RegExpExecArray): AmountToken[] {
   ];
 }
 
-/** Returns the numbers in `foldedText` with their units and signs, except percentages, times and measurements. */
+/**
+ * Returns the numbers in `foldedText` with their units and signs, except percentages, times and measurements.
+ */
 export function findAmounts(foldedText: string): AmountToken[] {
   return findMatches(foldedText, NUMBER).flatMap((match) => readToken(foldedText, match));
 }

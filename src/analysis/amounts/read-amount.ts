@@ -13,7 +13,9 @@ const GROUP_LENGTH = 3;
 /** A longer run of digits without separators is a code. */
 const MAX_UNGROUPED_LENGTH = 10;
 
-/** Decides whether the only separator of a number, with three digits after it, is a decimal point: `12.500`. */
+/**
+ * Decides whether the only separator of a number, with three digits after it, is a decimal point: `12.500`.
+ */
 function readSingleSeparator(separator: string, currency: string | null) {
   if (separator === '٬' || separator === ' ') return { isDecimal: false, isAmbiguous: false };
   const isPoint = separator === '.' || separator === '٫';
@@ -38,7 +40,9 @@ function readLastSeparator(
   return { isDecimal, isAmbiguous: isDecimal !== (exponent === GROUP_LENGTH) };
 }
 
-/** Converts `token` to minor units. Returns null when it is more precise than its currency or is no amount. */
+/**
+ * Converts `token` to minor units. Returns null when it is more precise than its currency or is no amount.
+ */
 export function readAmount(token: AmountToken, documentCurrency: string | null): AmountReading | null {
   const currency = resolveCurrency(token.unit, documentCurrency);
   const groups = token.numberText.split(/\D/);

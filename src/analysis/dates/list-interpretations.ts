@@ -92,6 +92,14 @@ function listNumericDates([first = '', second = '', third]: readonly string[], c
     : listCalendars(third, second, first, conventions.hijriCalendar);
 }
 
+/** `404/02/21`: a Hijri year without its leading 1, which is a thin stroke that recognition often loses. */
+function listClippedYears(groups: readonly string[], conventions: DateConventions): Interpretation[] {
+  const [year = '', month = '', day] = groups;
+  if (!/^[34]\d\d$/.test(year) || day === undefined) return [];
+  const interpretations = listCalendars(`1${year}`, month, day, conventions.hijriCalendar);
+  return interpretations.map((interpretation) => withDoubt(interpretation, 'unverified_digits'));
+}
+
 /** Returns the ways to read `token`, likeliest first. */
 export function listInterpretations(
   { shape, era }: DateToken,
@@ -101,8 +109,8 @@ export function listInterpretations(
     if (shape.isMisspelt) return [withDoubt(shape, 'low_confidence')];
     return [shape.year === null ? withDoubt(shape, 'derived_expiry') : shape];
   }
-  if (shape.groups.some((group) => group.length === 3)) return [];
   const conventions = { ...documentConventions, hijriCalendar: era ?? documentConventions.hijriCalendar };
+  if (shape.groups.some((group) => group.length === 3)) return listClippedYears(shape.groups, conventions);
   const interpretations = listNumericDates(shape.groups, conventions);
   if (!shape.groups.some((group) => group.length === 4)) return interpretations;
 

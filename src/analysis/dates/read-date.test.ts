@@ -38,6 +38,7 @@ it.each([
 
 it.each([
   ['reversed digits', '٨١/٣٠/٨٢٠٢', '2028-03-18', 'unverified_digits'],
+  ['a year without its first digit', '449/01/01', '2027-06-06', 'unverified_digits'],
   ['a misspelt month', '18 Januarv 2028', '2028-01-18', 'low_confidence'],
   ['no year', '18 February', '2027-02-18', 'derived_expiry'],
   ['a year far ahead', '18/03/2078', '2078-03-18', 'implausible_date'],

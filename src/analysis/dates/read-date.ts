@@ -37,7 +37,10 @@ function resolveYear({ year, month, calendar }: Interpretation, key: DateFieldKe
   return Number(year) + Math.round((middleYear - Number(year)) / 100) * 100;
 }
 
-/** Returns `interpretation` with its Gregorian date, or nothing when it is invalid. Only an expiry can lack its day. */
+/**
+ * Returns `interpretation` with its Gregorian date, or nothing when it is invalid. Only an expiry can lack
+ * its day.
+ */
 function convertInterpretation(
   interpretation: Interpretation,
   key: DateFieldKey,
@@ -57,7 +60,9 @@ function convertInterpretation(
     : [{ ...interpretation, date }];
 }
 
-/** Returns the likeliest reading of `token` as a date of the kind `key`, or null when it has no valid reading. */
+/**
+ * Returns the likeliest reading of `token` as a date of the kind `key`, or null when it has no valid reading.
+ */
 export function readDate(
   token: DateToken,
   key: DateFieldKey,

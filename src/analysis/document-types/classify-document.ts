@@ -96,7 +96,10 @@ function scorePhrases(index: PhraseIndex<DocumentType>, lines: readonly TextLine
   return scores;
 }
 
-/** Scores the evidence that is no phrase: a combination of fields, a card number, the time of a sale, a damaged MRZ. */
+/**
+ * Scores the evidence that is no phrase: a combination of fields, a card number, the time of a sale, a
+ * damaged MRZ.
+ */
 function scoreStructure({
   lines,
   labels,
@@ -165,7 +168,10 @@ function chooseSubtype(
   return findBestType(subtypes, getScore, minScore) ?? getDocumentType(category);
 }
 
-/** Returns the type of `document`. A valid MRZ decides the category; otherwise `chosenCategory` does, if given. */
+/**
+ * Returns the type of `document`. A valid MRZ decides the category; otherwise `chosenCategory` does, if
+ * given.
+ */
 export function classifyDocument(document: ParsedDocument, chosenCategory?: Category): DocumentType {
   const mrzKind = document.mrz?.documentNumber?.isValid ? document.mrz.documentKind : undefined;
   if (mrzKind === 'visa') return getDocumentType('id_card', 'residence_visa');

@@ -12,7 +12,10 @@ export interface FieldRule {
   roles: readonly LabelRole[];
   /** True for a date or amount that every document of the type has. */
   isRequired?: boolean;
-  /** True for an amount that most documents of the type have, so that an unlabelled one is proposed for review. */
+  /**
+   * True for an amount that most documents of the type have, so that an unlabelled one is proposed for
+   * review.
+   */
   isUsual?: boolean;
   format?: NumberFormat;
 }

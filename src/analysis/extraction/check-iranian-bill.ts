@@ -12,7 +12,10 @@ function getDigits(values: readonly FoundValue[], qualifier: Qualifier): string 
   return content?.type === 'verbatim' ? extractDigits(content.text) : '';
 }
 
-/** Returns `values` with the bill ID, the payment ID and the amount confirmed or flagged by the IDs' check digits. */
+/**
+ * Returns `values` with the bill ID, the payment ID and the amount confirmed or flagged by the IDs' check
+ * digits.
+ */
 export function checkIranianBill(values: readonly FoundValue[]): FoundValue[] {
   const billId = getDigits(values, 'bill_id');
   const paymentId = getDigits(values, 'payment_id');

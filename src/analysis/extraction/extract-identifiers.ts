@@ -61,7 +61,10 @@ function findPrintedIdentifier(rule: FieldRule, pairs: readonly IdentifierPair[]
   );
 }
 
-/** The MRZ of a passport has its number. That of an ID card may have a card serial, so the printed number wins. */
+/**
+ * The MRZ of a passport has its number. That of an ID card may have a card serial, so the printed number
+ * wins.
+ */
 function mergeMrzNumber(rule: FieldRule, printed: FoundText | undefined, mrz: Mrz): FoundText | undefined {
   const { format } = rule;
   const personalNumber = [mrz.optionalData, mrz.documentNumber].find(
@@ -93,7 +96,10 @@ function mergeMrzNumber(rule: FieldRule, printed: FoundText | undefined, mrz: Mr
   };
 }
 
-/** Returns the numbers and codes outside the MRZ that are no dates. A date can still be a part of a longer code. */
+/**
+ * Returns the numbers and codes outside the MRZ that are no dates. A date can still be a part of a longer
+ * code.
+ */
 function findIdentifierSpans({ lines, dates, dateConventions, today }: ParsedDocument): Span[] {
   const validDates = dates.filter(
     (date) => !date.needsLabel && readDate(date, 'issue_date', dateConventions, today),

@@ -1,6 +1,9 @@
 import { findMatches, getMatchRange, type TextRange } from '../text/text-range';
 
-/** `inv-2027/0042`, `1.12345678`, `784 1990 1234567 6`; a word that only touches a number, as in `no.42`, is left out */
+/**
+ * `inv-2027/0042`, `1.12345678`, `784 1990 1234567 6`; a word that only touches a number, as in `no.42`, is
+ * left out
+ */
 const IDENTIFIER = /\d+(?: ?- ?\d+| \d+)+(?![\w/-]|[.:,]\d)|[a-z\d]+(?:(?:[/_-]|(?<=\d)\.(?=\d))[a-z\d]+)*/g;
 const MIN_IDENTIFIER_LENGTH = 3;
 

@@ -7,7 +7,9 @@ import type { LabelRole } from './label-roles';
 
 type KeywordKind = 'date' | 'amount' | 'identifier';
 
-/** Word stems that tell the role of a label whose wording the tables lack. The first role that matches wins. */
+/**
+ * Word stems that tell the role of a label whose wording the tables lack. The first role that matches wins.
+ */
 const KEYWORD_STEMS: Record<KeywordKind, [LabelRole, string][]> = {
   date: [
     [
@@ -76,7 +78,9 @@ function findLineKeywordLabels(line: TextLine, kind: KeywordKind): Label[] {
   });
 }
 
-/** Returns labels that are recognized by a keyword alone. They are for values that no listed label has taken. */
+/**
+ * Returns labels that are recognized by a keyword alone. They are for values that no listed label has taken.
+ */
 export function findKeywordLabels(lines: readonly TextLine[], kind: KeywordKind): LabelsByLine {
   return new Map(lines.map((line) => [line, findLineKeywordLabels(line, kind)]));
 }

@@ -62,7 +62,10 @@ function getClauseWords({ line, start, script }: Omit<Label, 'isQualified'>): Wo
   return words;
 }
 
-/** An English modifier precedes its noun, and an Arabic or Persian one follows it. "Dated" follows what it dates. */
+/**
+ * An English modifier precedes its noun, and an Arabic or Persian one follows it. "Dated" follows what it
+ * dates.
+ */
 function hasUnknownModifier(label: Omit<Label, 'isQualified'>, labelRanges: readonly TextRange[]): boolean {
   const { line, end, script, role, kind } = label;
   const modifiers = [

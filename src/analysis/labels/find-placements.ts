@@ -165,7 +165,10 @@ function findBelow<Value extends Span>(label: Label, context: PlacementContext<V
   });
 }
 
-/** Returns every value that is in the line of `label`, beside it or under it. A preposition only looks forward. */
+/**
+ * Returns every value that is in the line of `label`, beside it or under it. A preposition only looks
+ * forward.
+ */
 export function findPlacements<Value extends Span>(
   label: Label,
   context: PlacementContext<Value>,

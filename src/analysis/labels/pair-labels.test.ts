@@ -40,6 +40,14 @@ it.each([-0.06, 0.06])('keeps rows together on a page with the slope %d', async 
   expect(findField(fields, 'due_date')).toMatchObject(CERTAIN_DUE_DATE);
 });
 
+it('pairs a label at the end of a page with the value at the top of the next', async () => {
+  const pages = [buildPage('Water Bill, Dubai\nDue Date'), buildPage('28/01/2027')];
+
+  const { fields } = await analyzePages(pages, { today: TODAY });
+
+  expect(findField(fields, 'due_date')).toMatchObject(CERTAIN_DUE_DATE);
+});
+
 it('does not give a label without a value the value of the next label', async () => {
   const table = 'Water Bill, Dubai\nDue Date | Immediately | Next Reading Date | 02/02/2027';
 

@@ -58,8 +58,9 @@ function canShareValue(first: LabelledValue<Span>, second: LabelledValue<Span>):
 }
 
 /**
- * Pairs the labels of `kind` with `values`, likeliest pair first, so that no label takes the value of a nearer one.
- * `getValueCost` ranks values that are unlikely in themselves. The result is in the order of `values`.
+ * Pairs the labels of `kind` with `values`, likeliest pair first, so that no label takes the value of a
+ * nearer one. `getValueCost` ranks values that are unlikely in themselves. The result is in the order of
+ * `values`.
  */
 export function pairLabels<Value extends Span>(
   labels: LabelsByLine,

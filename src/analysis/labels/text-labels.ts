@@ -3,7 +3,7 @@ export const TEXT_LABELS = {
   name: `
     {full|holder|holder s|cardholder|driver|driver s|bearer s|} name, name {of holder|of bearer|in full}, cardholder, {licence|license|} holder, bearer
     الاسم {الكامل|بالكامل|الثلاثي|الرباعي|}, {اسم|} {حامل|صاحب} {البطاقة|الرخصة|الجواز|الهوية}, اسم السائق
-    نام و {نام خانوادگی|شهرت}, نام {کامل|دارنده}, دارنده`,
+    {نام|} و نام خانوادگی, نام و شهرت, نام {کامل|دارنده}, دارنده`,
   given_name: `{given|first} {name|names|name s}, {forename|forenames}, الاسم الأول, نام`,
   surname: `surname, {last|family} name, اسم العائلة, اللقب, نام خانوادگی, شهرت`,
   customer: `

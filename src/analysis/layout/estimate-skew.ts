@@ -7,11 +7,17 @@ const STEP_COUNT = 30;
 const NEIGHBOUR_COUNT = 6;
 /** In text heights: how far apart the centres of two boxes of one row can be. */
 const ALIGNMENT_TOLERANCE = 0.3;
-/** The share of its votes that the steepest slope loses, because a steep slope can also align each row with the next. */
+/**
+ * The share of its votes that the steepest slope loses, because a steep slope can also align each row with
+ * the next.
+ */
 const STEEPNESS_PENALTY = 0.5;
 const MIN_VOTE_COUNT = 1.5;
 
-/** Gives one vote to the slope between the centres of two boxes, and less to the slopes that nearly align them. */
+/**
+ * Gives one vote to the slope between the centres of two boxes, and less to the slopes that nearly align
+ * them.
+ */
 function addVotes(votes: Float64Array, first: BoundingBox, second: BoundingBox, maxStep: number): void {
   const distance = second.x + second.width / 2 - first.x - first.width / 2;
   if (Math.abs(distance) <= (first.width + second.width) / 2) return;

@@ -27,17 +27,20 @@ function findCardPieces(line: TextLine): TextLine[] | undefined {
   return isCardNumber ? pieces : undefined;
 }
 
-/** Returns `line` and the pieces in its script that follow it at the distance of a space, in reading order. */
+/** Adjacent numbers are separate table cells, except in a date such as `April`, `1,`, `2016`. */
+function canContinue(line: TextLine, next: TextLine): boolean {
+  const continuesDate =
+    /^\d{1,2},(?: \d{4})?$/.test(next.folded) || (line.folded.endsWith(',') && /^\d{4}$/.test(next.folded));
+  const hasWords = line.words.length > 0 && next.words.length > 0;
+  return next.isRightToLeft === line.isRightToLeft && (hasWords || continuesDate);
+}
+
+/**
+ * Returns `line` and the pieces in its script that follow it at the distance of a space, in reading order.
+ */
 function findPhrasePieces(line: TextLine): TextLine[] {
   const next = line.row[line.row.indexOf(line) + (line.isRightToLeft ? -1 : 1)];
-  if (
-    !next ||
-    next.words.length === 0 ||
-    line.words.length === 0 ||
-    next.isRightToLeft !== line.isRightToLeft
-  ) {
-    return [line];
-  }
+  if (!next || !canContinue(line, next)) return [line];
   const characterWidth =
     (line.right - line.left + next.right - next.left) / (line.folded + next.folded).length;
   const isAdjacent = Math.abs(getHorizontalOverlap(line, next)) < characterWidth * MAX_SPACE_WIDTH;
@@ -54,8 +57,8 @@ function joinLines(pieces: readonly RecognizedLine[]): RecognizedLine {
 }
 
 /**
- * Joins the pieces into which recognition has split a phrase or a card number. `lines` is the layout of `pages`.
- * Returns null when nothing is split.
+ * Joins the pieces into which recognition has split a phrase or a card number. `lines` is the layout of
+ * `pages`. Returns null when nothing is split.
  */
 export function joinSplitLines(
   pages: readonly RecognizedPage[],

@@ -38,6 +38,7 @@ const NEIGHBOUR_COUNT = 24;
 
 /** Returns the distance from the centre of `first` down to that of `second`, in text heights. */
 export function getVerticalOffset(first: TextLine, second: TextLine): number {
+  if (first.pageIndex !== second.pageIndex) return MAX_BELOW_OFFSET;
   return (second.centreY - first.centreY) / ((first.height + second.height) / 2);
 }
 
@@ -100,9 +101,18 @@ function linkNeighbours(lines: readonly TextLine[]): void {
   });
 }
 
+/** Lets a row of headings at the end of a page continue in the first row of the next. */
+function linkPages(lines: readonly TextLine[], nextPageLines: readonly TextLine[]): void {
+  const lastRow = lines.at(-1)?.row ?? [];
+  const firstRow = nextPageLines[0]?.row ?? [];
+  if (lastRow.some((line) => /\d/.test(line.folded))) return;
+  for (const line of lastRow) line.linesBelow.push(...firstRow);
+  for (const line of firstRow) line.linesAbove.push(...lastRow);
+}
+
 /** Returns the lines of all `pages` from top to bottom, each linked to its neighbours. */
 export function layOutPages(pages: readonly RecognizedPage[]): TextLine[] {
-  return pages.flatMap((page, pageIndex) => {
+  const linesByPage = pages.map((page, pageIndex) => {
     const slope = estimateSkew(page.lines.map((line) => line.boundingBox));
     const lines = page.lines
       .map((line) => createTextLine(line, pageIndex, slope))
@@ -110,4 +120,6 @@ export function layOutPages(pages: readonly RecognizedPage[]): TextLine[] {
     linkNeighbours(lines);
     return lines;
   });
+  linesByPage.forEach((lines, pageIndex) => linkPages(lines, linesByPage[pageIndex + 1] ?? []));
+  return linesByPage.flat();
 }

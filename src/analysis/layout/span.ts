@@ -21,7 +21,9 @@ export function getWords(span: Span): Word[] {
   return span.line.words.filter((word) => rangesOverlap(word, span));
 }
 
-/** Returns the offsets of `span` in the recognized text. Marks that folding removed stay with their letter. */
+/**
+ * Returns the offsets of `span` in the recognized text. Marks that folding removed stay with their letter.
+ */
 export function getPrintedRange({ line, start, end }: Span): TextRange {
   const range = { start: 0, end: 0 };
   let foldedLength = 0;

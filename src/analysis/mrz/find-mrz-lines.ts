@@ -1,6 +1,9 @@
 import type { TextLine } from '../layout/lay-out-pages';
 
-/** The lines of a machine-readable zone, with fillers and lengths repaired. A line that was not read is all fillers. */
+/**
+ * The lines of a machine-readable zone, with fillers and lengths repaired. A line that was not read is all
+ * fillers.
+ */
 interface MrzLines {
   texts: string[];
   numberLine: TextLine | undefined;

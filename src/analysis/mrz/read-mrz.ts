@@ -38,7 +38,9 @@ function parseMrzDate(yymmdd: string, maxYear: number): IsoDate | null {
   return toIsoDate({ year: maxYear - ((maxYear - shortYear) % 100), month, day }, 'gregorian');
 }
 
-/** `NEMOONEH<<SARA<<<K<<` gives `SARA NEMOONEH`. What follows the end of the given names is misread fillers. */
+/**
+ * `NEMOONEH<<SARA<<<K<<` gives `SARA NEMOONEH`. What follows the end of the given names is misread fillers.
+ */
 function parseName(nameText: string): string {
   const [surname = '', givenNames = ''] = nameText
     .replace(/\d/g, (digit) => LETTERS_FOR_DIGITS[digit] ?? '<')
@@ -47,7 +49,10 @@ function parseName(nameText: string): string {
   return `${givenNames}<${surname}`.split('<').filter(Boolean).join(' ');
 }
 
-/** Reads the TD1, TD2 or TD3 zone in `lines`. A failed check digit marks its own field and the document number. */
+/**
+ * Reads the TD1, TD2 or TD3 zone in `lines`. A failed check digit marks its own field and the document
+ * number.
+ */
 export function readMrz(lines: readonly TextLine[], today: IsoDate): Mrz | null {
   const zone = findMrzLines(lines);
   if (!zone) return null;

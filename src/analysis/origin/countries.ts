@@ -33,28 +33,25 @@ export const COUNTRIES = {
   QA: {
     currency: 'QAR',
     hijriCalendar: 'umm_al_qura',
-    names: '{state of|} qatar, qatari, doha, lusail, kahramaa, {دولة|} قطر, قطري, القطرية, الدوحة, كهرماء',
+    names: '{state of|} qatar, qatari, doha, lusail, kahramaa, {دولة|} قطر, القطرية, الدوحة, كهرماء',
     pattern: /\+974|\w\.qa\b/,
   },
   KW: {
     currency: 'KWD',
     hijriCalendar: 'umm_al_qura',
-    names:
-      '{state of|} kuwait, kuwaiti, hawalli, salmiya, {دولة|} الكويت, كويتي, الكويتية, الفروانية, الجهراء',
+    names: '{state of|} kuwait, kuwaiti, hawalli, salmiya, {دولة|} الكويت, الكويتية, الفروانية, الجهراء',
     pattern: /\+965|\w\.kw\b/,
   },
   BH: {
     currency: 'BHD',
     hijriCalendar: 'umm_al_qura',
-    names:
-      '{kingdom of|} bahrain, bahraini, manama, muharraq, riffa, batelco, {مملكة|} البحرين, بحريني, المنامة',
+    names: '{kingdom of|} bahrain, bahraini, manama, muharraq, riffa, batelco, {مملكة|} البحرين, المنامة',
     pattern: /\+973|\w\.bh\b/,
   },
   OM: {
     currency: 'OMR',
     hijriCalendar: 'umm_al_qura',
-    names:
-      '{sultanate of|} oman, omani, muscat, salalah, sohar, omantel, سلطنة عمان, عماني, العمانية, مسقط, عمانتل',
+    names: '{sultanate of|} oman, omani, muscat, salalah, sohar, omantel, سلطنة عمان, العمانية, مسقط, عمانتل',
     pattern: /\+968|\w\.om\b/,
   },
   IR: {

@@ -23,7 +23,10 @@ export interface DocumentLanguages {
   arabicScriptLanguage: 'ar' | 'fa' | null;
 }
 
-/** Tells Persian from Arabic by words, because the forms of yeh, kaf and digits depend on the recognition model. */
+/**
+ * Tells Persian from Arabic by words, because the forms of yeh, kaf and digits depend on the recognition
+ * model.
+ */
 export function detectLanguages(lines: readonly TextLine[]): DocumentLanguages {
   const wordCount = lines.reduce((count, line) => count + line.words.length, 0);
   const words = lines.flatMap((line) =>

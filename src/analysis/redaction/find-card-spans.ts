@@ -43,8 +43,9 @@ function findCandidates(line: TextLine): CardCandidate[] {
 }
 
 /**
- * Returns the payment card numbers in `document`. One in ten arbitrary numbers passes the Luhn check, and a misread
- * card number fails it, so a number needs a card label or two of: a valid check digit, groups, a mention of cards.
+ * Returns the payment card numbers in `document`. One in ten arbitrary numbers passes the Luhn check, and a
+ * misread card number fails it, so a number needs a card label or two of: a valid check digit, groups, a
+ * mention of cards.
  */
 export function findCardSpans({ lines, labels }: ParsedDocument): Span[] {
   const candidates = lines

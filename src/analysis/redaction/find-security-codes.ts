@@ -9,7 +9,10 @@ const SHORT_NUMBER = /(?:(?<=cv[vc]2)|(?<![\d/]|\d[.,-]|•••• ))\d{3,4}(?
 /** `123`, or `4219 123` as on a signature panel */
 const UNLABELLED_CODE_LINE = /^(?:(?:•••• )?\d{4} )?\d{3,4}$/;
 
-/** Returns the card security codes in `document`. On a bank card, any short number that stands alone may be one. */
+/**
+ * Returns the card security codes in `document`. On a bank card, any short number that stands alone may be
+ * one.
+ */
 export function findSecurityCodes({ lines, labels }: ParsedDocument, isBankCard: boolean): Span[] {
   if (!hasLabel(labels, 'security_code') && !isBankCard) return [];
   const numbers = lines.flatMap((line) =>

@@ -17,7 +17,10 @@ export function expandPhrases(phraseList: string): string[] {
   return foldText(phraseList).split(/[,\n]/).flatMap(expandAlternatives).filter(Boolean);
 }
 
-/** Returns the source of a regular expression that matches any of `phrases`, longest first, with optional spaces. */
+/**
+ * Returns the source of a regular expression that matches any of `phrases`, longest first, with optional
+ * spaces.
+ */
 export function createAlternation(phrases: Iterable<string>): string {
   return [...phrases]
     .sort((first, second) => second.length - first.length)

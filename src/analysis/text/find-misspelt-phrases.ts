@@ -16,7 +16,10 @@ function getComparedText({ key, shape }: Spelling, printedLength: number): strin
   return printedLength >= MIN_LENGTH_FOR_EDIT_AND_SIMILAR_LETTERS ? shape : key;
 }
 
-/** One edit leaves either half of a text intact. Returns a lookup key for each half of a text of `printedLength`. */
+/**
+ * One edit leaves either half of a text intact. Returns a lookup key for each half of a text of
+ * `printedLength`.
+ */
 function getHalves(shape: string, printedLength: number): string[] {
   const halfLength = Math.floor((printedLength - 1) / 2);
   return [`${shape.slice(0, halfLength)}${printedLength}`, `${printedLength}${shape.slice(-halfLength)}`];

@@ -55,8 +55,8 @@ function findUnambiguous<Value>(phrases: readonly Phrase<Value>[] | undefined): 
 }
 
 /**
- * Finds listed phrases at word boundaries, ignoring spaces, punctuation and the difference between similar letters.
- * With `allowsEdits`, a phrase of several words may also have a wrong, missing or extra letter.
+ * Finds listed phrases at word boundaries, ignoring spaces, punctuation and the difference between similar
+ * letters. With `allowsEdits`, a phrase of several words may also have a wrong, missing or extra letter.
  */
 export class PhraseIndex<Value> {
   /** Built on first use, which keeps it out of the app's launch. */

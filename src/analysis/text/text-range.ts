@@ -4,7 +4,10 @@ export interface TextRange {
   end: number;
 }
 
-/** Returns the matches of the global `pattern`, which must not match the empty string. Unlike `matchAll`, it does not copy `pattern`. */
+/**
+ * Returns the matches of the global `pattern`, which must not match the empty string. Unlike `matchAll`, it
+ * does not copy `pattern`.
+ */
 export function findMatches(text: string, pattern: RegExp): RegExpExecArray[] {
   const matches: RegExpExecArray[] = [];
   for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);

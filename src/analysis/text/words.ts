@@ -17,7 +17,10 @@ export const LETTERS = 'a-z\\u0621-\\u064a\\u066e-\\u06d3';
 /** `expiry`, `t0tal` (a digit read for a letter), `تاريخ`, `#` */
 const WORD = /[a-z]+(?:[015][a-z]+)?|[\u0621-\u064a\u066e-\u06d3]+|#/g;
 
-/** Letters that recognition confuses. The Arabic ones differ only in dots, which covers Persian read as Arabic. */
+/**
+ * Letters that recognition confuses. The Arabic ones differ only in dots, which covers Persian read as
+ * Arabic.
+ */
 const SIMILAR_LETTERS = 'بپتثني حجچخ دذ رزژ سش صض طظ عغ فق كگ il1 o0 s5'.split(' ');
 const LETTER_SHAPES = new Map(
   SIMILAR_LETTERS.flatMap((group) => [...group.slice(1)].map((letter) => [letter, group.charAt(0)] as const)),

@@ -43,7 +43,9 @@ export const QUALIFIER_LABELS = {
 
 export type Qualifier = keyof typeof QUALIFIER_LABELS;
 
-/** The qualifiers of the second row of a name that is printed in two scripts, with the suffix of its label. */
+/**
+ * The qualifiers of the second row of a name that is printed in two scripts, with the suffix of its label.
+ */
 export const SCRIPT_SUFFIXES = {
   in_english: { en: '(English)', ar: '(بالإنجليزية)', fa: '(انگلیسی)' },
   in_arabic: { en: '(Arabic)', ar: '(بالعربية)', fa: '(عربی)' },

@@ -2,8 +2,8 @@ import type { Category } from '../../domain/document';
 import type { LocalizedText } from '../../domain/trilingual';
 
 /**
- * The clauses that follow a document's name in its summary. `{}` stands for the value. No clause has a tense, because
- * a summary is stored, and no Arabic clause agrees in gender with the name.
+ * The clauses that follow a document's name in its summary. `{}` stands for the value. No clause has a tense,
+ * because a summary is stored, and no Arabic clause agrees in gender with the name.
  */
 export const SUMMARY_CLAUSES = {
   subject: { en: ' about “{}”', ar: ' بشأن «{}»', fa: ' با موضوع «{}»' },

@@ -37,6 +37,11 @@ it.each([
 
 it.each([
   ['two different amounts due', 'Gas Bill\nAmount Due | 75.50\nAmount Due | 76.50', 'conflicting_values'],
+  [
+    'a total that the change contradicts',
+    'Receipt\nTotal | 76.50\nCash | 100.00\nChange | 24.50',
+    'conflicting_values',
+  ],
   ['a lost decimal point', 'Gas Bill\nVAT | 3.60\nAmount Due | AED 7550', 'ambiguous_amount'],
   ['the monthly charges in place of the total', 'Gas Bill\nCurrent Charges | AED 75.50', 'missing_label'],
   [

@@ -12,7 +12,7 @@ import {
   collectAmounts,
 } from './collect-amounts';
 import { guessAmount } from './guess-amount';
-import { hasVagueRole, rankAmounts } from './rank-amounts';
+import { contradictsChange, hasVagueRole, rankAmounts } from './rank-amounts';
 
 /** Two different amounts whose scores are closer than this conflict. */
 const MIN_SCORE_MARGIN = 0.75;
@@ -31,7 +31,9 @@ function lacksUsualDecimals(amount: Amount, { pairs, prices }: AmountCandidates)
   );
 }
 
-/** Returns whether a line starts with the best label for `rule` although no amount was read for that label. */
+/**
+ * Returns whether a line starts with the best label for `rule` although no amount was read for that label.
+ */
 function hasUnreadLabel(
   { roles: [bestRole] }: FieldRule,
   { pairs }: AmountCandidates,
@@ -76,13 +78,15 @@ function chooseAmount(
   const { label, score } = best;
   const value = applyLabelUnit(best, document.origin.currency);
   const rival = others.find((other) => other.value.amountMinor !== best.value.amountMinor);
+  const hasCloseRival = rival !== undefined && score - rival.score < MIN_SCORE_MARGIN;
   const isWeak =
     label.role === 'current_charges' || (score < MIN_CERTAIN_SCORE && candidates.prices.length !== 1);
   return createFoundAmount(
     rule,
     label.role === 'credit' ? { ...value, amountMinor: -Math.abs(value.amountMinor) } : value,
     listReasons({
-      conflicting_values: rival !== undefined && score - rival.score < MIN_SCORE_MARGIN,
+      conflicting_values:
+        hasCloseRival || (isReceipt && contradictsChange(value.amountMinor, candidates.pairs)),
       missing_label: isWeak || hasUnreadLabel(rule, candidates, document),
       ambiguous_amount: lacksUsualDecimals(value, candidates),
     }),

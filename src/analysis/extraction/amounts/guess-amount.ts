@@ -5,7 +5,9 @@ import type { Amount, AmountCandidates } from './collect-amounts';
 /** A total is checked against this many amounts before it. */
 const MAX_TERM_COUNT = 4;
 
-/** Returns whether `total` is the sum of the two to four prices before it, of which one may be a deduction. */
+/**
+ * Returns whether `total` is the sum of the two to four prices before it, of which one may be a deduction.
+ */
 function isSumOfPrevious(total: Amount, prices: readonly Amount[]): boolean {
   const index = prices.indexOf(total);
   const previous = prices.slice(Math.max(index - MAX_TERM_COUNT, 0), index).map((price) => price.amountMinor);
@@ -16,7 +18,10 @@ function isSumOfPrevious(total: Amount, prices: readonly Amount[]): boolean {
   });
 }
 
-/** Proposes an unlabelled amount as the total: the last one that adds up those before it, or else the last one. */
+/**
+ * Proposes an unlabelled amount as the total: the last one that adds up those before it, or else the last
+ * one.
+ */
 export function guessAmount({ prices, pairs }: AmountCandidates, isRequired: boolean): Amount | undefined {
   const explainedAmounts = new Set(
     pairs

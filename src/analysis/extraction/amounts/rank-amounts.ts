@@ -46,15 +46,35 @@ function scoreLabel(pair: AmountPair, rule: FieldRule): number {
   );
 }
 
-/** Returns a function that scores how well a total fits the other figures of a receipt, which often prints several. */
+function listAmounts(pairs: readonly AmountPair[], ...roles: LabelRole[]): number[] {
+  return pairs
+    .filter(({ label }) => roles.includes(label.role))
+    .map(({ value }) => Math.abs(value.amountMinor));
+}
+
+/**
+ * Returns whether a receipt gave change, and its cash minus that change is not `total`, even after rounding.
+ */
+export function contradictsChange(total: number, pairs: readonly AmountPair[]): boolean {
+  const changes = listAmounts(pairs, 'change').filter((change) => change > 0);
+  const paidAmounts = listAmounts(pairs, 'tendered').flatMap((cash) =>
+    changes.map((change) => cash - change),
+  );
+  return (
+    paidAmounts.length > 0 && paidAmounts.every((paidAmount) => Math.abs(paidAmount - total) >= ROUNDING_STEP)
+  );
+}
+
+/**
+ * Returns a function that scores how well a total fits the other figures of a receipt, which often prints
+ * several.
+ */
 function createReceiptScorer(pairs: readonly AmountPair[]): (total: number) => number {
-  const listAmounts = (...roles: LabelRole[]) =>
-    pairs.filter(({ label }) => roles.includes(label.role)).map(({ value }) => Math.abs(value.amountMinor));
-  const payments = listAmounts('tendered', 'paid');
-  const totals = listAmounts('amount_due', 'grand_total', 'total_with_tax', 'total');
-  const subtotals = listAmounts('subtotal');
-  const changes = new Set(listAmounts('change'));
-  const taxes = new Set(listAmounts('tax'));
+  const payments = listAmounts(pairs, 'tendered', 'paid');
+  const totals = listAmounts(pairs, 'amount_due', 'grand_total', 'total_with_tax', 'total');
+  const subtotals = listAmounts(pairs, 'subtotal');
+  const changes = new Set(listAmounts(pairs, 'change'));
+  const taxes = new Set(listAmounts(pairs, 'tax'));
 
   return (total) => {
     if (total <= 0) return RECEIPT_SCORES.notPositive;

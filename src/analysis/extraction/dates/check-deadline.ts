@@ -17,7 +17,10 @@ function getGroups(span: DateSpan | undefined): string[] {
   return span?.shape.type === 'numeric' ? span.shape.groups : [];
 }
 
-/** Returns whether a date is shorter than its format, or that of all other dates, suggests: `4/03/2028`, `14/03/20`. */
+/**
+ * Returns whether a date is shorter than its format, or that of all other dates, suggests: `4/03/2028`,
+ * `14/03/20`.
+ */
 function seemsTruncated(found: FoundDate, category: Category, { dates }: ParsedDocument): boolean {
   const groups = getGroups(dates.find((span) => span === found.span));
   if (groups.length < 3) return groups.length > 0 && IDENTITY_CATEGORIES.includes(category);
@@ -32,7 +35,10 @@ function seemsTruncated(found: FoundDate, category: Category, { dates }: ParsedD
   return hasShortYear || hasMixedPadding;
 }
 
-/** Returns the reasons to doubt a due or expiry date that show only beside the document's other dates and today. */
+/**
+ * Returns the reasons to doubt a due or expiry date that show only beside the document's other dates and
+ * today.
+ */
 export function checkDeadline(
   found: FoundDate,
   { issue, start = issue }: BaseDates,

@@ -38,8 +38,8 @@ function isSameDay(first: ResolvedDate, second: ResolvedDate): boolean {
 }
 
 /**
- * Returns the first of `equals`, the candidates with equally good evidence, or the first Gregorian one. Those that
- * disagree with it become its alternatives.
+ * Returns the first of `equals`, the candidates with equally good evidence, or the first Gregorian one. Those
+ * that disagree with it become its alternatives.
  */
 export function chooseAmongEquals(
   rule: DateRule,
@@ -69,7 +69,10 @@ export function chooseAmongEquals(
   };
 }
 
-/** Returns a lower number for better evidence: any direct label beats context, and then the rule's order counts. */
+/**
+ * Returns a lower number for better evidence: any direct label beats context, and then the rule's order
+ * counts.
+ */
 function rankEvidence({ evidence }: DateCandidate, { roles }: DateRule): number {
   const directEvidence = evidence.filter(({ isDirect }) => isDirect);
   const ranks = (directEvidence.length > 0 ? directEvidence : evidence)
@@ -88,7 +91,9 @@ function narrowEquals(equals: ReadCandidate[], key: DateFieldKey, today: IsoDate
   return equals.filter(({ span }) => span.line.pageIndex === equals[0]?.span.line.pageIndex);
 }
 
-/** Returns the date whose labels fit `rule` best. Context alone is doubted when another date could be meant. */
+/**
+ * Returns the date whose labels fit `rule` best. Context alone is doubted when another date could be meant.
+ */
 export function chooseLabelledDate(
   rule: DateRule,
   candidates: readonly DateCandidate[],

@@ -1,17 +1,20 @@
 import { findDates } from '../../dates/find-dates';
+import { groupBy } from '../../group-by';
 import { findKeywordLabels } from '../../labels/find-keyword-labels';
 import { findDatePrepositions, isContentWord, type Label } from '../../labels/find-labels';
 import { isDirectPair, type LabelledValue, pairLabels } from '../../labels/pair-labels';
 import { isProse } from '../../layout/lay-out-pages';
 import { findLinesNear, getFoldedText, getLineSpan, getWords } from '../../layout/span';
 import type { DateSpan, ParsedDocument } from '../../parse-pages';
-import { groupBy } from '../../group-by';
 import { type DateCandidate, hasRole, type RoleEvidence } from './date-candidate';
 import { relateDates } from './relate-dates';
 
 type DatePair = LabelledValue<DateSpan>;
 
-/** A preposition governs a date that follows it in its line, or that is in the next cell when it ends its line. */
+/**
+ * A preposition governs a date that follows it in its line, or that is in the next cell when it ends its
+ * line.
+ */
 function governsDate({ label, position, gapWordCount }: DatePair): boolean {
   const wordsAfter = getWords(getLineSpan(label.line, label.end));
   const endsLine = !wordsAfter.some((word) => word.script === label.script && isContentWord(word));
@@ -29,7 +32,9 @@ function hasUnknownColumnOrder({ label, value, position }: DatePair): boolean {
   );
 }
 
-/** A general label gives way to a more specific translation or preposition, as "date" does in "until date". */
+/**
+ * A general label gives way to a more specific translation or preposition, as "date" does in "until date".
+ */
 function listEvidence(
   labelPairs: readonly DatePair[],
   prepositionPairs: readonly DatePair[],
@@ -70,7 +75,10 @@ function addKeywordEvidence(candidates: readonly DateCandidate[], { lines }: Par
   }
 }
 
-/** Returns the dates of `document` that can be a field, with what labels, prepositions and ranges say about them. */
+/**
+ * Returns the dates of `document` that can be a field, with what labels, prepositions and ranges say about
+ * them.
+ */
 export function collectDateCandidates(document: ParsedDocument): DateCandidate[] {
   const { dates, labels, lines } = document;
   const labelPairs = groupBy(

@@ -24,7 +24,10 @@ function isDateRule(rule: FieldRule): rule is DateRule {
   return isDateFieldKey(rule.key);
 }
 
-/** A valid MRZ date replaces the printed one. An invalid one is used, flagged, only when nothing else was read. */
+/**
+ * A valid MRZ date replaces the printed one. An invalid one is used, flagged, only when nothing else was
+ * read.
+ */
 function mergeMrzDate(
   rule: DateRule,
   printed: FoundDate | undefined,
@@ -61,7 +64,10 @@ function isFirstIssue(date: FoundDate, candidates: readonly DateCandidate[]): bo
   return candidates.some((candidate) => candidate.span === date.span && hasRole(candidate, 'first_issue'));
 }
 
-/** Omits the expiry date, and a "payment date" that had passed on the day of issue and so is the previous payment. */
+/**
+ * Omits the expiry date, and a "payment date" that had passed on the day of issue and so is the previous
+ * payment.
+ */
 function listDueDateCandidates(
   candidates: readonly DateCandidate[],
   dates: readonly FoundDate[],
@@ -78,7 +84,10 @@ function listDueDateCandidates(
   return candidates.filter(({ span }) => !omitted.some((other) => other.span === span));
 }
 
-/** Returns the dates of `document`: labelled or from the MRZ, else calculated from a term, else guessed and flagged. */
+/**
+ * Returns the dates of `document`: labelled or from the MRZ, else calculated from a term, else guessed and
+ * flagged.
+ */
 export function extractDates(document: ParsedDocument, { category, fields }: DocumentType): FoundDate[] {
   const allCandidates = collectDateCandidates(document);
   const rules = EXTRACTION_ORDER.flatMap((key) =>

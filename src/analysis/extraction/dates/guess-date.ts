@@ -1,10 +1,10 @@
 import type { Category } from '../../../domain/document';
-import type { IsoDate } from '../../../domain/time';
+import { countDaysBetween, type IsoDate } from '../../../domain/time';
 import { isContentWord } from '../../labels/find-labels';
 import type { LabelRole } from '../../labels/label-roles';
 import type { ParsedDocument } from '../../parse-pages';
 import { rangesOverlap } from '../../text/text-range';
-import type { FoundDate } from '../found-value';
+import { type FoundDate, listReasons } from '../found-value';
 import {
   chooseAmongEquals,
   type DateRule,
@@ -32,6 +32,9 @@ const NON_DEADLINE_ROLES: readonly LabelRole[] = [
   'passport_expiry',
 ];
 
+/** Older than any card in use. */
+const MIN_HOLDER_AGE_DAYS = 16 * 365;
+
 function isBesideTime({ span }: DateCandidate): boolean {
   return span.line.row.some((line) => /\d:\d\d/.test(line.folded));
 }
@@ -47,9 +50,12 @@ function isDateline({ span, evidence }: DateCandidate): boolean {
 /** A receipt's only date, or the one beside a time, needs no label. */
 function guessPaymentDate(rule: DateRule, candidates: readonly ReadCandidate[]): FoundDate | undefined {
   const timedCandidates = candidates.filter(isBesideTime);
-  const clearCandidates = candidates.filter(({ reading }) => reading.reviewReasons.length === 0);
+  const isDeadline = (candidate: DateCandidate) => hasRole(candidate, 'expiry', 'before', 'until');
+  const clearCandidates = candidates.filter(
+    (candidate) => !isDeadline(candidate) && candidate.reading.reviewReasons.length === 0,
+  );
   const equals = [timedCandidates, clearCandidates].find((group) => group.length > 0) ?? candidates;
-  return chooseAmongEquals(rule, equals, []);
+  return chooseAmongEquals(rule, equals, listReasons({ missing_label: equals.every(isDeadline) }));
 }
 
 function guessIssueDate(
@@ -61,6 +67,21 @@ function guessIssueDate(
     (candidate) => candidate.reading.date <= today && isDateline(candidate),
   );
   return chooseAmongEquals(rule, datelines.slice(0, 1), []);
+}
+
+function guessBirthDate(
+  rule: DateRule,
+  candidates: readonly ReadCandidate[],
+  today: IsoDate,
+): FoundDate | undefined {
+  const oldDates = candidates.filter(
+    ({ reading }) => countDaysBetween(reading.date, today) > MIN_HOLDER_AGE_DAYS,
+  );
+  return chooseAmongEquals(
+    rule,
+    oldDates.filter(({ reading }) => reading.reviewReasons.length === 0),
+    ['missing_label'],
+  );
 }
 
 /** Proposes the last date for an expiry and the first for a deadline, and offers the others for review. */
@@ -98,6 +119,7 @@ export function guessDate(
 
   const isCorrespondence = CORRESPONDENCE_CATEGORIES.includes(category);
   if (rule.key === 'payment_date') return guessPaymentDate(rule, candidates);
+  if (rule.key === 'birth_date') return guessBirthDate(rule, candidates, document.today);
   if (rule.key === 'issue_date' && isCorrespondence) return guessIssueDate(rule, candidates, document.today);
   const isDeadline = rule.isRequired || (rule.key === 'due_date' && isCorrespondence);
   return isDeadline ? guessDeadline(rule, candidates, context) : undefined;

@@ -6,13 +6,16 @@ import type { ParsedDocument } from '../../parse-pages';
 const DEADLINE_ROLES: readonly LabelRole[] = ['due', 'before', 'expiry', 'end', 'contract_end'];
 
 /** What is left of a misread date: `: 2s/01/2027`, ` 25 ianvarv 2027` */
-const DATE_REMNANT = /^\W{0,3}(?:\S*\d\S*[/-]\S+[/-]\S|\d{1,2} \D{3,14} \d{4})/;
+const DATE_REMNANT = /^\W{0,3}(?:\S*\d\S*[/-]\S+[/-]\S|(?:\S{1,2} )?\D{2,14} \d{4})/;
 
 function precedesDateRemnant({ line, end }: Label): boolean {
   return line.row.some((other) => DATE_REMNANT.test(other === line ? line.folded.slice(end) : other.folded));
 }
 
-/** Returns whether `document` prints a deadline of `type`. Without an extracted deadline, it is one that was misread. */
+/**
+ * Returns whether `document` prints a deadline of `type`. Without an extracted deadline, it is one that was
+ * misread.
+ */
 export function printsDeadline(document: ParsedDocument, type: DocumentType): boolean {
   const roles = type.fields
     .filter(({ key }) => key === 'due_date' || key === 'expiry_date')

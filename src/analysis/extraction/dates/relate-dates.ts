@@ -87,7 +87,9 @@ function relatePair(
   }
 }
 
-/** Updates the evidence of neighbouring `candidates` that form a range, repeat one day or continue a column. */
+/**
+ * Updates the evidence of neighbouring `candidates` that form a range, repeat one day or continue a column.
+ */
 export function relateDates(candidates: readonly DateCandidate[], document: ParsedDocument): void {
   candidates.forEach((first, index) => {
     for (const second of candidates.slice(index + 1, index + 1 + NEIGHBOUR_COUNT))

@@ -12,13 +12,16 @@ import type { TextPair } from './pair-text-values';
 import { findLabelledNames, LEADING_HONORIFIC, type Name, readName } from './read-name';
 
 const MIN_WRAPPED_NAME_WORD_COUNT = 4;
+const CARD_HEADING_LINE_COUNT = 2;
 const MIN_UNLABELLED_NAME_WORD_COUNT = 3;
 
 const hasCardWording = createPhraseTest(
   `${BANK_CARD.cues}, credit, gold, classic, signature, infinite, world, rewards, valid, electronic use, کارت`,
 );
 
-/** Returns the name in `line` when the line has no label and no word of an organization, address or heading. */
+/**
+ * Returns the name in `line` when the line has no label and no word of an organization, address or heading.
+ */
 function readPlainName(line: TextLine, { labels }: ParsedDocument): Name[] {
   const span = getLineSpan(line);
   const isPlain =
@@ -59,9 +62,17 @@ function findCardholder(document: ParsedDocument): Name[] {
 function findIdentityHolder(labelledNames: readonly Name[], document: ParsedDocument): Name[] {
   const names = labelledNames.map((name) => completeWrappedName(name, document));
   const mrzName = document.mrz?.name;
-  if (mrzName) names.push({ text: mrzName.value, span: getLineSpan(mrzName.line) });
+  if (mrzName) {
+    // The printed name is not truncated, but one that shares no word with the MRZ is misread or is another
+    // text.
+    const mrzWords = mrzName.value.split(' ');
+    const fitsMrz = ({ text }: Name) =>
+      detectScript(text) === 'arabic' || mrzWords.some((word) => text.toUpperCase().includes(word));
+    return [...names.filter(fitsMrz), { text: mrzName.value, span: getLineSpan(mrzName.line) }];
+  }
   if (names.length > 0) return names;
   return document.lines
+    .slice(CARD_HEADING_LINE_COUNT)
     .filter((line) => line.words.length >= MIN_UNLABELLED_NAME_WORD_COUNT)
     .flatMap((line) => readPlainName(line, document))
     .map((name) => ({ ...name, isGuess: true }));

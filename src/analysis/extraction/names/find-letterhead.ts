@@ -12,16 +12,28 @@ const SCORES = { legalForm: 6, trade: 0.75, perRow: -1, singleWord: -0.5, uncert
 const MIN_NAME_LETTER_COUNT = 2;
 const MAX_OWN_WORD_COUNT = 7;
 /** A logo is recognized as a few letters with a lower confidence than this. */
-const MIN_CONFIDENCE = 0.6;
+const MIN_CONFIDENCE = 0.65;
 
-/** What follows the name in `Example Supply, Muscat`, `Example - Monthly Bill` and `Example Ltd (123456-X)` */
+/** `#0042 ` */
+const STORE_NUMBER = /^#?\d{4,} /;
+/** A line with a label, an address on the web or a number: `tel: `, `company reg no`, `12/10` */
+const DETAIL_LINE = /[:@•<]|\d{4}|\d[/.]\d|www\.|\b(?:no|reg)\b/;
+/**
+ * What follows the name in `Example Supply, Muscat`, `Example - Monthly Bill` and `Example Ltd (123456-X)`
+ */
 const NAME_END = / [-–|] |[,،] (?!inc|llc|ltd)| ?\([^)]*\d{4}| [a-z]{0,2}\d{5}| (?:tax )?invoice$/;
 /** A line that cannot start a name: `& Sons`, `(Gulf) Ltd`, `East) Ltd` */
 const CONTINUATION_START = /^[&(]|^[^(]*\)/;
+/** A line that cannot end a name: `Example &`, `Example (Middle` */
+const OPEN_END = /&$|\([^)]*$/;
 
 function findNamePart(line: TextLine, { labels }: ParsedDocument): NamePart[] {
-  const span = getLineSpan(line, 0, NAME_END.exec(line.folded)?.index);
-  if (/[:@•<]|\d{4}|\d[/.]\d|www\./.test(getFoldedText(span))) return [];
+  const span = getLineSpan(
+    line,
+    STORE_NUMBER.exec(line.folded)?.[0].length,
+    NAME_END.exec(line.folded)?.index,
+  );
+  if (DETAIL_LINE.test(getFoldedText(span))) return [];
   const part = { ...span, ...findNameVocabulary(span) };
   if (part.ownWords.length > MAX_OWN_WORD_COUNT) return [];
   if (part.kinds.some(isOrganizationKind)) return [part];
@@ -39,16 +51,18 @@ function findNamePart(line: TextLine, { labels }: ParsedDocument): NamePart[] {
 /** Returns whether `next` is the rest of a name whose last part so far is `previous`. */
 function continuesName(previous: NamePart, next: NamePart): boolean {
   if (previous.line.isRightToLeft || next.line.isRightToLeft) return false;
-
   if (findLineBelow(previous.line) !== next.line) return false;
-  if (/&$|\([^)]*$/.test(getFoldedText(previous))) return true;
-  if (next.leadingKind === 'legal_form') return !/\b(?:no|reg)\b/.test(next.line.folded);
+  if (OPEN_END.test(getFoldedText(previous))) return true;
+  if (next.leadingKind === 'legal_form') return true;
   if (previous.kinds.includes('legal_form')) return false;
-  const isUnfinished = next.kinds.includes('legal_form') || /\([^)]*$/.test(getFoldedText(next));
-  return isUnfinished && (next.leadingKind === 'trade' || CONTINUATION_START.test(getFoldedText(next)));
+  const isCompanyName = next.kinds.includes('legal_form') || OPEN_END.test(getFoldedText(next));
+  return isCompanyName && (next.leadingKind === 'trade' || CONTINUATION_START.test(getFoldedText(next)));
 }
 
-/** Returns the first lines of `document` row by row. In a row, Latin text goes left to right and precedes Arabic. */
+/**
+ * Returns the first lines of `document` row by row. In a row, Latin text goes left to right and precedes
+ * Arabic.
+ */
 function listLetterheadLines({ lines }: ParsedDocument): TextLine[] {
   const orderRow = (row: TextLine[]) => [
     ...row.filter((line) => !line.isRightToLeft),
@@ -60,11 +74,10 @@ function listLetterheadLines({ lines }: ParsedDocument): TextLine[] {
 function scoreName(parts: readonly NamePart[], index: number): number {
   const kinds = parts.flatMap((part) => part.kinds);
   const hasOwnWords = parts.some((part) => part.ownWords.length > 0 || part.kinds.includes('place'));
-  const kindScore = kinds.includes('legal_form')
-    ? SCORES.legalForm
-    : kinds.includes('trade')
-      ? SCORES.trade
-      : 0;
+  const kindScore = Math.max(
+    kinds.includes('legal_form') ? SCORES.legalForm : 0,
+    kinds.includes('trade') ? SCORES.trade : 0,
+  );
   const isUncertain = parts.every((part) => part.line.source.confidence < MIN_CONFIDENCE);
   const isSingleWord = parts.flatMap((part) => part.line.words).length === 1;
   return (

@@ -8,7 +8,12 @@ import { rangesOverlap } from '../../text/text-range';
 export type TextPair = LabelledValue<Span>;
 
 const MIN_TEXT_LENGTH = 2;
-/** Makes a label prefer real text to the few letters that recognition returns for a speck or a misread translation. */
+/** Recognition may return this many letters for a mark at the start of a line. */
+const MAX_LEADING_NOISE_LENGTH = 2;
+/**
+ * Makes a label prefer real text to the few letters that recognition returns for a speck or a misread
+ * translation.
+ */
 const SHORT_TEXT = { maxLength: 3, cost: 2 };
 
 /** Where values are under their labels, text beside a label is probably a label that the tables lack. */
@@ -24,7 +29,9 @@ function isCaption(label: Label): boolean {
   const { line, script } = label;
   const textAfter = getLineSpan(line, label.end);
   if (/^[ .]*:/.test(getFoldedText(textAfter))) return true;
-  const wordBefore = getWords(getLineSpan(line, 0, label.start)).at(-1);
+  const wordBefore = getWords(getLineSpan(line, 0, label.start))
+    .filter((word) => word.end > MAX_LEADING_NOISE_LENGTH)
+    .at(-1);
   const startsPhrase =
     wordBefore?.script !== script || /[\d/|]/.test(line.folded.slice(wordBefore.end, label.start));
   if (label.kind === 'text') return startsPhrase;
