@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { imageDecoderModule } from '../../../modules/image-decoder';
+import { pageScannerModule } from '../../../modules/page-scanner';
 import { textRecognizerModule } from '../../../modules/text-recognizer';
 import { createTesseractRecognizer } from '../../recognition/engines/create-tesseract-recognizer';
 import { createVisionRecognizer } from '../../recognition/engines/create-vision-recognizer';
@@ -25,7 +25,7 @@ export function createPlatformRecognitionServices(): RecognitionServices {
     textRecognizer: createTextRecognizer(),
     imageDecoder: {
       async decodeImage(uri, transform) {
-        const pixels = await imageDecoderModule.decodeImage(uri, transform);
+        const pixels = await pageScannerModule.decodeGrayPixels(uri, transform);
         return { width: transform.width, height: transform.height, pixels };
       },
     },
