@@ -52,7 +52,7 @@ async function startScheduler(modelName: string, options: Partial<WorkerOptions>
   const addWorker = async () => {
     const worker = await createWorker(modelName, OEM.LSTM_ONLY, { ...options, cacheMethod: 'none' });
     await worker.setParameters({
-      tessedit_pageseg_mode: PSM.SINGLE_LINE,
+      tessedit_pageseg_mode: PSM.RAW_LINE,
       tessedit_do_invert: '0',
       debug_file: '/dev/null',
     });
@@ -69,7 +69,7 @@ export function createTesseractJsRecognizer(options: Partial<WorkerOptions>): Te
     const scheduler = await (schedulersByModel[modelName] ??= startScheduler(modelName, options));
     const mode = String(pageSegmentationMode);
     // A job with parameters saves and restores all of them, which takes as long as reading a word.
-    const parameters: object = mode === PSM.SINGLE_LINE ? {} : { tessedit_pageseg_mode: mode };
+    const parameters: object = mode === PSM.RAW_LINE ? {} : { tessedit_pageseg_mode: mode };
     // tesseract.js accepts any byte array, though its types name only Buffer.
     const { data } = await scheduler.addJob('recognize', encodeGraymap(image) as Buffer, parameters, {
       text: false,

@@ -1,17 +1,25 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import sharp from 'sharp';
 
 import { createTesseractJsRecognizer } from '../../dev/recognition/create-tesseract-js-recognizer';
-import type { RecognizedPage } from '../../src/domain/recognized-line';
-import { recognizePage } from '../../src/recognition/recognize-page';
+import { MAX_PAGE_SIDE } from '../../src/domain/capture/image-limits';
+import {
+  type PageRecognition,
+  type RecognitionOptions,
+  recognizePage,
+} from '../../src/recognition/recognize-page';
 import { copyTesseractModels } from './copy-tesseract-models';
 import { sharpImageDecoder } from './sharp-image-decoder';
 
+const JPEG_QUALITY = 90;
+
 export interface NodeRecognition {
-  recognizeImageFile(imagePath: string): Promise<RecognizedPage>;
+  /** Stores the image as the phone's import does, and recognizes it. */
+  recognizeImageFile(imagePath: string, options?: RecognitionOptions): Promise<PageRecognition>;
   close(): Promise<void>;
 }
 
@@ -20,17 +28,22 @@ export async function createNodeRecognition(): Promise<NodeRecognition> {
   copyTesseractModels(temporaryDirectory);
   const textRecognizer = createTesseractJsRecognizer({ langPath: temporaryDirectory });
   return {
-    async recognizeImageFile(imagePath) {
-      const uri = path.join(temporaryDirectory, 'page.jpg');
-      const { width, height } = await sharp(imagePath)
+    async recognizeImageFile(imagePath, options) {
+      const uri = path.join(temporaryDirectory, `${randomUUID()}.jpg`);
+      const { width, height } = await sharp(await readFile(imagePath))
         .autoOrient()
-        .resize(2400, 2400, { fit: 'inside', withoutEnlargement: true })
-        .jpeg({ quality: 90 })
+        .resize(MAX_PAGE_SIDE, MAX_PAGE_SIDE, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' })
+        .jpeg({ quality: JPEG_QUALITY })
         .toFile(uri)
         .catch((cause: unknown) => {
           throw new Error(`Cannot decode the image ${imagePath}`, { cause });
         });
-      return recognizePage({ textRecognizer, imageDecoder: sharpImageDecoder }, { uri, width, height });
+      return recognizePage(
+        { textRecognizer, imageDecoder: sharpImageDecoder },
+        { uri, width, height },
+        options,
+      );
     },
     async close() {
       await textRecognizer.close();

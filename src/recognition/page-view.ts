@@ -19,6 +19,8 @@ export interface PageView {
   scale: number;
 }
 
+export const ORIGINAL_VIEW: PageView = { rotationDegrees: 0, skewDegrees: 0, scale: 1 };
+
 export function roundToQuarterTurn(degrees: number): QuarterTurn {
   return QUARTER_TURNS.at(Math.round(degrees / 90) % QUARTER_TURNS.length) ?? 0;
 }

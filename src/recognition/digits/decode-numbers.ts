@@ -1,9 +1,10 @@
 import { toAsciiDigits } from '../../domain/digits';
 import { ARABIC_DIGIT, countCharacters } from '../character-classes';
 import { getWidth, type Span, uniteSpans } from '../image/box';
-import { findMaxBy, splitWhere } from '../statistics';
+import { findMaxBy, splitWhere, sumBy } from '../statistics';
 import type { ClassifiedFrame } from './classify-frames';
 import { ARABIC_WORD, BLANK, LATIN_WORD } from './frame-classes';
+import { resolveSeparators } from './resolve-separators';
 
 /** The centres of two characters of one number are at most this many frames apart. */
 const MAX_CHARACTER_DISTANCE = 9;
@@ -16,6 +17,7 @@ export interface DecodedNumber extends Span {
   text: string;
   /** The probability of the least certain character. */
   confidence: number;
+  meanProbability: number;
   /** The language whose forms of 4, 5 and 6 the number has, or null when it has none of them. */
   language: 'ar' | 'fa' | null;
 }
@@ -47,13 +49,7 @@ function isBoundary(left: ClassifiedFrame, right: ClassifiedFrame): boolean {
   );
 }
 
-/** Fonts draw the thousands and decimal separators alike, so the lengths of the digit groups decide. */
-function resolveSeparators(text: string): string {
-  if (!/^\d+([,٫]\d+)+$/.test(text)) return text;
-  return text.replace(/٫(?=\d{3}[,٫])/g, ',').replace(/,(?=\d{1,2}$)/, '٫');
-}
-
-function detectLanguage(text: string): DecodedNumber['language'] {
+function detectDigitForms(text: string): DecodedNumber['language'] {
   const difference = countCharacters(text, /[۴۵۶]/) - countCharacters(text, /[٤٥٦]/);
   if (difference === 0) return null;
   return difference > 0 ? 'fa' : 'ar';
@@ -66,11 +62,19 @@ export function decodeNumbers(frames: ClassifiedFrame[]): DecodedNumber[] {
     .map((token) => {
       const characters = token.slice(token.findIndex(isDigit), token.findLastIndex(isDigit) + 1);
       const text = characters.map((character) => character.label).join('');
+      const language = detectDigitForms(text);
       return {
-        ...uniteSpans(characters),
-        text: resolveSeparators(toAsciiDigits(text)),
+        // A character's frame can lie just beside its glyph.
+        ...uniteSpans(
+          characters.map((frame) => ({
+            left: frame.left - getWidth(frame) / 2,
+            right: frame.right + getWidth(frame) / 2,
+          })),
+        ),
+        text: resolveSeparators(toAsciiDigits(text), language === 'fa'),
         confidence: Math.min(...characters.map((character) => character.probability)),
-        language: detectLanguage(text),
+        meanProbability: sumBy(characters, (character) => character.probability) / characters.length,
+        language,
       };
     });
 }

@@ -1,5 +1,5 @@
 import { type GrayImage, WHITE } from '../../services/recognition/gray-image';
-import { type Box, getHeight, getImageBox, getWidth, growBox, type Span } from './box';
+import { type Box, getHeight, getWidth, type Span } from './box';
 
 export function createWhiteImage(width: number, height: number): GrayImage {
   return { width, height, pixels: new Uint8Array(width * height).fill(WHITE) };
@@ -35,7 +35,12 @@ export function cropColumns(image: GrayImage, { left, right }: Span): GrayImage 
   return cropImage(image, { left, right, top: 0, bottom: image.height });
 }
 
-/** Adds a white border of `padding` pixels. */
-export function padImage(image: GrayImage, padding: number): GrayImage {
-  return cropImage(image, growBox(getImageBox(image), padding));
+/** Adds a white border. */
+export function padImage(image: GrayImage, paddingX: number, paddingY: number): GrayImage {
+  return cropImage(image, {
+    left: -paddingX,
+    top: -paddingY,
+    right: image.width + paddingX,
+    bottom: image.height + paddingY,
+  });
 }

@@ -23,6 +23,7 @@ export interface TextStyle {
   /** The height of a capital letter, a digit or an alef. */
   height: number;
   contrast: number;
+  paperLevel: number;
 }
 
 /** Returns the dark shapes of `image`. */
@@ -54,5 +55,6 @@ export function estimateTextStyle(glyphs: Glyph[]): TextStyle {
   return {
     height: getWeightedQuantile(letters, 0.7, getHeight, getWeight),
     contrast: getWeightedQuantile(letters, 0.5, (glyph) => glyph.contrast, getWeight),
+    paperLevel: getWeightedQuantile(letters, 0.5, (glyph) => glyph.paperLevel, getWeight),
   };
 }

@@ -1,62 +1,44 @@
-import type { GrayImage } from '../../services/recognition/gray-image';
-import type { Checkpoint } from '../checkpoint';
-import { type Box, containsBox, getHeight, getWidth, growBox, moveBox } from '../image/box';
-import { cropImage, invertImage } from '../image/edit-image';
-import { sumBy } from '../statistics';
+import { containsBox, growBox } from '../image/box';
+import { invertImage } from '../image/edit-image';
+import { decodeView, type RecognitionJob } from '../recognition-job';
 import { drawSegment, type Segment } from './draw-segment';
-import { findGlyphs, type Glyph, type TextStyle } from './find-glyphs';
+import { findGlyphs, type TextStyle } from './find-glyphs';
+import { findLightSegments } from './find-light-segments';
 import { type GlyphGroup, groupGlyphs, isLetter } from './group-glyphs';
 import { removeGraphics } from './remove-graphics';
+import type { PageSurvey } from './survey-page';
 
-// Lengths in text heights.
-const MIN_PANEL_WIDTH = 2;
-const MIN_PANEL_HEIGHT = 0.7;
-const MIN_PANEL_DENSITY = 0.5;
-
-// Fewer or sparser light shapes are the holes of bold letters or the details of a picture.
-const MIN_LIGHT_LETTER_COUNT = 3;
-const MIN_LIGHT_LETTER_COVERAGE = 0.55;
-
-/** A line with fewer letters is noise unless it has this fraction of the page's text contrast. */
-const MIN_FAINT_LETTER_COUNT = 3;
+const MAX_SHORT_LINE_LETTER_COUNT = 2;
+// A short line needs a letter with these fractions of the page's text style.
 const MIN_SHORT_LINE_CONTRAST = 0.7;
-
-/** Returns whether `glyph` is a filled area that could hold light text. */
-function isPanel(glyph: Glyph, textHeight: number): boolean {
-  const [width, height] = [getWidth(glyph), getHeight(glyph)];
-  return (
-    width > MIN_PANEL_WIDTH * textHeight &&
-    height > MIN_PANEL_HEIGHT * textHeight &&
-    glyph.area > MIN_PANEL_DENSITY * width * height
-  );
-}
-
-function isLightText(line: GlyphGroup, style: TextStyle): boolean {
-  const letters = line.glyphs.filter((glyph) => isLetter(glyph, style));
-  return (
-    letters.length >= MIN_LIGHT_LETTER_COUNT &&
-    sumBy(letters, getWidth) >= MIN_LIGHT_LETTER_COVERAGE * getWidth(line)
-  );
-}
+const MIN_SHORT_LINE_HEIGHT = 0.65;
 
 function isNoise(line: GlyphGroup, style: TextStyle): boolean {
   const letters = line.glyphs.filter((glyph) => isLetter(glyph, style));
+  if (letters.length > MAX_SHORT_LINE_LETTER_COUNT) return false;
   return (
-    letters.length < MIN_FAINT_LETTER_COUNT &&
+    line.letterHeight < MIN_SHORT_LINE_HEIGHT * style.height ||
     letters.every((letter) => letter.contrast < MIN_SHORT_LINE_CONTRAST * style.contrast)
   );
 }
 
+/** Cuts the page into segments, each with an image of its own. */
 export async function findSegments(
-  page: GrayImage,
-  style: TextStyle,
-  checkpoint: Checkpoint,
+  job: RecognitionJob,
+  { view, style, hasLightText }: PageSurvey,
 ): Promise<Segment[]> {
-  const glyphs = findGlyphs(page);
-  await checkpoint();
-  const segments: Segment[] = [];
+  const image = await decodeView(job, view);
+  const page = hasLightText ? invertImage(image) : image;
+  const segments = findLightSegments(page, style);
+  await job.checkpoint();
+
+  // The panel shows through between light letters as dark shapes.
+  const lightAreas = segments.map((segment) => growBox(segment.box, segment.letterHeight / 2));
+  const glyphs = findGlyphs(page).filter((glyph) => !lightAreas.some((area) => containsBox(area, glyph)));
+  await job.checkpoint();
+
   for (const line of groupGlyphs(removeGraphics(glyphs, style.height), style)) {
-    await checkpoint();
+    await job.checkpoint();
     if (!isNoise(line, style)) segments.push(drawSegment(page, line));
   }
   return segments;

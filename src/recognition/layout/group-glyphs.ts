@@ -3,20 +3,24 @@ import { getQuantile, sortBy, sumBy } from '../statistics';
 import { chainLetters } from './chain-letters';
 import type { Glyph, TextStyle } from './find-glyphs';
 
-// A glyph below either fraction of the page's text style is a mark: it can join a line but not start one.
+// A glyph below any of these fractions of the page's text style is a mark: it can join a line but not start one.
 const MIN_LETTER_HEIGHT = 0.45;
 const MIN_LETTER_CONTRAST = 0.35;
+const MIN_LETTER_PAPER_LEVEL = 0.3;
 
 // Lengths in letter heights of the line.
 const MAX_CHAIN_GAP = 0.8;
 /** A wider gap separates two columns. */
-const MAX_WORD_GAP = 1.4;
+const MAX_WORD_GAP = 1.6;
 const MAX_MARK_GAP = 0.9;
-const MAX_CENTER_DISTANCE = 0.65;
+const MAX_MARK_DISTANCE = 0.65;
+const MAX_WORD_DISTANCE = 0.8;
 const MAX_DOT_DISTANCE = 1.05;
-const MIN_MARK_SIZE = 0.09;
+const MIN_MARK_SIZE = 0.12;
 
 const MAX_HEIGHT_RATIO = 1.9;
+/** A shape on a background this much darker lies beside the paper. */
+const MIN_PAPER_LEVEL_RATIO = 0.7;
 /** The number of letters on each side of a position that determine the line's centre there. */
 const NEIGHBOR_COUNT = 4;
 
@@ -28,12 +32,15 @@ export interface GlyphGroup extends Box {
 interface Cluster extends GlyphGroup {
   /** The chained glyphs from left to right. Empty for a mark. */
   letters: Glyph[];
+  /** The brightness of the darkest paper under the glyphs. */
+  paperLevel: number;
 }
 
 export function isLetter(glyph: Glyph, style: TextStyle): boolean {
   return (
     getHeight(glyph) >= MIN_LETTER_HEIGHT * style.height &&
-    glyph.contrast >= MIN_LETTER_CONTRAST * style.contrast
+    glyph.contrast >= MIN_LETTER_CONTRAST * style.contrast &&
+    glyph.paperLevel >= MIN_LETTER_PAPER_LEVEL * style.paperLevel
   );
 }
 
@@ -42,33 +49,44 @@ function measureLetterHeight(glyphs: Glyph[]): number {
 }
 
 function createCluster(glyphs: Glyph[], letters: Glyph[]): Cluster {
-  return { ...uniteBoxes(glyphs), glyphs: [...glyphs], letters, letterHeight: measureLetterHeight(glyphs) };
+  return {
+    ...uniteBoxes(glyphs),
+    glyphs: [...glyphs],
+    letters,
+    letterHeight: measureLetterHeight(glyphs),
+    paperLevel: Math.min(...glyphs.map((glyph) => glyph.paperLevel)),
+  };
 }
 
-/** Returns the vertical distance of `cluster` from the nearest part of `line`, in letter heights. */
+/** Returns the members of `glyphs`, ordered from left to right, that are nearest to the middle of `box`. */
+function listNeighbors(glyphs: Glyph[], box: Box): Glyph[] {
+  const index = glyphs.filter((glyph) => glyph.left < getCenterX(box)).length;
+  return glyphs.slice(Math.max(index - NEIGHBOR_COUNT, 0), index + NEIGHBOR_COUNT);
+}
+
+function getInkCenterY(glyphs: Glyph[]): number {
+  return sumBy(glyphs, (glyph) => glyph.area * getCenterY(glyph)) / sumBy(glyphs, (glyph) => glyph.area);
+}
+
+/** Returns the vertical distance between the nearest parts of `line` and `cluster`, in letter heights. */
 function measureCenterDistance(line: Cluster, cluster: Cluster): number {
-  const getLocalCenterY = (letters: Glyph[], x: number) => {
-    const index = letters.filter((letter) => letter.left < x).length;
-    const neighbors = letters.slice(Math.max(index - NEIGHBOR_COUNT, 0), index + NEIGHBOR_COUNT);
-    return sumBy(neighbors, getCenterY) / neighbors.length;
-  };
-  const lineCenterY = getLocalCenterY(line.letters, getCenterX(cluster));
-  return (
-    Math.abs(getLocalCenterY(cluster.glyphs, getCenterX(line)) - lineCenterY) /
-    Math.max(line.letterHeight, cluster.letterHeight)
-  );
+  const distance =
+    getInkCenterY(listNeighbors(line.letters, cluster)) - getInkCenterY(listNeighbors(cluster.glyphs, line));
+  return Math.abs(distance) / Math.max(line.letterHeight, cluster.letterHeight);
 }
 
 /** Accepts further words, punctuation, and the small Arabic zero. */
-function continuesLine(line: Cluster, cluster: Cluster): boolean {
+function continuesLine(line: Cluster, cluster: Cluster, style: TextStyle): boolean {
   const isMark = cluster.letters.length === 0;
   if (-getOverlapX(line, cluster) > (isMark ? MAX_MARK_GAP : MAX_WORD_GAP) * line.letterHeight) return false;
   const heightRatio = cluster.letterHeight / line.letterHeight;
   const minHeightRatio = cluster.letters.length > 2 ? 1 / MAX_HEIGHT_RATIO : MIN_MARK_SIZE;
   return (
+    cluster.glyphs.some((glyph) => glyph.paperLevel >= MIN_PAPER_LEVEL_RATIO * line.paperLevel) &&
     heightRatio >= minHeightRatio &&
-    heightRatio <= MAX_HEIGHT_RATIO &&
-    measureCenterDistance(line, cluster) <= MAX_CENTER_DISTANCE
+    // Some Arabic words have no tall letter.
+    cluster.letterHeight <= MAX_HEIGHT_RATIO * Math.max(line.letterHeight, style.height) &&
+    measureCenterDistance(line, cluster) <= (isMark ? MAX_MARK_DISTANCE : MAX_WORD_DISTANCE)
   );
 }
 
@@ -81,13 +99,14 @@ function isDotOfLine(line: Cluster, cluster: Cluster): boolean {
   );
 }
 
-/** Moves the glyphs of each nearby member of `unassigned` that `belongsToLine` accepts into `line`. */
+/** Moves the glyphs of each nearby member of `unassigned` that `belongsToLine` accepts into `line`. Returns whether it gained letters. */
 function absorbClusters(
   line: Cluster,
   clustersByRow: Cluster[][],
   unassigned: Set<Cluster>,
   belongsToLine: (line: Cluster, cluster: Cluster) => boolean,
-): void {
+): boolean {
+  const letterCount = line.letters.length;
   const candidates = clustersByRow
     .slice(Math.max(line.top - line.letterHeight / 2, 0), line.bottom + line.letterHeight / 2)
     .flat()
@@ -102,6 +121,7 @@ function absorbClusters(
     }
     Object.assign(line, uniteBoxes([line, cluster]));
   }
+  return line.letters.length > letterCount;
 }
 
 /** Groups `glyphs` into horizontal text lines. A column gap ends a line, and stray marks are dropped. */
@@ -117,7 +137,10 @@ export function groupGlyphs(glyphs: Glyph[], style: TextStyle): GlyphGroup[] {
   const lines: Cluster[] = [];
   for (const chain of sortBy(chains, (cluster) => -cluster.letters.length)) {
     if (!unassigned.delete(chain)) continue;
-    absorbClusters(chain, clustersByRow, unassigned, continuesLine);
+    // A line that has grown may accept a cluster that it rejected before.
+    while (
+      absorbClusters(chain, clustersByRow, unassigned, (line, cluster) => continuesLine(line, cluster, style))
+    );
     lines.push(chain);
   }
   // A large dot or comma has become a line of its own.

@@ -15,9 +15,10 @@ export interface TextGeometry {
   style: TextStyle;
   /** The clockwise tilt of the lines. */
   skewDegrees: number;
-  /** The number of letters in horizontal words, and in vertical ones. */
-  horizontalLetterCount: number;
-  verticalLetterCount: number;
+  /** The number of letters that form words. */
+  letterCount: number;
+  /** True when most words run vertically. `style` and `skewDegrees` describe only horizontal words. */
+  isVertical: boolean;
 }
 
 function listWordLetters(glyphs: Glyph[]): Glyph[] {
@@ -35,10 +36,11 @@ function transposeBox(glyph: Glyph): Glyph {
 export function measureTextGeometry(image: GrayImage): TextGeometry {
   const glyphs = findGlyphs(image);
   const letters = listWordLetters(glyphs);
+  const verticalLetterCount = listWordLetters(glyphs.map(transposeBox)).length;
   return {
     style: estimateTextStyle(letters),
     skewDegrees: (Math.atan(estimateSlope(letters, MAX_SLOPE, MIN_SLOPE_GAIN)) * 180) / Math.PI,
-    horizontalLetterCount: letters.length,
-    verticalLetterCount: listWordLetters(glyphs.map(transposeBox)).length,
+    letterCount: Math.max(letters.length, verticalLetterCount),
+    isVertical: verticalLetterCount > letters.length,
   };
 }

@@ -9,8 +9,8 @@ const MIN_VERTICAL_RULE_LENGTH = 1.6;
 const MAX_RULE_THICKNESS = 0.25;
 const MAX_GLYPH_HEIGHT = 4;
 
-/** No letter is this many times taller than its stroke is thick. */
-const MIN_RULE_ASPECT_RATIO = 19;
+/** No letter is this many times taller than wide. */
+const MIN_RULE_ASPECT_RATIO = 13;
 /** A shape that touches a horizontal rule is likely to be a rule too. */
 const MIN_TABLE_RULE_ASPECT_RATIO = 8;
 
@@ -34,24 +34,28 @@ function removeHorizontalRules(glyph: Glyph, textHeight: number): Glyph[] {
   const shortRuns = glyph.runs.filter((run) => getWidth(run) < minRuleLength);
   return findComponents(shortRuns)
     .filter((piece) => getHeight(piece) > MAX_RULE_THICKNESS * textHeight)
-    .filter((piece) => !isVerticalRule(piece, textHeight, MIN_TABLE_RULE_ASPECT_RATIO))
+    .filter((piece) => !isVerticalRule(piece, textHeight))
     .map((piece) => ({ ...glyph, ...piece }));
 }
 
-function isVerticalRule(component: Component, textHeight: number, minAspectRatio: number): boolean {
+/** Measures the thickness of the strokes, so that a tilted rule or a table's corner counts too. */
+function isVerticalRule(component: Component, textHeight: number): boolean {
   const height = getHeight(component);
   if (height <= MIN_VERTICAL_RULE_LENGTH * textHeight) return false;
   const thickness = getQuantile(component.runs.map(getWidth), 0.5) * (component.runs.length / height);
-  return height > minAspectRatio * thickness;
+  return height > MIN_TABLE_RULE_ASPECT_RATIO * thickness;
+}
+
+function isLoneRule(glyph: Glyph, textHeight: number): boolean {
+  return (
+    getHeight(glyph) >
+    Math.max(MIN_VERTICAL_RULE_LENGTH * textHeight, MIN_RULE_ASPECT_RATIO * getWidth(glyph))
+  );
 }
 
 /** Removes rules and pictures from `glyphs`. */
 export function removeGraphics(glyphs: Glyph[], textHeight: number): Glyph[] {
   return glyphs
     .flatMap((glyph) => removeHorizontalRules(glyph, textHeight))
-    .filter(
-      (glyph) =>
-        getHeight(glyph) <= MAX_GLYPH_HEIGHT * textHeight &&
-        !isVerticalRule(glyph, textHeight, MIN_RULE_ASPECT_RATIO),
-    );
+    .filter((glyph) => getHeight(glyph) <= MAX_GLYPH_HEIGHT * textHeight && !isLoneRule(glyph, textHeight));
 }

@@ -1,6 +1,6 @@
 import type { RecognizedLine } from '../../domain/recognized-line';
 import type { Size } from '../../services/recognition/gray-image';
-import { ANY_DIGIT, ARABIC_LETTER, hasArabicScript, LATIN_LETTER } from '../character-classes';
+import { ANY_DIGIT, ARABIC_DIGIT, ARABIC_LETTER, hasArabicScript, LATIN_LETTER } from '../character-classes';
 import { type Box, toBoundingBox, uniteSpans } from '../image/box';
 import { splitWhere } from '../statistics';
 import { getMeanConfidence, type Word } from './word';
@@ -10,10 +10,25 @@ const MIN_TEXT_CONFIDENCE = 0.25;
 const MIN_SHORT_TEXT_CONFIDENCE = 0.7;
 const MAX_SHORT_TEXT_LENGTH = 2;
 const NUMBER = /[\d٠-٩۰-۹].?[\d٠-٩۰-۹]{2}/;
+/** The English model reads the full stop that ends a right-to-left sentence first: .2027 */
+const LEADING_PUNCTUATION = /^([.,:])(\d{2}.*)/;
+const CODE_PREFIX = /^-[A-Z]+$/;
 const DIGIT_GROUP = /^[\d٠-٩۰-۹]+$/;
 
 function hasCharacter(words: Word[], characterClass: RegExp): boolean {
   return words.some((word) => characterClass.test(word.text));
+}
+
+/** In right-to-left text, the code RN-٤٤ is displayed as ٤٤ with -RN to its right. */
+function joinPrefixedCodes(words: Word[]): Word[] {
+  const isCode = (number: Word, prefix: Word) =>
+    ARABIC_DIGIT.test(number.text) && CODE_PREFIX.test(prefix.text);
+  return splitWhere(words, (previous, next) => !isCode(previous, next)).flatMap((parts) => {
+    const [number, prefix] = parts;
+    return number && prefix
+      ? [{ ...number, right: prefix.right, text: `${prefix.text.slice(1)}-${number.text}` }]
+      : parts;
+  });
 }
 
 /** Separates the Latin phrases of a bilingual segment from the rest. An ASCII number stays with a Latin phrase. */
@@ -35,7 +50,8 @@ function toLogicalOrder(words: Word[]): Word[] {
     (previous, next) => !(DIGIT_GROUP.test(previous.text) && DIGIT_GROUP.test(next.text)),
   )
     .reverse()
-    .flat();
+    .flat()
+    .map((word) => ({ ...word, text: word.text.replace(LEADING_PUNCTUATION, '$2$1') }));
 }
 
 function isText(words: Word[]): boolean {
@@ -56,7 +72,7 @@ function getLineConfidence(words: Word[]): number {
 
 /** Turns the `words` of a segment at `box`, ordered from left to right, into one line for each script. */
 export function assembleLines(words: Word[], box: Box, pageSize: Size): RecognizedLine[] {
-  return splitByScript(words)
+  return splitByScript(joinPrefixedCodes(words))
     .filter(isText)
     .map((phrase) => {
       const { left, right } = uniteSpans(phrase);

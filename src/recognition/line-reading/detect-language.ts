@@ -1,6 +1,5 @@
 import type { GrayImage } from '../../services/recognition/gray-image';
-import { classifyFrames } from '../digits/classify-frames';
-import { ARABIC_WORD } from '../digits/frame-classes';
+import { detectScript } from '../digits/detect-script';
 import { getWidth, type Span } from '../image/box';
 import { cropColumns } from '../image/edit-image';
 import type { Segment } from '../layout/draw-segment';
@@ -11,10 +10,8 @@ import type { ReadWords } from './word-reader';
 
 const MAX_CANDIDATE_COUNT = 16;
 const MAX_SAMPLE_COUNT = 4;
-// Widths in letter heights.
+/** In letter heights. */
 const MIN_CANDIDATE_WIDTH = 2;
-const CLASSIFIED_WIDTH = 3;
-const MIN_ARABIC_FRAME_FRACTION = 0.5;
 
 /** Spellings that only one of the languages has: the article and teh marbuta, and four Persian letters. */
 const DISTINCTIVE_SPELLINGS = { ar: /^ال|ة/, fa: /[پچژگ]/ };
@@ -32,15 +29,6 @@ interface Sample {
   span: Span;
 }
 
-/** Checks the right end of the sample, where a label precedes its value. */
-function looksArabic({ segment, span }: Sample): boolean {
-  const left = Math.max(span.left, span.right - CLASSIFIED_WIDTH * segment.letterHeight);
-  const frames = classifyFrames(cropColumns(segment.image, { left, right: span.right }));
-  return (
-    frames.filter(({ label }) => label === ARABIC_WORD).length >= MIN_ARABIC_FRAME_FRACTION * frames.length
-  );
-}
-
 function selectSamples(readings: EnglishReading[]): Sample[] {
   const candidates = readings
     .flatMap(({ segment, doubtfulSpans }) => doubtfulSpans.map((span) => ({ segment, span })))
@@ -48,7 +36,8 @@ function selectSamples(readings: EnglishReading[]): Sample[] {
   const widestFirst = sortBy(candidates, ({ segment, span }) => -getWidth(span) / segment.image.height);
   const samples: Sample[] = [];
   for (const candidate of widestFirst.slice(0, MAX_CANDIDATE_COUNT)) {
-    if (samples.length < MAX_SAMPLE_COUNT && looksArabic(candidate)) samples.push(candidate);
+    if (samples.length === MAX_SAMPLE_COUNT) break;
+    if (detectScript(candidate.segment.image, candidate.span) === 'arabic') samples.push(candidate);
   }
   return samples;
 }
@@ -67,8 +56,8 @@ export async function detectLanguage(
   const samples = selectSamples(readings);
   const readSamples = async (language: 'ar' | 'fa') => {
     const wordLists = await Promise.all(
-      samples.map(async ({ segment: { image }, span }) =>
-        (await readWords(image, span, language)).map((word) => ({ ...word, image })),
+      samples.map(async ({ segment, span }) =>
+        (await readWords(segment, span, language)).map((word) => ({ ...word, image: segment.image })),
       ),
     );
     return wordLists.flat();

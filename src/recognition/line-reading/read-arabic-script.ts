@@ -1,111 +1,93 @@
-import { classifyFrames } from '../digits/classify-frames';
-import { type DecodedNumber, decodeNumbers } from '../digits/decode-numbers';
-import { getCenterX, getOverlapX, getWidth, type Span, uniteSpans } from '../image/box';
-import { cropColumns } from '../image/edit-image';
+import { ASCII_DIGIT, countCharacters, LATIN_LETTER } from '../character-classes';
+import { detectScript } from '../digits/detect-script';
+import { getCenterX, getOverlapX, getWidth, type Span } from '../image/box';
 import type { Segment } from '../layout/draw-segment';
-import { sortBy, splitWhere, sumBy } from '../statistics';
+import { findUncoveredSpans, isCoveredBy } from '../layout/spans';
+import { sortBy } from '../statistics';
 import type { PageLanguage } from './detect-language';
+import { findArabicNumbers } from './find-arabic-numbers';
 import type { EnglishReading } from './read-english';
 import { readWithRetry } from './read-with-retry';
-import { findUncoveredSpans, isCoveredBy, snapToGlyphs } from './spans';
 import { verifyArabicNumber } from './verify-arabic-number';
 import { isArabicWord, type Word } from './word';
 import type { ReadWords } from './word-reader';
 
-const MIN_WORD_CONFIDENCE = 0.6;
-/** A word wider than this, in letter heights for each letter, covers digits that the engine skipped. */
-const MAX_LETTER_WIDTH = 0.9;
-/** The digit model sees this many letter heights beyond a stretch that may hold a number. */
-const CONTEXT_WIDTH = 1.5;
-/** Many letters resemble one or two digits, so so short a number needs more confidence. */
-const MIN_UNAMBIGUOUS_LENGTH = 3;
-const MIN_SHORT_NUMBER_CONFIDENCE = 0.8;
-const MAX_SHARED_WIDTH_FRACTION = 0.4;
+const MIN_LONG_WORD_LENGTH = 3;
+// Added to the English model's confidence before it is compared with another model's.
+const LONG_NUMBER_BONUS = 0.1;
+const LONG_WORD_BONUS = -0.1;
+const SHORT_WORD_BONUS = -0.3;
+/** A reading below this score counts only when the digit model sees the same script. */
+const MIN_CONVINCING_SCORE = 0.55;
+const MIN_SHARED_WIDTH_FRACTION = 0.4;
+/** "And", and the marks of the Gregorian and Hijri eras. */
+const ONE_LETTER_WORDS = ['و', 'م', 'ه'];
 
-function isPlainWord(word: Word, segment: Segment): boolean {
+/** The English model turns Arabic into short words, and the Arabic model turns ASCII numbers into letters. */
+function scoreLatinWord({ text, confidence }: Word): number {
+  if (countCharacters(text, ASCII_DIGIT) >= MIN_LONG_WORD_LENGTH) return confidence + LONG_NUMBER_BONUS;
   return (
-    isArabicWord(word) &&
-    word.text.length > 1 &&
-    word.confidence >= MIN_WORD_CONFIDENCE &&
-    getWidth(word) <= MAX_LETTER_WIDTH * segment.letterHeight * word.text.length
+    confidence +
+    (countCharacters(text, LATIN_LETTER) >= MIN_LONG_WORD_LENGTH ? LONG_WORD_BONUS : SHORT_WORD_BONUS)
   );
 }
 
-/** Runs the digit model on the parts of `span` that `words` do not explain. */
-function findNumbers(segment: Segment, span: Span, words: Word[]): DecodedNumber[] {
-  const plainWords = words.filter((word) => isPlainWord(word, segment));
-  const suspectSpans = findUncoveredSpans(segment, plainWords, span);
-  const margin = Math.round(CONTEXT_WIDTH * segment.letterHeight);
-  const windows = suspectSpans.map(({ left, right }) => ({
-    left: Math.max(left - margin, span.left),
-    right: Math.min(right + margin, span.right),
-  }));
-  return splitWhere(windows, (previous, next) => getOverlapX(previous, next) < 0)
-    .map(uniteSpans)
-    .flatMap((window) => readNumbers(segment.image, window))
-    .filter((number) => suspectSpans.some((suspectSpan) => getOverlapX(suspectSpan, number) > 0))
-    .filter(
-      ({ text, confidence }) =>
-        text.length >= MIN_UNAMBIGUOUS_LENGTH || confidence >= MIN_SHORT_NUMBER_CONFIDENCE,
-    )
-    .map((number) => ({ ...number, ...snapToGlyphs(segment, number) }));
+/** Returns the best score of the `englishWords` at `span`. */
+function getLatinScore(englishWords: Word[], span: Span): number {
+  const rivals = englishWords.filter(
+    (word) => getOverlapX(word, span) > MIN_SHARED_WIDTH_FRACTION * getWidth(span),
+  );
+  return Math.max(0, ...rivals.map(scoreLatinWord));
 }
 
-function readNumbers(image: Segment['image'], window: Span): DecodedNumber[] {
-  return decodeNumbers(classifyFrames(cropColumns(image, window))).map((number) => ({
-    ...number,
-    left: window.left + number.left,
-    right: window.left + number.right,
-  }));
-}
-
-/** Keeps the most confident word at each position. */
-function selectBestWords(candidates: Word[]): Word[] {
-  const selected: Word[] = [];
-  for (const word of sortBy(candidates, (candidate) => -candidate.confidence)) {
-    const sharedWidth = sumBy(selected, (other) => Math.max(getOverlapX(word, other), 0));
-    if (sharedWidth <= MAX_SHARED_WIDTH_FRACTION * getWidth(word)) selected.push(word);
-  }
-  return selected;
-}
-
-async function readDoubtfulSpan(
+async function readArabicWords(
   readWords: ReadWords,
-  { segment, words: englishWords }: EnglishReading,
+  reading: EnglishReading,
   span: Span,
   page: PageLanguage,
 ): Promise<Word[]> {
-  const engineWords = await readWords(segment.image, span, page.language);
-  const numbers = findNumbers(segment, span, engineWords).filter(
-    (number) =>
-      !englishWords.some(
-        (word) =>
-          isCoveredBy([word], number) && word.confidence > number.confidence + 0.1 && word.confidence > 0.7,
-      ),
-  );
-  const words: Word[] = [];
-  for (const number of numbers)
-    words.push(await verifyArabicNumber(readWords, segment, number, engineWords, page));
-  // Digits that the engine cannot read also spoil the words beside them, so those are read again alone.
-  for (const textSpan of findUncoveredSpans(segment, numbers, span)) {
-    const arabicWords = await readWithRetry(readWords, segment.image, textSpan, page.language);
-    const latinWords = englishWords.filter(
-      (word) => isCoveredBy([textSpan], word) && !numbers.some((number) => isCoveredBy([word], number)),
-    );
-    words.push(...mergeScripts(arabicWords.filter(isArabicWord), latinWords));
-  }
-  return words;
+  const { image } = reading.segment;
+  const words = await readWithRetry(readWords, reading.segment, span, page.language);
+  return words.filter(isArabicWord).filter((word) => {
+    if (word.confidence < getLatinScore(reading.words, word)) return detectScript(image, word) === 'arabic';
+    return word.confidence >= MIN_CONVINCING_SCORE || detectScript(image, word) !== 'latin';
+  });
 }
 
-function mergeScripts(arabicWords: Word[], latinWords: Word[]): Word[] {
-  const overlaps = (first: Word, second: Word) =>
-    getOverlapX(first, second) > MAX_SHARED_WIDTH_FRACTION * Math.min(getWidth(first), getWidth(second));
-  const score = (word: Word) =>
-    word.confidence - (word.text.length < 3 ? 0.35 : 0.15) + (/\d{3}/.test(word.text) ? 0.3 : 0);
-  const kept = latinWords.filter((latin) =>
-    arabicWords.every((arabic) => !overlaps(latin, arabic) || score(latin) > arabic.confidence),
+async function readLatinWords(readWords: ReadWords, segment: Segment, span: Span): Promise<Word[]> {
+  const words = await readWithRetry(readWords, segment, span, 'en');
+  return words.filter(
+    (word) => scoreLatinWord(word) >= MIN_CONVINCING_SCORE || detectScript(segment.image, word) === 'latin',
   );
-  return [...kept, ...arabicWords.filter((arabic) => !kept.some((latin) => overlaps(latin, arabic)))];
+}
+
+/** Text that a model cannot read also spoils the words beside it, so each step reads only what the last one left. */
+async function readDoubtfulSpan(
+  readWords: ReadWords,
+  reading: EnglishReading,
+  span: Span,
+  page: PageLanguage,
+): Promise<Word[]> {
+  const { segment } = reading;
+  const engineWords = await readWords(segment, span, page.language);
+  const numbers = findArabicNumbers(segment, span, engineWords).filter(
+    (number) => number.meanProbability >= getLatinScore(reading.words, number),
+  );
+
+  const words: Word[] = [];
+  for (const textSpan of findUncoveredSpans(segment, numbers, span)) {
+    words.push(...(await readArabicWords(readWords, reading, textSpan, page)));
+  }
+  for (const latinSpan of findUncoveredSpans(segment, [...numbers, ...words], span)) {
+    words.push(...(await readLatinWords(readWords, segment, latinSpan)));
+  }
+
+  const isReadable = (word: Word) => word.text.length > 1 || ONE_LETTER_WORDS.includes(word.text);
+  const unreadSpans = findUncoveredSpans(segment, [...numbers, ...words.filter(isReadable)], span);
+  for (const number of numbers) {
+    words.push(await verifyArabicNumber(readWords, number, { segment, page, engineWords, unreadSpans }));
+  }
+  return words;
 }
 
 /** Replaces the doubtful parts of `reading` with the Arabic or Persian words and numbers printed there. */

@@ -3,13 +3,13 @@ import type { Span } from '../image/box';
 import type { Segment } from '../layout/draw-segment';
 import { splitWhere } from '../statistics';
 import { readMrzLine } from './read-mrz-line';
-import { findUncoveredSpans, getFullSpan } from './spans';
+import { findUncoveredSpans, getFullSpan } from '../layout/spans';
 import { isLegible, type Word } from './word';
 import type { ReadWords } from './word-reader';
 
+const MIN_CERTAIN_CONFIDENCE = 0.88;
 const MIN_PHRASE_CONFIDENCE = 0.7;
 /** The English model reads some Arabic digits confidently, but only a few in a row: ١٥ as 10. */
-const MIN_NUMBER_CONFIDENCE = 0.85;
 const MIN_NUMBER_DIGIT_COUNT = 4;
 
 export interface EnglishReading {
@@ -19,15 +19,16 @@ export interface EnglishReading {
   doubtfulSpans: Span[];
 }
 
-function isAsciiNumber({ text, confidence }: Word): boolean {
-  return confidence >= MIN_NUMBER_CONFIDENCE && countCharacters(text, ASCII_DIGIT) >= MIN_NUMBER_DIGIT_COUNT;
+function isCertainlyLatin(word: Word): boolean {
+  const isLongNumber = countCharacters(word.text, ASCII_DIGIT) >= MIN_NUMBER_DIGIT_COUNT;
+  return word.confidence >= MIN_CERTAIN_CONFIDENCE && (isLegible(word) || isLongNumber);
 }
 
-/** Returns the words that are certainly Latin. A short word counts only beside a longer one. */
+/** Returns the Latin words. A short or less confident word counts only in a phrase with a certain one. */
 function selectLatinWords(words: Word[]): Word[] {
   const isWeak = (word: Word) => word.confidence < MIN_PHRASE_CONFIDENCE;
   return splitWhere(words, (previous, next) => isWeak(previous) || isWeak(next))
-    .filter((phrase) => phrase.some((word) => isLegible(word) || isAsciiNumber(word)))
+    .filter((phrase) => phrase.some(isCertainlyLatin))
     .flat();
 }
 
@@ -35,6 +36,6 @@ function selectLatinWords(words: Word[]): Word[] {
 export async function readEnglish(readWords: ReadWords, segment: Segment): Promise<EnglishReading> {
   const mrzLine = await readMrzLine(readWords, segment);
   if (mrzLine) return { segment, words: [mrzLine], doubtfulSpans: [] };
-  const words = await readWords(segment.image, getFullSpan(segment), 'en');
+  const words = await readWords(segment, getFullSpan(segment), 'en');
   return { segment, words, doubtfulSpans: findUncoveredSpans(segment, selectLatinWords(words)) };
 }

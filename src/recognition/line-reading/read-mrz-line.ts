@@ -3,15 +3,17 @@ import { type Box, getCenterX, getHeight, getOverlapX, uniteBoxes } from '../ima
 import { resizeImage } from '../image/resize-image';
 import type { Segment } from '../layout/draw-segment';
 import { findMaxBy, getQuantile, splitWhere } from '../statistics';
-import { encloseGlyphs, getFullSpan } from './spans';
+import { resolveLookalikes } from './resolve-lookalikes';
+import { encloseGlyphs, getFullSpan } from '../layout/spans';
 import type { Word } from './word';
-import { CONDENSED, PLAIN, RAW, type ReadWords } from './word-reader';
+import { PLAIN, type ReadWords, REALIGNED, STRETCHED } from './word-reader';
 
 /** The lines of the TD1, TD2 and TD3 formats have 30, 36 and 44 characters. */
 const MIN_CHARACTER_COUNT = 28;
 const MAX_CHARACTER_COUNT = 46;
 /** The characters are evenly spaced, within this fraction of their pitch. */
-const MAX_PITCH_DEVIATION = 0.6;
+const MAX_PITCH_DEVIATION = 0.4;
+const MIN_CAPITAL_HEIGHT = 0.8;
 /** Check digits guard the values, and the engine's confidence in text without words means little. */
 const COMPLETE_LINE_CONFIDENCE = 0.9;
 const INCOMPLETE_LINE_CONFIDENCE = 0.4;
@@ -38,11 +40,12 @@ function isEvenlySpaced(characters: Box[]): boolean {
   return distances.every((distance) => Math.abs(distance - pitch) <= MAX_PITCH_DEVIATION * pitch);
 }
 
-/** Reads the characters between two fillers three ways, and takes the majority at each position. */
-async function readField(readWords: ReadWords, image: GrayImage, characters: Box[]): Promise<string> {
+/** Reads the characters between two fillers up to three ways, and takes the majority at each position. */
+async function readField(readWords: ReadWords, segment: Segment, characters: Box[]): Promise<string> {
   const texts: string[] = [];
-  for (const presentation of [PLAIN, CONDENSED, RAW]) {
-    const words = await readWords(image, encloseGlyphs(characters), 'en', presentation);
+  for (const presentation of [PLAIN, REALIGNED, STRETCHED]) {
+    if (texts.length === 2 && texts[0] === texts[1]) break;
+    const words = await readWords(segment, encloseGlyphs(characters), 'en', presentation);
     texts.push(words.map((word) => word.text.toUpperCase().replace(/[^A-Z\d]/g, '')).join(''));
   }
   const closestText = findMaxBy(texts, (text) => -Math.abs(text.length - characters.length)) ?? '';
@@ -62,7 +65,8 @@ export async function readMrzLine(readWords: ReadWords, segment: Segment): Promi
   const hasMrzLength = characters.length >= MIN_CHARACTER_COUNT && characters.length <= MAX_CHARACTER_COUNT;
   if (!hasMrzLength || !isEvenlySpaced(characters)) return null;
   const fillers = new Set(characters.filter((character) => isFiller(segment.image, character)));
-  if (fillers.size === 0) return null;
+  const isCapital = (character: Box) => getHeight(character) >= MIN_CAPITAL_HEIGHT * segment.letterHeight;
+  if (!characters.every((character) => isCapital(character) || fillers.has(character))) return null;
 
   let text = '';
   for (const field of splitWhere(
@@ -70,9 +74,13 @@ export async function readMrzLine(readWords: ReadWords, segment: Segment): Promi
     (previous, next) => fillers.has(previous) !== fillers.has(next),
   )) {
     const isPadding = field.some((character) => fillers.has(character));
-    text += isPadding ? '<'.repeat(field.length) : await readField(readWords, segment.image, field);
+    text += isPadding ? '<'.repeat(field.length) : await readField(readWords, segment, field);
   }
-  const confidence =
-    text.length === characters.length ? COMPLETE_LINE_CONFIDENCE : INCOMPLETE_LINE_CONFIDENCE;
-  return { ...getFullSpan(segment), text, confidence };
+  const span = getFullSpan(segment);
+  if (text.length !== characters.length) return { ...span, text, confidence: INCOMPLETE_LINE_CONFIDENCE };
+  return {
+    ...span,
+    text: resolveLookalikes(text, characters.map(getHeight)),
+    confidence: COMPLETE_LINE_CONFIDENCE,
+  };
 }

@@ -1,5 +1,6 @@
-import { segmentPage, surveyPage } from '../layout/segment-page';
-import { getTransform, roundToQuarterTurn } from '../page-view';
+import { findSegments } from '../layout/find-segments';
+import { surveyPage } from '../layout/survey-page';
+import { getTransform, ORIGINAL_VIEW, roundToQuarterTurn } from '../page-view';
 import type { PageReading, RecognitionJob } from '../recognition-job';
 import { sortBy } from '../statistics';
 import { assembleLines } from './assemble-lines';
@@ -9,7 +10,7 @@ import { mapConcurrently } from './map-concurrently';
 import { readArabicScript } from './read-arabic-script';
 import { type EnglishReading, readEnglish } from './read-english';
 import { readWithRetry } from './read-with-retry';
-import { getFullSpan } from './spans';
+import { getFullSpan } from '../layout/spans';
 import { verifyAsciiNumber } from './verify-ascii-number';
 import type { Word } from './word';
 import { createWordReader, type ReadWords } from './word-reader';
@@ -27,7 +28,7 @@ async function completeReading(
   if (doubtfulSpans.length > 0) {
     words = page
       ? await readArabicScript(readWords, reading, page)
-      : await readWithRetry(readWords, segment.image, getFullSpan(segment), 'en');
+      : await readWithRetry(readWords, segment, getFullSpan(segment), 'en');
   }
   return Promise.all(words.map((word) => verifyAsciiNumber(readWords, segment, word)));
 }
@@ -42,11 +43,12 @@ export async function readPageByLine(job: RecognitionJob): Promise<PageReading> 
     job.reportProgress(start + fraction * (end - start));
 
   const survey = await surveyPage(job);
+  if (!survey) return { view: ORIGINAL_VIEW, lines: [] };
   let { view } = survey;
-  let segments = await segmentPage(job, survey);
+  let segments = await findSegments(job, survey);
   if (await isUpsideDown(readWords, segments)) {
     view = { ...view, rotationDegrees: roundToQuarterTurn(view.rotationDegrees + 180) };
-    segments = await segmentPage(job, { ...survey, view });
+    segments = await findSegments(job, { ...survey, view });
   }
   job.reportProgress(PROGRESS_AFTER_LAYOUT);
 

@@ -1,9 +1,9 @@
 import type { Language } from '../../domain/language';
-import type { GrayImage } from '../../services/recognition/gray-image';
 import type { Span } from '../image/box';
+import type { Segment } from '../layout/draw-segment';
 import { sumBy } from '../statistics';
 import { getMeanConfidence, type Word } from './word';
-import { RAW, type ReadWords, STRETCHED } from './word-reader';
+import { type ReadWords, REALIGNED } from './word-reader';
 
 const MIN_CONFIDENCE = 0.6;
 
@@ -11,18 +11,17 @@ function countExpectedCorrectCharacters(words: Word[]): number {
   return sumBy(words, (word) => word.confidence * word.text.length);
 }
 
-/** Reads `span`, and presents it in other ways while the reading is poor. */
+/** Reads `span`, and presents it another way when the reading is poor. */
 export async function readWithRetry(
   readWords: ReadWords,
-  image: GrayImage,
+  segment: Segment,
   span: Span,
   language: Language,
 ): Promise<Word[]> {
-  let bestWords = await readWords(image, span, language);
-  for (const presentation of [STRETCHED, RAW]) {
-    if (getMeanConfidence(bestWords) >= MIN_CONFIDENCE) break;
-    const words = await readWords(image, span, language, presentation);
-    if (countExpectedCorrectCharacters(words) > countExpectedCorrectCharacters(bestWords)) bestWords = words;
-  }
-  return bestWords;
+  const words = await readWords(segment, span, language);
+  if (getMeanConfidence(words) >= MIN_CONFIDENCE) return words;
+  const otherWords = await readWords(segment, span, language, REALIGNED);
+  return countExpectedCorrectCharacters(otherWords) > countExpectedCorrectCharacters(words)
+    ? otherWords
+    : words;
 }

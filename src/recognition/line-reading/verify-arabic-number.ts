@@ -1,7 +1,10 @@
+import { distance } from 'fastest-levenshtein';
+
+import { toAsciiDigits } from '../../domain/digits';
 import type { GrayImage } from '../../services/recognition/gray-image';
 import { haveSameDigits, localizeDigits } from '../digits/compare-readings';
 import type { DecodedNumber } from '../digits/decode-numbers';
-import { getImageBox, getOverlapX } from '../image/box';
+import { getImageBox, getOverlapX, type Span } from '../image/box';
 import { createWhiteImage, cropColumns, pasteImage } from '../image/edit-image';
 import { measureInkRows } from '../image/measure-ink-rows';
 import type { Segment } from '../layout/draw-segment';
@@ -10,11 +13,29 @@ import type { Word } from './word';
 import type { ReadWords } from './word-reader';
 
 const MAX_ATTEMPT_COUNT = 3;
-const VERIFIED_CONFIDENCE = 0.95;
+/** A digit that the model can hardly decide is one that the engine also gets wrong, and in the same way. */
+const MIN_VERIFIED_CONFIDENCE = 0.55;
+
+const MAX_CORRECTED_CONFIDENCE = 0.8;
+const MIN_CORRECTION_CONFIDENCE = 0.8;
+const MAX_CORRECTED_FRACTION = 0.25;
+/** 1405/01/01 or 0012345679 */
+const PLAIN_NUMBER = /^\d+(\/\d+)*$/;
+
 // Lengths in letter heights.
+const MAX_DIGIT_GAP = 0.6;
 const WORD_GAP = 0.5;
 /** The ink of a word lies near the baseline, and that of a number higher. */
 const WORD_DROP = 0.25;
+
+interface NumberContext {
+  segment: Segment;
+  page: PageLanguage;
+  /** The engine's reading of the line around the number. */
+  engineWords: Word[];
+  /** The glyphs of that line that no model could read. */
+  unreadSpans: Span[];
+}
 
 /** Draws `word` before `number`, which is to its right. */
 function prependWord(number: GrayImage, word: GrayImage, letterHeight: number): GrayImage {
@@ -32,39 +53,56 @@ function prependWord(number: GrayImage, word: GrayImage, letterHeight: number): 
   return image;
 }
 
-/** The Persian model reads a number only after a word, so one is borrowed from the page. */
-async function confirmAfterWord(
+/** Collects the engine's readings of `number`, up to the first that agrees with it. */
+async function readWithEngine(
   readWords: ReadWords,
-  segment: Segment,
   number: DecodedNumber,
-  page: PageLanguage,
-): Promise<boolean> {
+  context: NumberContext,
+): Promise<Word[]> {
+  const { segment, page, engineWords } = context;
   // No Tesseract model reads the Arabic-Indic 4, 5 and 6.
-  if (page.language === 'ar' && number.language === 'ar') return false;
+  if (page.language === 'ar' && number.language === 'ar') return [];
+  const readings = engineWords.filter((word) => getOverlapX(word, number) > 0);
+  // The Persian model reads a number only after a word, so one is borrowed from the page.
   for (const wordImage of page.legibleWordImages.slice(0, MAX_ATTEMPT_COUNT)) {
+    if (readings.some((word) => haveSameDigits(number.text, word.text))) break;
     const image = prependWord(cropColumns(segment.image, number), wordImage, segment.letterHeight);
-    const words = await readWords(image, getImageBox(image), 'fa');
-    if (words.some((word) => haveSameDigits(number.text, word.text))) return true;
+    readings.push(...(await readWords({ ...segment, image }, getImageBox(image), 'fa')));
   }
-  return false;
+  return readings;
+}
+
+/** Returns a confident engine reading that is probably better than the digit model's doubtful `number`. */
+function findCorrection(number: DecodedNumber, readings: Word[]): string | undefined {
+  // The engine reads the separators of an amount as digits.
+  if (number.confidence >= MAX_CORRECTED_CONFIDENCE || /^\d{1,3}[,٫.]/.test(number.text)) return undefined;
+  const texts = readings
+    .filter((word) => word.confidence >= MIN_CORRECTION_CONFIDENCE)
+    .map((word) => toAsciiDigits(word.text));
+  return texts.find(
+    (text) => PLAIN_NUMBER.test(text) && distance(text, number.text) <= MAX_CORRECTED_FRACTION * text.length,
+  );
 }
 
 /** Returns the digit model's `number` as a word, unverified unless the engine reads the same digits. */
 export async function verifyArabicNumber(
   readWords: ReadWords,
-  segment: Segment,
   number: DecodedNumber,
-  engineWords: Word[],
-  page: PageLanguage,
+  context: NumberContext,
 ): Promise<Word> {
-  const isVerified =
-    engineWords.some((word) => getOverlapX(word, number) > 0 && haveSameDigits(number.text, word.text)) ||
-    (await confirmAfterWord(readWords, segment, number, page));
+  const { segment, page, unreadSpans } = context;
+  const readings = await readWithEngine(readWords, number, context);
+  const isConfirmed = readings.some((word) => haveSameDigits(number.text, word.text));
+  const mayLackDigit = unreadSpans.some(
+    (span) => -getOverlapX(span, number) < MAX_DIGIT_GAP * segment.letterHeight,
+  );
+  const isVerified = isConfirmed && !mayLackDigit && number.confidence >= MIN_VERIFIED_CONFIDENCE;
+  const text = isConfirmed ? number.text : (findCorrection(number, readings) ?? number.text);
   return {
     left: number.left,
     right: number.right,
-    text: localizeDigits(number.text, page.language),
-    confidence: isVerified ? VERIFIED_CONFIDENCE : number.confidence,
+    text: localizeDigits(text, page.language),
+    confidence: number.meanProbability,
     hasUnverifiedDigits: !isVerified,
   };
 }

@@ -14,7 +14,8 @@ export interface Word extends Span {
 }
 
 export function isArabicWord({ text }: Word): boolean {
-  return ARABIC_LETTER.test(text) && !ANY_DIGIT.test(text);
+  // A lone alef is no word but the digit 1.
+  return ARABIC_LETTER.test(text) && !ANY_DIGIT.test(text) && text !== 'ا';
 }
 
 /** Returns whether `word` shows that its model suits the text. */
@@ -23,10 +24,6 @@ export function isLegible({ text, confidence }: Word): boolean {
   return (
     confidence >= MIN_LEGIBLE_CONFIDENCE && letterCount >= MIN_LEGIBLE_LETTER_COUNT && !ANY_DIGIT.test(text)
   );
-}
-
-export function countLegibleCharacters(words: Word[]): number {
-  return sumBy(words.filter(isLegible), (word) => word.text.length);
 }
 
 /** Returns the mean confidence of the characters of `words`, or 0 when there is none. */

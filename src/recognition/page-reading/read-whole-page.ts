@@ -3,7 +3,7 @@ import type { RecognizedLine } from '../../domain/recognized-line';
 import type { GrayImage } from '../../services/recognition/gray-image';
 import type { EngineCapabilities, EngineLine } from '../../services/recognition/text-recognizer';
 import { hasArabicScript } from '../character-classes';
-import { type PageView, type QuarterTurn, roundToQuarterTurn } from '../page-view';
+import { ORIGINAL_VIEW, type QuarterTurn, roundToQuarterTurn } from '../page-view';
 import { decodeView, type PageReading, type RecognitionJob } from '../recognition-job';
 import { findMaxBy, sumBy } from '../statistics';
 import { mergePasses } from './merge-passes';
@@ -21,7 +21,7 @@ function findUprightRotation(lines: EngineLine[]): QuarterTurn {
 }
 
 async function readRotated(job: RecognitionJob, rotationDegrees: QuarterTurn, language: Language) {
-  const view: PageView = { rotationDegrees, skewDegrees: 0, scale: 1 };
+  const view = { ...ORIGINAL_VIEW, rotationDegrees };
   const image = await decodeView(job, view);
   return { view, image, lines: await job.textRecognizer.recognizeLines(image, language, 'page') };
 }

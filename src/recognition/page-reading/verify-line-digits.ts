@@ -4,15 +4,16 @@ import { toAsciiDigits } from '../../domain/digits';
 import type { RecognizedLine } from '../../domain/recognized-line';
 import type { GrayImage } from '../../services/recognition/gray-image';
 import { ANY_DIGIT, ARABIC_DIGIT, hasArabicScript } from '../character-classes';
-import { classifyFrames } from '../digits/classify-frames';
 import { haveSameDigits, localizeDigits } from '../digits/compare-readings';
-import { type DecodedNumber, decodeNumbers } from '../digits/decode-numbers';
+import type { DecodedNumber } from '../digits/decode-numbers';
+import { readNumbers } from '../digits/read-numbers';
 import { type Box, getCenterY, getHeight, growBox, toPixelBox } from '../image/box';
 import { cropImage } from '../image/edit-image';
 import { drawSegment } from '../layout/draw-segment';
 import { estimateTextStyle, findGlyphs } from '../layout/find-glyphs';
 import { groupGlyphs } from '../layout/group-glyphs';
 import { removeGraphics } from '../layout/remove-graphics';
+import { getFullSpan } from '../layout/spans';
 import { findMaxBy } from '../statistics';
 
 /** ۱۴۰۵/۰۱/۰۱, ٢٬٤٠٢٫٦٩ or 12:30 */
@@ -25,14 +26,15 @@ const MAX_DIFFERENCE_FRACTION = 0.5;
 const MIN_CORRECTION_CONFIDENCE = 0.7;
 
 /** Runs the digit model on the text whose centre lies in `box`. */
-function readNumbers(page: GrayImage, box: Box): DecodedNumber[] {
+function readNumbersInBox(page: GrayImage, box: Box): DecodedNumber[] {
   const margin = Math.ceil(CROP_MARGIN * getHeight(box));
   const image = cropImage(page, growBox(box, margin));
   const glyphs = findGlyphs(image);
   const style = estimateTextStyle(glyphs);
   return groupGlyphs(removeGraphics(glyphs, style.height), style)
     .filter((group) => getCenterY(group) > margin && getCenterY(group) < image.height - margin)
-    .flatMap((group) => decodeNumbers(classifyFrames(drawSegment(image, group).image)));
+    .map((group) => drawSegment(image, group))
+    .flatMap((segment) => readNumbers(segment, getFullSpan(segment)));
 }
 
 function findClosestNumber(engineText: string, numbers: DecodedNumber[]): DecodedNumber | undefined {
@@ -50,7 +52,7 @@ export function verifyLineDigits(page: GrayImage, line: RecognizedLine): Recogni
   const isLatinLine = LATIN_WORD.test(line.text) && !hasArabicScript(line.text);
   if (isLatinLine || !ANY_DIGIT.test(line.text)) return line;
 
-  const unmatchedNumbers = new Set(readNumbers(page, toPixelBox(line.boundingBox, page)));
+  const unmatchedNumbers = new Set(readNumbersInBox(page, toPixelBox(line.boundingBox, page)));
   let hasUnverifiedDigits = false;
   const text = line.text.replace(NUMBER, (engineText) => {
     const number = findClosestNumber(engineText, [...unmatchedNumbers]);

@@ -6,7 +6,7 @@ export type DigitScript = 'ascii' | 'arabic';
 
 /**
  * What an image shows: a whole page, or one line of text. `raw_line` skips the engine's own search for the
- * baseline, which sometimes fails on a short or Arabic line.
+ * baseline, which often fails on a short or Arabic line.
  */
 export type ImageLayout = 'page' | 'line' | 'raw_line';
 

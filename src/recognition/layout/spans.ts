@@ -1,9 +1,20 @@
-import { containsX, getCenterX, getOverlapX, type Span, uniteSpans } from '../image/box';
+import {
+  type Box,
+  containsX,
+  getCenterX,
+  getHeight,
+  getOverlapX,
+  getWidth,
+  type Span,
+  uniteSpans,
+} from '../image/box';
 import type { Segment } from '../layout/draw-segment';
 import { splitWhere } from '../statistics';
 
 /** Includes the antialiased edge of the outermost glyphs. */
-const SPAN_MARGIN = 1;
+const SPAN_MARGIN = 2;
+/** A stretch without a glyph of this fraction of the letter height is punctuation or noise. */
+const MIN_LETTER_HEIGHT = 0.45;
 
 export function encloseGlyphs(glyphs: Span[]): Span {
   const { left, right } = uniteSpans(glyphs);
@@ -14,9 +25,12 @@ export function getFullSpan(segment: Segment): Span {
   return encloseGlyphs(segment.glyphs);
 }
 
-/** Widens `span` so that it cuts no glyph of `segment`. */
-export function snapToGlyphs(segment: Segment, span: Span): Span {
-  return encloseGlyphs([span, ...segment.glyphs.filter((glyph) => getOverlapX(glyph, span) > 0)]);
+/** Fits `span` to the glyphs of `segment` that it overlaps by more than `minOverlapFraction` of the narrower one. */
+export function snapToGlyphs(segment: Segment, span: Span, minOverlapFraction = 0.25): Span {
+  const overlapsSpan = (glyph: Span) =>
+    getOverlapX(glyph, span) > minOverlapFraction * Math.min(getWidth(glyph), getWidth(span));
+  const glyphs = segment.glyphs.filter(overlapsSpan);
+  return encloseGlyphs(glyphs.length > 0 ? glyphs : [span]);
 }
 
 export function isCoveredBy(spans: Span[], inner: Span): boolean {
@@ -30,8 +44,9 @@ export function findUncoveredSpans(
   span = getFullSpan(segment),
 ): Span[] {
   const isCovered = (glyph: Span) => isCoveredBy(coveredSpans, glyph);
+  const isLetterSized = (glyph: Box) => getHeight(glyph) >= MIN_LETTER_HEIGHT * segment.letterHeight;
   const spanGlyphs = segment.glyphs.filter((glyph) => isCoveredBy([span], glyph));
   return splitWhere(spanGlyphs, (previous, next) => isCovered(previous) || isCovered(next))
-    .filter((glyphs) => !glyphs.some(isCovered))
+    .filter((glyphs) => !glyphs.some(isCovered) && glyphs.some(isLetterSized))
     .map(encloseGlyphs);
 }
