@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -26,7 +26,8 @@ interface SwipeRowProps {
   startAction: SwipeAction;
   endAction: SwipeAction;
   testID: string;
-  children: ReactNode;
+  /** Receives true from the start of a swipe until the row is back at rest. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 /**
@@ -38,6 +39,7 @@ export function SwipeRow({ startAction, endAction, testID, children }: SwipeRowP
   const directionSign = useLocale().direction === 'rtl' ? -1 : 1;
   /** Positive in the reading direction. */
   const offset = useSharedValue(0);
+  const [isSwiping, setIsSwiping] = useState(false);
   const runStartAction = startAction.onSwipe;
   const runEndAction = endAction.onSwipe;
 
@@ -45,12 +47,15 @@ export function SwipeRow({ startAction, endAction, testID, children }: SwipeRowP
     .withTestId(testID)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsSwiping, true))
     .onUpdate(({ translationX }) => offset.set(translationX * directionSign))
     .onEnd(({ translationX }, isReleased) => {
       if (!isReleased || Math.abs(translationX) < ACTION_WIDTH) return;
       scheduleOnRN(translationX * directionSign > 0 ? runStartAction : runEndAction);
     })
-    .onFinalize(() => offset.set(withTiming(0, { duration: MOTION_DURATION_MS })));
+    .onFinalize(() =>
+      offset.set(withTiming(0, { duration: MOTION_DURATION_MS }, () => scheduleOnRN(setIsSwiping, false))),
+    );
 
   const startStyle = useAnimatedStyle(() => ({ width: Math.max(offset.get(), 0) }));
   const endStyle = useAnimatedStyle(() => ({ width: Math.max(-offset.get(), 0) }));
@@ -73,7 +78,9 @@ export function SwipeRow({ startAction, endAction, testID, children }: SwipeRowP
         <ActionLabel {...endAction} />
       </Animated.View>
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[{ backgroundColor: colors.surface }, contentStyle]}>{children}</Animated.View>
+        <Animated.View style={[{ backgroundColor: colors.surface }, contentStyle]}>
+          {children(isSwiping)}
+        </Animated.View>
       </GestureDetector>
     </View>
   );

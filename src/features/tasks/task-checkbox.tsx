@@ -11,17 +11,19 @@ interface TaskCheckboxProps {
   /** Read by screen readers. */
   label: string;
   isChecked: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
 /** While pressed, it shows the state that releasing it sets. */
-export function TaskCheckbox({ label, isChecked, onPress }: TaskCheckboxProps) {
+export function TaskCheckbox({ label, isChecked, disabled, onPress }: TaskCheckboxProps) {
   const colors = useColors();
   return (
     <Pressable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
+      disabled={disabled}
       onPress={() => onPress()}
       style={styles.target}
     >

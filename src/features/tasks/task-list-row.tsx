@@ -50,20 +50,23 @@ export function TaskListRow({ isFirst, isLast, isSelected, onDelete, ...contentP
     >
       {!isFirst && <Divider />}
       <SwipeRow startAction={toggleAction} endAction={deleteAction} testID={`swipe-${task.id}`}>
-        <View style={isSelected && { backgroundColor: colors.accentTint }}>
-          <TaskRowContent
-            {...contentProps}
-            aria-selected={isSelected}
-            accessibilityActions={[
-              { name: 'toggle', label: toggleAction.label },
-              { name: 'delete', label: deleteAction.label },
-            ]}
-            onAccessibilityAction={({ nativeEvent }) => {
-              if (nativeEvent.actionName === 'toggle') onToggle();
-              if (nativeEvent.actionName === 'delete') onDelete();
-            }}
-          />
-        </View>
+        {(isSwiping) => (
+          <View style={isSelected && { backgroundColor: colors.accentTint }}>
+            <TaskRowContent
+              {...contentProps}
+              disabled={isSwiping}
+              aria-selected={isSelected}
+              accessibilityActions={[
+                { name: 'toggle', label: toggleAction.label },
+                { name: 'delete', label: deleteAction.label },
+              ]}
+              onAccessibilityAction={({ nativeEvent }) => {
+                if (nativeEvent.actionName === 'toggle') onToggle();
+                if (nativeEvent.actionName === 'delete') onDelete();
+              }}
+            />
+          </View>
+        )}
       </SwipeRow>
     </View>
   );

@@ -23,6 +23,7 @@ interface TaskRowContentProps extends Pick<
   now: ZonedTime;
   /** Replaces the second line. */
   details?: string;
+  disabled?: boolean;
   onToggle: () => void;
   onOpen: () => void;
 }
@@ -31,6 +32,7 @@ export function TaskRowContent({
   task,
   now,
   details,
+  disabled,
   onToggle,
   onOpen,
   ...accessibilityProps
@@ -45,8 +47,13 @@ export function TaskRowContent({
 
   return (
     <View style={styles.row}>
-      <TaskCheckbox label={t('tasks.row.markDone', { title })} isChecked={isCompleted} onPress={onToggle} />
-      <Touchable {...accessibilityProps} onPress={() => onOpen()} style={styles.content}>
+      <TaskCheckbox
+        label={t('tasks.row.markDone', { title })}
+        isChecked={isCompleted}
+        disabled={disabled}
+        onPress={onToggle}
+      />
+      <Touchable {...accessibilityProps} disabled={disabled} onPress={() => onOpen()} style={styles.content}>
         <View style={styles.firstLine}>
           <Text
             variant="rowTitle"

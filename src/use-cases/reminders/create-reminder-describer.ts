@@ -34,7 +34,8 @@ function describeDeadline(
         });
 
   if (isDateUnconfirmed) return t('reminders.due.unconfirmed', { deadline });
-  if (getTaskState(task, triggerTime) === 'late') return t('reminders.due.late', { deadline });
+  if (getTaskState({ ...task, completedAt: null }, triggerTime) === 'late')
+    return t('reminders.due.late', { deadline });
   const dayCount = countDaysBetween(triggerTime.date, dueDate);
   if (dayCount === 0) return t('reminders.due.today', { deadline });
   if (dayCount === 1) return t('reminders.due.tomorrow', { deadline });

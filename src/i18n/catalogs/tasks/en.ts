@@ -80,7 +80,7 @@ export const en = {
     reminder: 'Reminder',
     earlyReminders: 'Early reminders',
     earlyRemindersMessage: 'A renewal can take weeks. Choose as many as you need.',
-    reminderPassed: 'Already past',
+    reminderPassed: 'Passed',
     noEarlyReminders: 'None',
     nextReminder: 'Next reminder: {{date}} at {{time}}',
     noReminder: {
