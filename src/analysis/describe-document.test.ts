@@ -13,7 +13,7 @@ function describeBill(...fields) {
 it('summarizes a bill in three languages', () => {
   expect(describeBill(issuer, amount, dueDate).summary).toEqual({
     en: 'Gas bill for AED 75.50, due on 28 January 2027.',
-    ar: 'فاتورة غاز بمبلغ 75.50 د.إ، وتاريخ الاستحقاق 28 يناير 2027.',
+    ar: 'فاتورة غاز بمبلغ 75.50 د.إ، تاريخ الاستحقاق 28 يناير 2027.',
     fa: 'قبض گاز به مبلغ ۷۵٫۵۰ درهم، با مهلت پرداخت ۸ بهمن ۱۴۰۵.',
   });
 });

@@ -30,7 +30,7 @@ const SCORES = {
   cue: 1.5,
   country: 1,
   cardNumber: 5,
-  timeOfSale: 3,
+  tillSale: 3,
   priceAndDeadline: 2,
   birthAndExpiry: 1,
   unreadableMrz: 6,
@@ -115,7 +115,10 @@ function scoreStructure({
     id_card:
       !hasPrices && hasLabel(labels, 'birth') && hasLabel(labels, 'expiry') ? SCORES.birthAndExpiry : 0,
     bank_card: isCard ? SCORES.cardNumber : hasPrices ? -SCORES.cardNumber : 0,
-    receipt: hasTimeOfSale ? SCORES.timeOfSale : 0,
+    receipt:
+      hasTimeOfSale || (hasPrices && hasLabel(labels, 'change') && hasLabel(labels, 'subtotal', 'tendered'))
+        ? SCORES.tillSale
+        : 0,
     ...(mrz && { [mrz.documentKind === 'passport' ? 'passport' : 'id_card']: SCORES.unreadableMrz }),
   };
 }

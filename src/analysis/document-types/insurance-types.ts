@@ -14,7 +14,7 @@ export const INSURANCE: DocumentType = {
     insurance, takaful, policy {no|number|period}, policyholder, insured, insurer, premium, sum insured, deductible, excess
     period of {insurance|cover}
     للتأمين, رقم {الوثيقة|البوليصة}, المؤمن له, {مدة|فترة|قسط} التأمين, القسط, التحمل, التغطية
-    بیمه, {حق|مدت|شرکت} بیمه, بیمه {گذار|گزار|گر|شده}, شماره بیمه نامه, تعهدات, فرانشیز`,
+    بیمه, {حق|مدت|شرکت} بیمه, بیمه {گذار|گزار|گر|شده}, شماره بیمه نامه, تعهدات, ثالث, فرانشیز, خسارت`,
   namedAfter: 'issuer',
   fields: [
     { key: 'issuing_authority', roles: ['seller', 'authority'] },

@@ -11,7 +11,7 @@ export const RECEIPT: DocumentType = {
     {إيصال|وصل} {دفع|استلام|سداد|شراء|سداد فاتورة|دفع فاتورة|}, سند {قبض|استلام}, فاتورة {ضريبية مبسطة|مبسطة|نقدية}
     رسید {پرداخت|خرید|فروشگاه|مشتری|تراکنش|پرداخت قبض|دریافت وجه|}, فیش {واریزی|فروش}`,
   cues: `
-    cash, change, cashier, tendered, rounding, come again, for shopping, your {visit|purchase}, pos, terminal, counter
+    cash, change {due|}, cashier, tendered, rounding, come again, for shopping, your {visit|purchase}, pos, terminal, counter
     goods sold, {approval|auth} code, customer copy, amount paid, paid {by|on}, served by, salesperson, received {from|with thanks}
     dine in, take away, pax, waiter, refundable, returnable, gst summary, thank you, payment {method|mode}
     نقدا, الباقي, الكاشير, أمين الصندوق, لزيارتكم, لتسوقكم, رقم {الإيصال|العملية}, طريقة الدفع, المبلغ المدفوع, استلمنا من
@@ -21,7 +21,16 @@ export const RECEIPT: DocumentType = {
     { key: 'issuing_authority', roles: ['seller'] },
     {
       key: 'amount',
-      roles: ['amount_due', 'grand_total', 'total_with_tax', 'total', 'paid', 'amount', 'subtotal'],
+      roles: [
+        'amount_due',
+        'grand_total',
+        'total_with_tax',
+        'total',
+        'paid',
+        'amount',
+        'subtotal',
+        'balance',
+      ],
       isRequired: true,
     },
     { key: 'payment_date', roles: ['payment', 'issue', 'date'], isRequired: true },

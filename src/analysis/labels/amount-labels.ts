@@ -27,7 +27,7 @@ export const AMOUNT_LABELS = {
     amount, amt, {sum|fee|fine|payment} of, {cheque|check|fine} amount
     المبلغ, بمبلغ, {مبلغ|مبلغا} وقدره, {مبلغ|قيمة} {الشيك|المخالفة|الغرامة}
     به مبلغ, مبلغ {چک|جریمه|قسط}`,
-  balance: `payable, outstanding, {current|account|} balance, المستحق, المطلوب, المستحقات, الرصيد {الحالي|}, بدهی, مانده`,
+  balance: `payable, outstanding, {current|account|} balance, bal, المستحق, المطلوب, المستحقات, الرصيد {الحالي|}, بدهی, مانده`,
   credit: `credit balance, {amount|balance|account} in credit, {رصيد|مبلغ} دائن, {مبلغ|مانده} بستانکاری`,
   paid: `
     {total|} {amount|amt|} {paid|received}, {paid|received|payment|purchase|sale|transaction} amount, {total|} payment
@@ -80,7 +80,7 @@ export const AMOUNT_LABELS = {
   other_amount: `
     {previous|prev|last|opening|past|previous month|last month s} {balance|bill|bill balance|amount|bill amount|amount due|balance due|due|dues}
     {balance|} {brought|carried} forward, balance b f, arrears, overdue amount, payments {received|}, received payments, adjustments
-    {total|} {discount|disc|savings|saving|qty|quantity|item|items|pcs|points|units|consumption|usage} {amount|}
+    {total|card|} {discount|disc|savings|saving|qty|quantity|item|items|pcs|points|units|consumption|usage} {amount|}
     {credit|annual|cash|cover} limit, available {credit|balance}, {total|} sum {insured|assured}, excess, deductible
     {insured|vehicle|declared} value, {basic|net|base} premium, unit price, service charge, late {payment|} fee
     {الرصيد|المبلغ|المستحق} السابق, {مبلغ|} الفاتورة السابقة, المتأخرات, {إجمالي|} {المدفوعات|الدفعات|الخصم|الكمية|الاستهلاك}

@@ -7,6 +7,8 @@ const DIGIT_GROUPS_LINE = /^\d{4}(?: \d{4}){0,2}$/;
 const CARD_GROUP_COUNT = 4;
 /** In character widths: the widest gap that is only a space. */
 const MAX_SPACE_WIDTH = 1.3;
+/** Tills pad the parts of a date to a fixed width. */
+const MAX_DATE_GAP_WIDTH = 4;
 
 function isDigitGroups(line: TextLine): boolean {
   return DIGIT_GROUPS_LINE.test(line.folded);
@@ -28,11 +30,11 @@ function findCardPieces(line: TextLine): TextLine[] | undefined {
 }
 
 /** Adjacent numbers are separate table cells, except in a date such as `April`, `1,`, `2016`. */
-function canContinue(line: TextLine, next: TextLine): boolean {
+function getMaxGapWidth(line: TextLine, next: TextLine): number {
+  if (line.words.length > 0 && next.words.length > 0) return MAX_SPACE_WIDTH;
   const continuesDate =
-    /^\d{1,2},(?: \d{4})?$/.test(next.folded) || (line.folded.endsWith(',') && /^\d{4}$/.test(next.folded));
-  const hasWords = line.words.length > 0 && next.words.length > 0;
-  return next.isRightToLeft === line.isRightToLeft && (hasWords || continuesDate);
+    /^\d{1,2},(?: \d{4})?$/.test(next.folded) || (/\d,$/.test(line.folded) && /^\d{4}$/.test(next.folded));
+  return continuesDate ? MAX_DATE_GAP_WIDTH : 0;
 }
 
 /**
@@ -40,10 +42,10 @@ function canContinue(line: TextLine, next: TextLine): boolean {
  */
 function findPhrasePieces(line: TextLine): TextLine[] {
   const next = line.row[line.row.indexOf(line) + (line.isRightToLeft ? -1 : 1)];
-  if (!next || !canContinue(line, next)) return [line];
+  if (!next || next.isRightToLeft !== line.isRightToLeft) return [line];
   const characterWidth =
     (line.right - line.left + next.right - next.left) / (line.folded + next.folded).length;
-  const isAdjacent = Math.abs(getHorizontalOverlap(line, next)) < characterWidth * MAX_SPACE_WIDTH;
+  const isAdjacent = Math.abs(getHorizontalOverlap(line, next)) < characterWidth * getMaxGapWidth(line, next);
   return isAdjacent ? [line, ...findPhrasePieces(next)] : [line];
 }
 

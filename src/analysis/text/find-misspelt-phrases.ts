@@ -8,7 +8,7 @@ export interface Spelling {
   shape: string;
 }
 
-const MIN_LENGTH_FOR_ONE_EDIT = 7;
+const MIN_LENGTH_FOR_ONE_EDIT = 6;
 /** A shorter phrase can have an edit or similar letters, but not both. */
 const MIN_LENGTH_FOR_EDIT_AND_SIMILAR_LETTERS = 12;
 

@@ -22,6 +22,7 @@ it.each([
   ['a digit for a letter', 'Exp1ry', 'expiry'],
   ['one wrong letter', 'Expirv Date', 'expiry'],
   ['Persian letters read as Arabic', 'مهلت برداخت', 'due'],
+  ['a lost letter in a Persian compound', 'پایان‌اعتار', 'expiry'],
   ['a swapped lam-alef', 'تاريخ االستحقاق', 'due'],
 ])('finds a phrase with %s', (_fault, text, value) => {
   expect(findValues(text)).toEqual([value]);

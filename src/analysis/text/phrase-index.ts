@@ -21,7 +21,10 @@ interface SplitText {
 
 const MAX_PHRASE_WORD_COUNT = 6;
 const MIN_LENGTH_FOR_SIMILAR_LETTERS = 5;
-/** A misspelt phrase also needs one correct word, because an edit turns "contract" alone into "contact". */
+/**
+ * A misspelt English phrase also needs one correct word, because an edit turns "contract" into "contact".
+ * Persian writes many phrases as one word, so a single Arabic-script word may be misspelt.
+ */
 const MAX_MISSPELT_WORD_COUNT = 2;
 
 function createLookup<Value>(entries: readonly PhraseEntry<Value>[]) {
@@ -56,7 +59,7 @@ function findUnambiguous<Value>(phrases: readonly Phrase<Value>[] | undefined): 
 
 /**
  * Finds listed phrases at word boundaries, ignoring spaces, punctuation and the difference between similar
- * letters. With `allowsEdits`, a phrase of several words may also have a wrong, missing or extra letter.
+ * letters. With `allowsEdits`, a long phrase may also have a wrong, missing or extra letter.
  */
 export class PhraseIndex<Value> {
   /** Built on first use, which keeps it out of the app's launch. */
@@ -101,7 +104,10 @@ export class PhraseIndex<Value> {
       } else if (!allowsEdits || unknownWordCount > MAX_MISSPELT_WORD_COUNT) {
         break;
       }
-      if (!phrase && unknownWordCount > 0 && unknownWordCount < wordCount) {
+      const isMisspelt =
+        unknownWordCount > 0 &&
+        (unknownWordCount < wordCount || (wordCount === 1 && word.script === 'arabic'));
+      if (!phrase && isMisspelt) {
         phrase = findUnambiguous(lookup.findMisspeltPhrases({ key, shape }));
       }
       // A stray letter after a phrase is no misspelling of it.

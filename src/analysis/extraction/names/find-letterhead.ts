@@ -14,6 +14,8 @@ const MAX_OWN_WORD_COUNT = 7;
 /** A logo is recognized as a few letters with a lower confidence than this. */
 const MIN_CONFIDENCE = 0.65;
 
+/** `(ele ach loo`: several words that start in lower case are handwriting or a fragment */
+const LOWER_CASE_WORDS = /^\(?[a-z]\S* /;
 /** `#0042 ` */
 const STORE_NUMBER = /^#?\d{4,} /;
 /** A line with a label, an address on the web or a number: `tel: `, `company reg no`, `12/10` */
@@ -78,7 +80,9 @@ function scoreName(parts: readonly NamePart[], index: number): number {
     kinds.includes('legal_form') ? SCORES.legalForm : 0,
     kinds.includes('trade') ? SCORES.trade : 0,
   );
-  const isUncertain = parts.every((part) => part.line.source.confidence < MIN_CONFIDENCE);
+  const isUncertain = parts.every(
+    ({ line: { source } }) => source.confidence < MIN_CONFIDENCE || LOWER_CASE_WORDS.test(source.text),
+  );
   const isSingleWord = parts.flatMap((part) => part.line.words).length === 1;
   return (
     (hasOwnWords ? kindScore : 0) +
