@@ -17,6 +17,11 @@ type AnyRecord = RecordByType[RecordType];
 export interface RecordWriter {
   /** Inserts or replaces `record` as a local edit, and returns it with its new `updatedAt`. */
   saveRecord<Type extends RecordType>(type: Type, record: RecordByType[Type]): RecordByType[Type];
+  /**
+   * Like `saveRecord`, for a version that any device may generate at any time. Its `updatedAt` counts seconds, so
+   * it loses to every edit of the record, while two provisional versions keep their order.
+   */
+  saveProvisionalRecord<Type extends RecordType>(type: Type, record: RecordByType[Type]): RecordByType[Type];
   /** Replaces the record with a tombstone, as a local edit. A document's children are deleted with it. */
   deleteRecord(type: RecordType, id: string): void;
   /** Stores `record` exactly as given and adds no outbox entry. For a version written by another device. */
@@ -56,15 +61,23 @@ function createRecordWriter(database: Database, timestamp: Timestamp, changeLog:
     logChange(type, previous, current);
   }
 
+  function saveVersion<Type extends RecordType>(
+    type: Type,
+    record: RecordByType[Type],
+    minUpdatedAt: number,
+  ): RecordByType[Type] {
+    const previous = findRecord(database, type, record.id);
+    // An edit made on a slow clock must still be later than the version that it replaces.
+    const savedRecord = { ...record, updatedAt: Math.max(minUpdatedAt, (previous?.updatedAt ?? 0) + 1) };
+    upsertRow(type, previous, savedRecord);
+    addOutboxEntry(database, type, record.id);
+    return savedRecord;
+  }
+
   const writer: RecordWriter = {
-    saveRecord(type, record) {
-      const previous = findRecord(database, type, record.id);
-      // An edit made on a slow clock must still be later than the version that it replaces.
-      const savedRecord = { ...record, updatedAt: Math.max(timestamp, (previous?.updatedAt ?? 0) + 1) };
-      upsertRow(type, previous, savedRecord);
-      addOutboxEntry(database, type, record.id);
-      return savedRecord;
-    },
+    saveRecord: (type, record) => saveVersion(type, record, timestamp),
+
+    saveProvisionalRecord: (type, record) => saveVersion(type, record, Math.floor(timestamp / 1000)),
 
     deleteRecord(type, id) {
       if (type === 'Document') {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { maskCardNumbers } from './card-number';
+import { cleanTypedText } from './clean-typed-text';
 import { deriveId } from './derive-id';
 import { MAX_TITLE_LENGTH } from './document';
 import { type Language, mapLanguages } from './language';
@@ -96,11 +96,10 @@ export function applyTaskInput(task: Task, input: TaskInput, language: Language,
   return {
     ...task,
     ...deadline,
-    // A full card number may exist only in a document's `card_number` row.
-    title: applyTitle(task, maskCardNumbers(input.title), language),
-    note: input.note === '' ? null : maskCardNumbers(input.note),
+    title: applyTitle(task, cleanTypedText(input.title), language),
+    note: cleanTypedText(input.note) || null,
     documentId: input.documentId,
-    deadlineEdited: task.deadlineEdited || isDeadlineChanged,
+    deadlineEdited: task.deadlineEdited || input.date !== getLocalDueDate(task, now.timeZone),
     remindOffsetMin: input.remindOffsetMin,
     earlyReminderOffsetsMin,
     repeatRule: applyRepeatRule(task, input, now),

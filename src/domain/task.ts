@@ -1,4 +1,4 @@
-import { deriveId } from './derive-id';
+import { deriveSuggestedTaskId } from './derive-record-ids';
 import type { StoredRecord } from './stored-record';
 import { type Calendar, type IsoDate, MINUTES_PER_DAY, type Timestamp } from './time';
 import type { Trilingual } from './trilingual';
@@ -25,7 +25,7 @@ export interface Task extends StoredRecord {
   dueAt: Timestamp | null;
   /** The date of an all-day task. */
   dueDate: IsoDate | null;
-  /** True when the user changed the deadline, so it no longer follows the source field. */
+  /** True when the user changed the date, so it no longer follows the source field. A time of day does not count. */
   deadlineEdited: boolean;
   remindOffsetMin: number;
   earlyReminderOffsetsMin: number[];
@@ -56,5 +56,7 @@ export type TaskSchedule = Pick<
 const RENEWAL_ACTIONS = ['renew', 'renew_insurance'];
 
 export function isRenewalTask({ id, documentId }: Pick<Task, 'id' | 'documentId'>): boolean {
-  return RENEWAL_ACTIONS.some((action) => id === deriveId(documentId, 'task', action));
+  return (
+    documentId !== null && RENEWAL_ACTIONS.some((action) => id === deriveSuggestedTaskId(documentId, action))
+  );
 }

@@ -6,6 +6,7 @@ import type { Category } from '../domain/document';
 import type { ExtractedField, FieldKey } from '../domain/extracted-field';
 import { mapLanguages } from '../domain/language';
 import { toDecimalString } from '../domain/money';
+import { needsReview } from '../domain/needs-review';
 import type { RepeatRule, Task } from '../domain/task';
 import type { Calendar, IsoDate, Timestamp } from '../domain/time';
 import { getText, type LocalizedText, type Trilingual } from '../domain/trilingual';
@@ -110,7 +111,7 @@ export function toExportedDocument({ document, fields, tasks, pages }: DocumentC
     title: toMaskedText(document.title),
     summary: toMaskedText(document.summary),
     personName: document.personName && maskCardNumbers(document.personName),
-    needsReview: document.status === 'needs_review',
+    needsReview: needsReview(document, fields),
     createdAt: new Date(document.createdAt).toISOString(),
     archivedAt: toOptionalDateTime(document.archivedAt),
     fields: fields.map(toExportedField),

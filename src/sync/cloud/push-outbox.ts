@@ -6,11 +6,11 @@ import { splitIntoBatches } from '../split-into-batches';
 import type { SyncContext } from './sync-context';
 import { uploadBatch } from './upload-batch';
 
-/** Documents precede their children. Pages come last, so that their images delay no reminder. */
+/** A document precedes its children, and a row its task. Pages come last, so that their images delay no reminder. */
 const UPLOAD_STAGES: { type: RecordType; batchSize: number }[] = [
   { type: 'Document', batchSize: 100 },
-  { type: 'Task', batchSize: 100 },
   { type: 'ExtractedField', batchSize: 100 },
+  { type: 'Task', batchSize: 100 },
   { type: 'PageImage', batchSize: 10 },
 ];
 

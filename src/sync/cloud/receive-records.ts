@@ -3,6 +3,7 @@ import { saveServerRecord } from '../../database/queries/server-records';
 import { addOutboxEntry, removeOutboxEntry } from '../../database/queries/sync-outbox';
 import type { RecordWriter } from '../../database/write-records';
 import type { CloudRecord } from '../../services/sync/cloud-store';
+import { mergeAndRepair } from '../records/merge-and-repair';
 import { mergeRecord } from '../records/merge-record';
 import { decodePayload, getImageFileName, type TypedRecord } from './cloud-payload';
 import type { SyncContext } from './sync-context';
@@ -35,14 +36,17 @@ export function receiveRecords(
   }));
   const documentEntries = entries.filter((entry) => entry.decoded?.type === 'Document');
   const otherEntries = entries.filter((entry) => entry.decoded?.type !== 'Document');
+  const incomingRecords = entries.flatMap((entry) => entry.decoded?.record ?? []);
 
-  for (const { recordName, systemFields, payload, decoded } of [...documentEntries, ...otherEntries]) {
-    const isMerged = decoded !== null && mergeServerVersion(context, writer, decoded);
-    saveServerRecord(context.database, {
-      recordName,
-      systemFields,
-      hasImage: decoded !== null && getImageFileName(decoded.record) !== null,
-      stagedPayload: isMerged ? null : payload,
-    });
-  }
+  mergeAndRepair(context, writer, incomingRecords, () => {
+    for (const { recordName, systemFields, payload, decoded } of [...documentEntries, ...otherEntries]) {
+      const isMerged = decoded !== null && mergeServerVersion(context, writer, decoded);
+      saveServerRecord(context.database, {
+        recordName,
+        systemFields,
+        hasImage: decoded !== null && getImageFileName(decoded.record) !== null,
+        stagedPayload: isMerged ? null : payload,
+      });
+    }
+  });
 }

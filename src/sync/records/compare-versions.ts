@@ -4,6 +4,11 @@ import type { StoredRecord } from '../../domain/stored-record';
 /** A page is included, because its image is erased from the cloud with it. */
 const TYPES_WITH_FINAL_DELETION: RecordType[] = ['Document', 'PageImage'];
 
+/** Such a row beats a later version that analysis or a change of category wrote on another device. */
+function hasEditedValue(record: StoredRecord): boolean {
+  return 'valueEdited' in record && record.valueEdited === true;
+}
+
 function compareStrings(left: string, right: string): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;
@@ -24,6 +29,7 @@ export function compareVersions(type: RecordType, left: StoredRecord, right: Sto
   const deletionOrder = Number(left.deleted) - Number(right.deleted);
   if (deletionOrder !== 0 && TYPES_WITH_FINAL_DELETION.includes(type)) return deletionOrder;
   return (
+    Number(hasEditedValue(left)) - Number(hasEditedValue(right)) ||
     left.updatedAt - right.updatedAt ||
     deletionOrder ||
     compareStrings(serializeWithSortedKeys(left), serializeWithSortedKeys(right))

@@ -4,7 +4,7 @@ import { analyzePages } from '../../analysis/analyze-pages';
 import { findField } from '../../analysis/document-facts';
 import { listDocumentTasks } from '../../database/queries/document-contents';
 import { confirmField } from '../documents/confirm-field';
-import { deriveFieldId } from '../documents/derive-record-ids';
+import { deriveFieldId } from '../../domain/derive-record-ids';
 import { analyzeWithBestEngine } from './analyze-with-best-engine';
 
 const OPTIONS = { today: '2027-01-09' };

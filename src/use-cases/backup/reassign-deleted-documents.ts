@@ -5,7 +5,7 @@ import { deriveId } from '../../domain/derive-id';
 import type { Task } from '../../domain/task';
 import { buildNextOccurrence } from '../../domain/task-occurrences';
 import type { RecordBatch } from '../../sync/backup/backup-format';
-import { deriveFieldId, deriveSuggestedTaskId } from '../documents/derive-record-ids';
+import { deriveFieldId, deriveSuggestedTaskId } from '../../domain/derive-record-ids';
 
 export interface ReassignedBatch {
   batch: RecordBatch;

@@ -1,29 +1,28 @@
+import type { Database } from '../../database/database';
 import { findRecord } from '../../database/queries/records';
 import { addOutboxEntry } from '../../database/queries/sync-outbox';
-import { writeRecords } from '../../database/write-records';
+import { type RecordWriter, writeRecords } from '../../database/write-records';
 import { RECORD_TYPES, type RecordType } from '../../domain/records';
 import type { Services } from '../../services/services';
 import type { ArchiveReader } from '../../services/sync/encrypted-archives';
 import { getImageEntryName, type RecordBatch } from '../../sync/backup/backup-format';
+import { mergeAndRepair } from '../../sync/records/merge-and-repair';
 import { mergeRecord } from '../../sync/records/merge-record';
 import { deleteUnreferencedImages } from '../images/delete-unreferenced-images';
 import { reassignDeletedDocuments } from './reassign-deleted-documents';
 
-function mergeBatch(services: Services, batch: RecordBatch): RecordType[] {
-  const { database } = services;
-  return writeRecords(services, (writer) => {
-    const restoredTypes: RecordType[] = [];
-    for (const type of RECORD_TYPES) {
-      for (const record of batch[type]) {
-        // A restore deletes nothing. Its tombstones only keep analysis from recreating what the user removed.
-        if (record.deleted && findRecord(database, type, record.id)) continue;
-        if (mergeRecord(database, writer, type, record) !== 'applied') continue;
-        addOutboxEntry(database, type, record.id);
-        if (!record.deleted) restoredTypes.push(type);
-      }
+function mergeBatch(database: Database, writer: RecordWriter, batch: RecordBatch): RecordType[] {
+  const restoredTypes: RecordType[] = [];
+  for (const type of RECORD_TYPES) {
+    for (const record of batch[type]) {
+      // A restore deletes nothing. Its tombstones only keep analysis from recreating what the user removed.
+      if (record.deleted && findRecord(database, type, record.id)) continue;
+      if (mergeRecord(database, writer, type, record) !== 'applied') continue;
+      addOutboxEntry(database, type, record.id);
+      if (!record.deleted) restoredTypes.push(type);
     }
-    return restoredTypes;
-  });
+  }
+  return restoredTypes;
 }
 
 /**
@@ -46,7 +45,11 @@ export async function restoreBatch(
       await imageStore.writeImage(page.fileName, await archive.readEntry(entryName));
       writtenFileNames.push(page.fileName);
     }
-    return mergeBatch(services, batch);
+    return writeRecords(services, (writer) =>
+      mergeAndRepair(services, writer, Object.values(batch).flat(), () =>
+        mergeBatch(database, writer, batch),
+      ),
+    );
   } finally {
     deleteUnreferencedImages(services, writtenFileNames);
   }

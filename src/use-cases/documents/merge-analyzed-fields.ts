@@ -11,7 +11,7 @@ import type { AnalyzedField, DocumentAnalysis } from '../../domain/document-anal
 import type { ExtractedField } from '../../domain/extracted-field';
 import { EMPTY_FIELD } from '../../domain/records';
 import { getText, mergeGeneratedText } from '../../domain/trilingual';
-import { deriveFieldId } from './derive-record-ids';
+import { deriveFieldId } from '../../domain/derive-record-ids';
 
 /** Returns the id of the row that `analyzed` updates or creates. */
 function resolveFieldId({ document, fields }: DocumentContents, analyzed: AnalyzedField): string {

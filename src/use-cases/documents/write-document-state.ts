@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import type { RecordWriter } from '../../database/write-records';
 import type { Document } from '../../domain/document';
+import { needsReview } from '../../domain/needs-review';
 import type { DocumentState } from './document-state';
 
 /**
@@ -9,8 +10,8 @@ import type { DocumentState } from './document-state';
  * not written, so it keeps its `updatedAt` and cannot win a sync conflict against an edit on another device.
  */
 export function writeDocumentState(writer: RecordWriter, previous: DocumentState, next: DocumentState): void {
-  const needsReview = [next.document, ...next.fields].some((record) => record.reviewReasons.length > 0);
-  const document: Document = { ...next.document, status: needsReview ? 'needs_review' : 'ready' };
+  const status = needsReview(next.document, next.fields) ? 'needs_review' : 'ready';
+  const document: Document = { ...next.document, status };
   if (!isEqual(document, previous.document)) writer.saveRecord('Document', document);
 
   const unmatchedFields = new Map(previous.fields.map((field) => [field.id, field]));

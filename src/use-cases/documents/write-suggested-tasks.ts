@@ -7,12 +7,13 @@ import { listDocumentTasks } from '../../database/queries/document-contents';
 import { findRecord } from '../../database/queries/records';
 import type { RecordWriter } from '../../database/write-records';
 import type { SuggestedTask } from '../../domain/document-analysis';
+import { moveTask } from '../../domain/move-task';
 import { EMPTY_TASK } from '../../domain/records';
 import type { Task } from '../../domain/task';
 import type { IsoDate, ZonedTime } from '../../domain/time';
 import { createTrilingual, mergeGeneratedText } from '../../domain/trilingual';
 import { canAddTask } from '../plan/plan-limits';
-import { deriveSuggestedTaskId } from './derive-record-ids';
+import { deriveSuggestedTaskId } from '../../domain/derive-record-ids';
 import { type DocumentState, getFacts } from './document-state';
 
 interface Suggestion extends SuggestedTask {
@@ -44,24 +45,30 @@ function hasUserChanges(task: Task): boolean {
   return (
     task.completedAt !== null ||
     task.deadlineEdited ||
+    task.dueAt !== null ||
     task.note !== null ||
     task.repeatRule !== null ||
     Object.values(task.title.userEdited).includes(true)
   );
 }
 
-/** Moves `task` to `dueDate`, unless the user set its deadline or it is a later occurrence of a series. */
-function followDate(task: Task, dueDate: IsoDate | null, now: ZonedTime): Task {
-  const isLaterOccurrence = task.repeatRule !== null && task.repeatRule.anchorDate !== task.dueDate;
-  if (task.deadlineEdited || isLaterOccurrence || task.dueDate === dueDate) return task;
-  return {
-    ...task,
-    dueAt: null,
-    dueDate,
-    repeatRule: task.repeatRule && dueDate ? { ...task.repeatRule, anchorDate: dueDate } : null,
-    snoozedUntil: null,
-    scheduleUpdatedAt: now.timestamp,
-  };
+function getSourceDate({ sourceFieldId }: Task, { fields }: DocumentState): IsoDate | null {
+  return fields.find((field) => field.id === sourceFieldId)?.dateValue ?? null;
+}
+
+/**
+ * Moves `task` to the date of its source row in `next`, unless the user set its date. A timed task is compared by
+ * `previousDate`, the row's date before the change, because its own date depends on the time zone.
+ */
+function followSourceDate(
+  task: Task,
+  previousDate: IsoDate | null,
+  next: DocumentState,
+  now: ZonedTime,
+): Task {
+  const date = getSourceDate(task, next);
+  const taskDate = task.dueAt === null ? task.dueDate : previousDate;
+  return task.deadlineEdited || taskDate === date ? task : moveTask(task, date, now);
 }
 
 /** Returns whether the expiry date moved to a later day that has not passed, as it does after a renewal. */
@@ -92,20 +99,20 @@ function applySuggestion(
     task.earlyReminderOffsetsMin = next.earlyReminderOffsetsMin;
     task.scheduleUpdatedAt = now.timestamp;
   }
-  return followDate(task, next.dueDate, now);
+  return task;
 }
 
-/** Returns what becomes of a task that no suggestion matches any more, or null when it is obsolete. */
-function reviseUnmatchedTask(
+/** Returns whether to delete a task that no suggestion matches any more. One whose date was corrected stays. */
+function isObsolete(
   task: Task,
   wasSuggested: boolean,
-  { fields }: DocumentState,
-  now: ZonedTime,
-): Task | null {
-  const sourceDate = fields.find((field) => field.id === task.sourceFieldId)?.dateValue ?? null;
-  if (sourceDate !== null && sourceDate !== task.dueDate) return followDate(task, sourceDate, now);
-  const isSourceRemoved = task.sourceFieldId !== null && sourceDate === null;
-  return (wasSuggested || isSourceRemoved) && !hasUserChanges(task) ? null : task;
+  previous: DocumentState,
+  next: DocumentState,
+): boolean {
+  if (hasUserChanges(task)) return false;
+  const sourceDate = getSourceDate(task, next);
+  if (sourceDate === null) return wasSuggested || task.sourceFieldId !== null;
+  return wasSuggested && sourceDate === getSourceDate(task, previous);
 }
 
 function canAddSuggestedTask(database: Database, documentId: string): boolean {
@@ -136,11 +143,13 @@ export function writeSuggestedTasks(
   for (const stored of listDocumentTasks(database, documentId).filter((task) => task.suggested)) {
     const suggestion = findSuggestion(suggestions, stored);
     const previousSuggestion = findSuggestion(previousSuggestions, stored);
-    const task = suggestion
-      ? applySuggestion(stored, previousSuggestion, suggestion, now)
-      : reviseUnmatchedTask(stored, previousSuggestion !== undefined, next, now);
-    if (!task) writer.deleteRecord('Task', stored.id);
-    else if (!isEqual(task, stored)) writer.saveRecord('Task', task);
+    if (!suggestion && isObsolete(stored, previousSuggestion !== undefined, previous, next)) {
+      writer.deleteRecord('Task', stored.id);
+      continue;
+    }
+    const revised = suggestion ? applySuggestion(stored, previousSuggestion, suggestion, now) : stored;
+    const task = followSourceDate(revised, getSourceDate(stored, previous), next, now);
+    if (!isEqual(task, stored)) writer.saveRecord('Task', task);
     if (suggestion) unmatchedSuggestions.delete(suggestion);
   }
 

@@ -7,7 +7,7 @@ import type { TaskFilter } from '../../domain/task-state';
 import type { LocalNotification } from '../../services/reminders/notifications';
 import { completeTask } from '../tasks/complete-task';
 import { deleteTask } from '../tasks/delete-task';
-import { reopenTask } from '../tasks/reopen-task';
+import { reopenTask, undoCompletion } from '../tasks/reopen-task';
 import { handleNotificationResponse } from './handle-notification-response';
 import { reconcileReminders } from './reconcile-reminders';
 
@@ -86,6 +86,14 @@ describe('the March reminder of a monthly task left open since January', () => {
     handleNotificationResponse(services, { action: 'done', notification });
 
     expect(listDueDates('completed')).toEqual(['2027-03-15']);
+    expect(listDueDates('open')).toEqual(['2027-01-15', '2027-02-15', '2027-04-15']);
+  });
+
+  it('keeps February open when a completion of January was undone before', () => {
+    undoCompletion(services, completeTask(services, 'january'));
+
+    handleNotificationResponse(services, { action: 'done', notification });
+
     expect(listDueDates('open')).toEqual(['2027-01-15', '2027-02-15', '2027-04-15']);
   });
 

@@ -22,7 +22,7 @@ export function writeCompletion(
     task: writer.saveRecord('Task', { ...task, completedAt: timestamp }),
     nextOccurrence:
       nextOccurrence && !findLiveRecord(database, 'Task', nextOccurrence.id)
-        ? writer.saveRecord('Task', { ...nextOccurrence, createdAt: timestamp })
+        ? writer.saveProvisionalRecord('Task', { ...nextOccurrence, createdAt: timestamp })
         : null,
   };
 }

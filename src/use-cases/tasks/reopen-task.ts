@@ -1,6 +1,7 @@
 import type { DatabaseServices } from '../../database/database';
 import { findLiveRecord } from '../../database/queries/records';
 import { type RecordWriter, writeRecords } from '../../database/write-records';
+import { createTombstone } from '../../domain/records';
 import { buildNextOccurrence } from '../../domain/task-occurrences';
 import type { TaskCompletion } from './complete-task';
 
@@ -28,7 +29,8 @@ export function undoCompletion(services: DatabaseServices, { task, nextOccurrenc
   writeRecords(services, (writer) => {
     const storedOccurrence = nextOccurrence && findLiveRecord(services.database, 'Task', nextOccurrence.id);
     if (storedOccurrence && storedOccurrence.updatedAt === nextOccurrence.updatedAt) {
-      writer.deleteRecord('Task', storedOccurrence.id);
+      // Provisional, so that a later completion on another device still continues the series.
+      writer.saveProvisionalRecord('Task', createTombstone('Task', storedOccurrence));
     }
     writeReopening(services, writer, task.id);
   });

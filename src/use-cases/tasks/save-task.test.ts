@@ -58,6 +58,14 @@ describe('input', () => {
     expect(task).toMatchObject({ title: { en: 'Cancel •••• 4242' }, note: '•••• 4242' });
   });
 
+  it.each([
+    ['a security code', 'CVV: 737, valid to 10/28', 'CVV: •••, valid to 10/28'],
+    ['a security code in Persian digits', 'cvv2 ۴۸۱۷', 'cvv2 •••'],
+    ['direction marks', 'رقم \u2066784-1990\u2069', 'رقم 784-1990'],
+  ])('does not store %s of a note', (_label, note, expectedNote) => {
+    expect(saveTask(services, 'task', buildTaskInput({ note })).note).toBe(expectedNote);
+  });
+
   it('saves without the link when the document was deleted during the edit', () => {
     const documentId = insertDocument(services, { deleted: true }).id;
 

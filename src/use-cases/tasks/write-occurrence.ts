@@ -1,5 +1,5 @@
 import type { DatabaseServices } from '../../database/database';
-import { findRecord } from '../../database/queries/records';
+import { findLiveRecord } from '../../database/queries/records';
 import type { RecordWriter } from '../../database/write-records';
 import type { Task } from '../../domain/task';
 import { iterateOccurrences } from '../../domain/task-occurrences';
@@ -32,7 +32,7 @@ export function writeOccurrence(
   const occurrence = earlierOccurrences.pop();
   if (!occurrence) return null;
   for (const earlier of earlierOccurrences) {
-    if (earlier === openTask || !findRecord(database, 'Task', earlier.id)) {
+    if (earlier === openTask || !findLiveRecord(database, 'Task', earlier.id)) {
       writer.saveRecord('Task', { ...earlier, repeatRule: null });
     }
   }

@@ -2,18 +2,19 @@ import isEqual from 'fast-deep-equal';
 
 import { getFieldLabel } from '../../../analysis/describe-field';
 import { findField } from '../../../analysis/document-facts';
+import { cleanTypedText } from '../../../domain/clean-typed-text';
 import type { Document } from '../../../domain/document';
 import type { ExtractedField } from '../../../domain/extracted-field';
 import { EMPTY_FIELD } from '../../../domain/records';
 import { createTrilingual } from '../../../domain/trilingual';
 import type { Services } from '../../../services/services';
 import { assertPaidPlan } from '../../plan/plan-limits';
-import { deriveFieldId } from '../derive-record-ids';
+import { deriveFieldId } from '../../../domain/derive-record-ids';
 import type { DocumentState } from '../document-state';
 import { editReadings } from '../edit-readings';
 import { markReviewed } from '../set-field-value';
 import { applyRow } from './apply-row';
-import { cleanTypedText, getReadingEdits } from './clean-typed-text';
+import { getReadingEdits } from './clean-typed-text';
 import { createDocumentFormSchema, type DocumentFormValues, type RowValues } from './document-form-schema';
 
 function findRow({ rows }: DocumentFormValues, fieldId: string | null): RowValues | undefined {

@@ -1,7 +1,8 @@
+import { cleanTypedText, trimTypedText } from '../../../domain/clean-typed-text';
 import type { ExtractedField } from '../../../domain/extracted-field';
 import { copyToUneditedReadings, editReadings } from '../edit-readings';
 import { setAmount, setDate, setFreeText, setVerbatimText } from '../set-field-value';
-import { cleanTypedText, getReadingEdits, hasText, keepsFullNumber, trimTypedText } from './clean-typed-text';
+import { getReadingEdits, hasText, keepsFullNumber } from './clean-typed-text';
 import { EMPTY_READINGS } from './create-form-values';
 import type { ParsedRow, RowValues } from './document-form-schema';
 

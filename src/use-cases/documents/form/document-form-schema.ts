@@ -1,12 +1,13 @@
 /** The rules of the document form. The screen and the use cases validate with the same schema. */
 import { z } from 'zod';
 
+import { trimTypedText } from '../../../domain/clean-typed-text';
 import { toAsciiDigits } from '../../../domain/digits';
 import { CATEGORIES, MAX_TITLE_LENGTH } from '../../../domain/document';
 import { DATE_FIELD_KEYS, FIELD_KEYS } from '../../../domain/extracted-field';
 import { LANGUAGES } from '../../../domain/language';
 import { CALENDARS, type IsoDate } from '../../../domain/time';
-import { hasText, trimTypedText } from './clean-typed-text';
+import { hasText } from './clean-typed-text';
 import { parseTypedAmount } from './parse-typed-amount';
 import { parseTypedDate } from './parse-typed-date';
 
