@@ -3,7 +3,7 @@ import type { Document } from '../../../domain/document';
 import type { ExtractedField, FieldKey } from '../../../domain/extracted-field';
 import { foldText } from '../../../domain/fold-text';
 
-export type ComparableField = FieldFacts & Pick<ExtractedField, 'reviewReasons'>;
+export type ComparableField = FieldFacts & Pick<ExtractedField, 'reviewReasons' | 'alternativeDates'>;
 
 /** What an analysis and a stored document have in common. */
 export interface ComparableDocument extends Pick<Document, 'category' | 'subtype' | 'personName'> {

@@ -2,8 +2,8 @@ import { findField } from '../../../analysis/document-facts';
 import type { Database } from '../../../database/database';
 import { listDocumentsExpiringBefore } from '../../../database/queries/related-documents';
 import type { Category, Document } from '../../../domain/document';
-import { isSamePerson } from '../../../domain/person';
 import { type ComparableDocument, type ComparableField, compareFields } from './compare-fields';
+import { compareHolders, insuresAnotherPerson } from './compare-holders';
 
 const RENEWABLE_CATEGORIES: readonly Category[] = ['passport', 'id_card', 'driving_licence', 'insurance'];
 
@@ -14,10 +14,12 @@ function isUnchangedByRenewal({ key, qualifier }: ComparableField): boolean {
 
 function isRenewal(newer: ComparableDocument, older: ComparableDocument): boolean {
   const { matches, conflicts } = compareFields(newer, older);
-  if (newer.subtype !== older.subtype || conflicts.some(isUnchangedByRenewal)) return false;
+  if (conflicts.some(isUnchangedByRenewal) || insuresAnotherPerson(newer, older)) return false;
   // An ID or licence number stays with its holder, however the name is spelled or read.
-  if (matches.some((field) => field.key === 'document_number')) return true;
-  return newer.personName !== null && isSamePerson(newer.personName, older.personName);
+  const hasSameNumber = matches.some((field) => field.key === 'document_number');
+  // A document that was entered by hand has no subtype.
+  if (newer.subtype !== older.subtype) return older.subtype === null && hasSameNumber;
+  return hasSameNumber || compareHolders(newer, older) === 'same';
 }
 
 /** Returns the latest passport, ID, licence or policy of the same person that expires before `newer`. */

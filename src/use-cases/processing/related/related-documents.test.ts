@@ -1,8 +1,13 @@
 import { buildBillLines, buildIdFrontLines, buildIdLines } from '../../../../test/capture/sample-pages';
 import { createTestServices } from '../../../../test/create-test-services';
+import { buildRow, setUpDocument } from '../../../../test/document-fixtures';
 import { importDocument, importDraft } from '../../../../test/import-document';
 import { insertTask } from '../../../../test/insert-records';
+import { findField } from '../../../analysis/document-facts';
 import { writeRecords } from '../../../database/write-records';
+import { confirmField } from '../../documents/confirm-field';
+import { createManualDocument } from '../../documents/create-manual-document';
+import { EMPTY_FORM_VALUES } from '../../documents/form/create-form-values';
 import { getDocumentContents } from '../get-document-contents';
 import { processDocument } from '../process-document';
 import { archiveRenewedDocument } from './archive-renewed-document';
@@ -30,6 +35,23 @@ const buildPolicyLines = ({ title = 'Motor Insurance Policy', plateNumber = 'A 1
   `Policy Number: POL-${year}-4417`,
   `Plate Number: ${plateNumber}`,
   `Expiry Date: 20/02/${year}`,
+];
+
+/** The members of a family share one policy number. */
+const buildHealthCardLines = (name, year = 2027) => [
+  'Health Insurance Card',
+  `Insured Name: ${name}`,
+  'Policy Number: FAM-204417',
+  `Expiry Date: 20/02/${year}`,
+];
+
+/** A renewed licence keeps its number and its issue date. With no country, the expiry date is flagged. */
+const buildLicenceLines = (year) => [
+  'Driving Licence',
+  'Name: Omar Haddad',
+  'Licence No: 2204417',
+  'Issue Date: 05/05/2012',
+  `Expiry Date: 04/05/${year}`,
 ];
 
 const OLD_PASSPORT = { number: 'P1234567', expiryDate: '20/05/2027' };
@@ -67,11 +89,29 @@ describe('duplicates', () => {
     ['a bill with a corrected amount', buildBillLines(), buildBillLines({ amount: 'AED 640.00' })],
     ['an equal bill of another account', buildBillLines(), buildBillLines({ accountNumber: '2041887999' })],
     ['the equal fees of another child', buildFeeLines('Omar Haddad'), buildFeeLines('Sara Haddad')],
+    ['a renewed licence whose expiry date is flagged', buildLicenceLines(2027), buildLicenceLines(2032)],
+    ["another child's health card", buildHealthCardLines('Omar Haddad'), buildHealthCardLines('Sara Haddad')],
+    [
+      'a second scan that shows the missing expiry date',
+      buildLicenceLines(2027).slice(0, -1),
+      buildLicenceLines(2027),
+    ],
     ['a renewed ID card', buildIdLines('14/03/2027'), buildIdLines('14/03/2029')],
   ])('saves %s', async (_description, firstLines, secondLines) => {
     await importDocument(services, [firstLines]);
 
     expect((await importUnlessDuplicate(secondLines)).status).toBe('saved');
+  });
+
+  it('recognizes a licence whose first copy was corrected to the other reading', async () => {
+    const originalId = await importDocument(services, [buildLicenceLines(2027)]);
+    const expiryField = findField(getDocumentContents(services.database, originalId).fields, 'expiry_date');
+    confirmField(services, expiryField.id, expiryField.alternativeDates[0]);
+
+    expect(await importUnlessDuplicate(buildLicenceLines(2027))).toEqual({
+      status: 'discarded_duplicate',
+      originalId,
+    });
   });
 
   it('saves a bill whose first copy was deleted', async () => {
@@ -127,6 +167,11 @@ describe('follow-ups', () => {
       buildPassportLines(OLD_PASSPORT),
       buildPassportLines({ ...NEW_PASSPORT, birthDate: '20/06/2015' }),
     ],
+    [
+      "another child's health card",
+      buildHealthCardLines('Omar Haddad'),
+      buildHealthCardLines('Sara Haddad', 2028),
+    ],
     ['a passport that expires later', buildPassportLines(NEW_PASSPORT), buildPassportLines(OLD_PASSPORT)],
     [
       'the policy of another car',
@@ -142,6 +187,34 @@ describe('follow-ups', () => {
     await importDocument(services, [savedLines]);
 
     expect(await importAndFindFollowUp(scannedLines)).toBeNull();
+  });
+
+  it('offers to replace a passport whose person the user renamed', async () => {
+    const passport = await setUpDocument(buildPassportLines(OLD_PASSPORT));
+    passport.editForm(() => ({ personName: 'Soso' }));
+    services = passport.services;
+
+    expect(await importAndFindFollowUp(buildPassportLines(NEW_PASSPORT))).toEqual({
+      kind: 'replace',
+      olderDocumentId: passport.documentId,
+    });
+  });
+
+  it('offers to replace an ID card that was entered by hand', async () => {
+    const olderDocumentId = createManualDocument(services, {
+      ...EMPTY_FORM_VALUES,
+      title: { en: 'My ID', ar: null, fa: null },
+      category: 'id_card',
+      rows: [
+        buildRow('document_number', { text: '784199012345676' }),
+        buildRow('expiry_date', { text: '14/03/2027' }),
+      ],
+    });
+
+    expect(await importAndFindFollowUp(buildIdLines('14/03/2029'))).toEqual({
+      kind: 'replace',
+      olderDocumentId,
+    });
   });
 
   it('does not offer to replace an archived document', async () => {
