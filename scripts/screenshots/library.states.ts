@@ -76,3 +76,8 @@ defineState('documents-side-by-side', {
     await page.getByText('Al Waha').click();
   },
 });
+
+defineState('documents-picker', {
+  url: '/task/new?samples',
+  reach: (page, t) => page.getByText(t('tasks.editor.noDocument'), { exact: true }).click(),
+});
