@@ -42,10 +42,17 @@ function listRequestedPermissions(appDirectory: string): string[] {
 
 export function checkAndroidProject(projectDirectory: string): string[] {
   const gradleProperties = readFileSync(path.join(projectDirectory, 'android/gradle.properties'), 'utf8');
+  const manifest = readFileSync(
+    path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'),
+    'utf8',
+  );
   const permissions = listRequestedPermissions(path.join(projectDirectory, 'android/app'));
   return [
     ...compareLists('permission', permissions, Object.keys(EXPECTED_PERMISSIONS)),
     ...listUnmetConditions({
+      'The widget image provider that any app can read must be removed': manifest.includes(
+        'RNWidgetImageProvider" tools:node="remove"',
+      ),
       'The barcode scanner, which links ML Kit, must be off': gradleProperties.includes(
         'expo.camera.barcode-scanner-enabled=false',
       ),
