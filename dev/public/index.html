@@ -19,6 +19,10 @@
       textarea {
         outline: none;
       }
+      /* A multiline input grows with its text, as on the phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>
