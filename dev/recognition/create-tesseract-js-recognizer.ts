@@ -10,13 +10,14 @@ import {
 
 import {
   createTesseractRecognizer,
+  TESSERACT_MODEL_NAMES,
   type TesseractWord,
 } from '../../src/recognition/engines/create-tesseract-recognizer';
 import { type GrayImage, WHITE } from '../../src/services/recognition/gray-image';
 import type { TextRecognizer } from '../../src/services/recognition/text-recognizer';
 
-/** As many instances of each model as the Android module keeps. */
-const WORKER_COUNT = 2;
+/** Every line goes to the English model. Android also runs up to three instances of it. */
+const ENGLISH_WORKER_COUNT = 3;
 
 export interface TesseractJsRecognizer extends TextRecognizer {
   close(): Promise<void>;
@@ -58,7 +59,8 @@ async function startScheduler(modelName: string, options: Partial<WorkerOptions>
     });
     scheduler.addWorker(worker);
   };
-  await Promise.all(Array.from({ length: WORKER_COUNT }, addWorker));
+  const workerCount = modelName === TESSERACT_MODEL_NAMES.en ? ENGLISH_WORKER_COUNT : 1;
+  await Promise.all(Array.from({ length: workerCount }, addWorker));
   return scheduler;
 }
 

@@ -110,12 +110,20 @@ function layOutSprites(face: RenderedFace, otherFaces: RenderedFace[], random: R
     const separatorFace = random.drawBoolean(0.4) ? random.drawItem(otherFaces) : face;
     const zeroStyle = varyStyle(numberStyle, 1.5, random);
     const separatorStyle = varyStyle(numberStyle, 1.5, random);
+    // Traditional faces raise the thousands separator, and some draw it as a turned comma.
+    const raisedStyle = {
+      ...separatorStyle,
+      scaleY: separatorStyle.scaleY * random.drawNumber(1, 1.4),
+      offsetY: -random.drawNumber(0.25, 0.5) * FONT_SIZE,
+    };
+    const commaStyle = random.drawBoolean(0.5) ? raisedStyle : separatorStyle;
     for (const character of generateNumber(random, digits)) {
       const isDigit = digits.includes(character);
       const sprite = (isDigit ? face : separatorFace).characters.find(({ text }) => text === character);
       if (!sprite) throw new RangeError(`No sprite was rendered for the character ${character}`);
       const digitStyle = digits.startsWith(character) ? zeroStyle : numberStyle;
-      const style = varyStyle(isDigit ? digitStyle : separatorStyle, 0.5, random);
+      const markStyle = character === '،' ? commaStyle : separatorStyle;
+      const style = varyStyle(isDigit ? digitStyle : markStyle, 0.5, random);
       const padding = isDigit ? Math.max(minDigitWidth - sprite.advance * style.scaleX, 0) : 0;
       placeSprite(sprite, character, style, tracking + (character === ' ' ? 0.2 * FONT_SIZE : padding));
     }

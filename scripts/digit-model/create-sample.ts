@@ -1,6 +1,7 @@
 import { toAsciiDigits, toPersianDigits } from '../../src/domain/digits';
 import { extractFrames } from '../../src/recognition/digits/extract-frames';
 import { ARABIC_WORD, BLANK, FRAME_CLASSES, LATIN_WORD } from '../../src/recognition/digits/frame-classes';
+import type { GrayImage } from '../../src/services/recognition/gray-image';
 import { composeLine, type LabelledSpan } from './compose-line';
 import { degradeImage } from './degrade-image';
 import type { Random } from './random';
@@ -10,11 +11,23 @@ import type { RenderedFace } from './render-fonts';
 const MAX_CENTER_DISTANCE = 1.3;
 
 export interface Sample {
-  frames: Float64Array[];
-  /** For each frame, the members of `FRAME_CLASSES` that count as correct. */
-  acceptedClasses: string[][];
+  image: GrayImage;
   /** The frame class of each word and each character of a number, left to right. */
   text: string;
+  /** The concatenated frames of `image`. */
+  inputs: Float32Array;
+  /** For each frame and each member of `FRAME_CLASSES`, 1 when that class counts as correct. */
+  targets: Float32Array;
+}
+
+export function concatenateArrays(arrays: ArrayLike<number>[]): Float32Array {
+  const result = new Float32Array(arrays.reduce((length, array) => length + array.length, 0));
+  let offset = 0;
+  for (const array of arrays) {
+    result.set(array, offset);
+    offset += array.length;
+  }
+  return result;
 }
 
 function toFrameClass(label: string): string {
@@ -48,9 +61,14 @@ export function createSample(families: RenderedFace[][], random: Random): Sample
     left: left * framesPerPixel,
     right: right * framesPerPixel,
   }));
+  const targets = frames.map((_, index) => {
+    const acceptedClasses = listAcceptedClasses(spans, index + 0.5);
+    return FRAME_CLASSES.map((frameClass) => Number(acceptedClasses.includes(frameClass)));
+  });
   return {
-    frames,
-    acceptedClasses: frames.map((_, index) => listAcceptedClasses(spans, index + 0.5)),
+    image,
     text: spans.map(({ label }) => label).join(''),
+    inputs: concatenateArrays(frames),
+    targets: concatenateArrays(targets),
   };
 }

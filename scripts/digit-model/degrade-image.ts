@@ -30,8 +30,8 @@ function changeStrokeWeight(image: InkImage, threshold: number): InkImage {
 
 /** Imitates printing and photographing `image`: ink spread, defocus, low resolution and noise. */
 export function degradeImage(image: InkImage, random: Random): GrayImage {
-  const printed = random.drawBoolean(0.4) ? changeStrokeWeight(image, random.drawNumber(0.25, 0.65)) : image;
-  const { width, height, values } = blurImage(printed, random.drawItem([0, 0, 0, 1, 1, 2, 3, 4]));
+  const printed = random.drawBoolean(0.4) ? changeStrokeWeight(image, random.drawNumber(0.25, 0.55)) : image;
+  const { width, height, values } = blurImage(printed, random.drawItem([0, 0, 0, 0, 1, 1, 2, 3]));
   const maxInk = values.reduce((max, value) => Math.max(max, value), Number.EPSILON);
   const pixels = new Uint8Array(values.map((value) => WHITE * (1 - value / maxInk)));
 
@@ -43,7 +43,7 @@ export function degradeImage(image: InkImage, random: Random): GrayImage {
   );
 
   const noiseLevel = random.drawNumber(0, 30);
-  const gain = random.drawNumber(0.85, 1.4);
+  const gain = random.drawNumber(1, 1.5);
   const offset = random.drawNumber(0, 30);
   const noisyPixels = resized.pixels.map((pixel) => {
     const ink = (WHITE - pixel) * gain - offset + random.drawNumber(-noiseLevel, noiseLevel);

@@ -7,26 +7,31 @@ export interface ConvolutionLayer {
   biases: Float64Array;
 }
 
-/**
- * Applies `layer` to the positive values of `frames`. Skipping the other values is the ReLU activation,
- * and it saves most of the multiplications.
- */
+/** Skipping the inputs that are not positive is the ReLU activation, and saves most of the multiplications. */
+function addWeightedInputs(
+  outputs: Float64Array,
+  inputs: Float64Array,
+  weights: Float64Array,
+  firstRow: number,
+): void {
+  const outputCount = outputs.length;
+  for (let inputIndex = 0; inputIndex < inputs.length; inputIndex++) {
+    const input = inputs[inputIndex] ?? 0;
+    if (input <= 0) continue;
+    const rowStart = (firstRow + inputIndex) * outputCount;
+    for (let index = 0; index < outputCount; index++) {
+      outputs[index] = (outputs[index] ?? 0) + input * (weights[rowStart + index] ?? 0);
+    }
+  }
+}
+
+/** Applies a ReLU and then `layer` to `frames`. */
 export function convolve(frames: Float64Array[], layer: ConvolutionLayer): Float64Array[] {
-  const { frameOffsets, weights, biases } = layer;
-  const outputCount = biases.length;
-  return frames.map((frame, frameIndex) => {
-    const outputs = biases.slice();
-    frameOffsets.forEach((frameOffset, offsetIndex) => {
+  return frames.map((_, frameIndex) => {
+    const outputs = layer.biases.slice();
+    layer.frameOffsets.forEach((frameOffset, offsetIndex) => {
       const inputs = frames[frameIndex + frameOffset];
-      if (!inputs) return;
-      for (let inputIndex = 0; inputIndex < frame.length; inputIndex++) {
-        const input = inputs[inputIndex] ?? 0;
-        if (input <= 0) continue;
-        const rowStart = (offsetIndex * frame.length + inputIndex) * outputCount;
-        for (let index = 0; index < outputCount; index++) {
-          outputs[index] = (outputs[index] ?? 0) + input * (weights[rowStart + index] ?? 0);
-        }
-      }
+      if (inputs) addWeightedInputs(outputs, inputs, layer.weights, offsetIndex * inputs.length);
     });
     return outputs;
   });

@@ -14,20 +14,21 @@ export interface BrightnessMaps {
   ink: GrayImage;
 }
 
-/** Combines each pixel with its neighbours in the row, and transposes the result. */
-function filterRows(
-  { width, height, pixels }: GrayImage,
-  select: typeof Math.max,
-  radius: number,
-): GrayImage {
+type Filter = 'maximum' | 'minimum';
+
+/** Applies `filter` to the pixels within `radius` in each row, and transposes the result. */
+function filterRows({ width, height, pixels }: GrayImage, filter: Filter, radius: number): GrayImage {
   const output = new Uint8Array(pixels.length);
+  const isMaximum = filter === 'maximum';
   for (let x = 0; x < width; x++) {
     const firstX = Math.max(x - radius, 0);
     const lastX = Math.min(x + radius, width - 1);
     for (let y = 0; y < height; y++) {
-      let value = pixels[y * width + firstX] ?? 0;
-      for (let otherX = firstX + 1; otherX <= lastX; otherX++) {
-        value = select(value, pixels[y * width + otherX] ?? 0);
+      const lastIndex = y * width + lastX;
+      let value = pixels[lastIndex] ?? 0;
+      for (let index = y * width + firstX; index < lastIndex; index++) {
+        const pixel = pixels[index] ?? 0;
+        if (isMaximum ? pixel > value : pixel < value) value = pixel;
       }
       output[x * height + y] = value;
     }
@@ -35,8 +36,8 @@ function filterRows(
   return { width: height, height: width, pixels: output };
 }
 
-function filterImage(image: GrayImage, select: typeof Math.max, radius: number): GrayImage {
-  return filterRows(filterRows(image, select, radius), select, radius);
+function filterImage(image: GrayImage, filter: Filter, radius: number): GrayImage {
+  return filterRows(filterRows(image, filter, radius), filter, radius);
 }
 
 /** Estimates the local paper and ink brightness of `image`, so that shadows and faded print do not matter. */
@@ -63,11 +64,11 @@ export function measureBrightness({ width, height, pixels }: GrayImage): Brightn
     // A morphological closing removes strokes and keeps the edge of a shadow in place.
     // Eroding by one more cell keeps the dark half of a cell on that edge from counting as ink.
     paper: filterImage(
-      filterImage({ ...size, pixels: maxima }, Math.max, FILTER_RADIUS),
-      Math.min,
+      filterImage({ ...size, pixels: maxima }, 'maximum', FILTER_RADIUS),
+      'minimum',
       FILTER_RADIUS + 1,
     ),
-    ink: filterImage({ ...size, pixels: minima }, Math.min, 1),
+    ink: filterImage({ ...size, pixels: minima }, 'minimum', 1),
   };
 }
 

@@ -17,6 +17,8 @@ const MAX_SLOPE = 0.15;
 const MIN_SLOPE_GAIN = 1.1;
 /** The slope of a shorter line reflects the shapes of its letters. */
 const MIN_SLOPED_ASPECT_RATIO = 4;
+/** In letter heights. */
+const MIN_SLOPED_HEIGHT = 1.2;
 
 /** In letter heights. */
 const USUAL_LETTER_WIDTH = 0.65;
@@ -45,7 +47,8 @@ function measureWidthCorrection({ glyphs, letterHeight }: GlyphGroup): number {
 /** Copies the glyphs of `line` out of `page`, which leaves rules, patterns and neighbouring lines behind. */
 export function drawSegment(page: GrayImage, line: GlyphGroup): Segment {
   const isLong = getWidth(line) > MIN_SLOPED_ASPECT_RATIO * getHeight(line);
-  const slope = isLong ? estimateSlope(line.glyphs, MAX_SLOPE, MIN_SLOPE_GAIN) : 0;
+  const hasRoomForTilt = getHeight(line) > MIN_SLOPED_HEIGHT * line.letterHeight;
+  const slope = isLong && hasRoomForTilt ? estimateSlope(line.glyphs, MAX_SLOPE, MIN_SLOPE_GAIN) : 0;
   const levelGlyph = (glyph: Box) =>
     moveBox(glyph, 0, -Math.round(slope * (getCenterX(glyph) - getCenterX(line))));
   const frame = growBox(uniteBoxes(line.glyphs.map(levelGlyph)), GLYPH_MARGIN);

@@ -2,9 +2,9 @@ import { getCenterX, getHeight, getWidth, uniteBoxes } from '../image/box';
 import type { Component } from '../image/find-components';
 import { findMaxBy } from '../statistics';
 
-const MAX_RUN_COUNT = 3000;
+const MAX_RUN_COUNT = 2500;
 /** The number of slopes tried on each side of the current estimate. */
-const STEP_COUNT = 12;
+const STEP_COUNT = 10;
 
 /**
  * Returns the slope (dy / dx, at most `maxSlope`) along which the ink of `components` falls into the fewest

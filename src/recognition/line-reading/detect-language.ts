@@ -5,10 +5,11 @@ import { cropColumns } from '../image/edit-image';
 import type { Segment } from '../layout/draw-segment';
 import { sortBy } from '../statistics';
 import type { EnglishReading } from './read-english';
-import { isLegible, type Word } from './word';
+import { getMeanConfidence, isLegible, type Word } from './word';
 import type { ReadWords } from './word-reader';
 
-const MAX_CANDIDATE_COUNT = 16;
+const MAX_CANDIDATE_COUNT = 12;
+const MAX_CANDIDATE_CONFIDENCE = 0.8;
 const MAX_SAMPLE_COUNT = 4;
 /** In letter heights. */
 const MIN_CANDIDATE_WIDTH = 2;
@@ -31,6 +32,7 @@ interface Sample {
 
 function selectSamples(readings: EnglishReading[]): Sample[] {
   const candidates = readings
+    .filter(({ words }) => getMeanConfidence(words) < MAX_CANDIDATE_CONFIDENCE)
     .flatMap(({ segment, doubtfulSpans }) => doubtfulSpans.map((span) => ({ segment, span })))
     .filter(({ segment, span }) => getWidth(span) >= MIN_CANDIDATE_WIDTH * segment.letterHeight);
   const widestFirst = sortBy(candidates, ({ segment, span }) => -getWidth(span) / segment.image.height);
