@@ -5,12 +5,12 @@ import { writeRecords } from '../src/database/write-records';
 import type { FieldKey } from '../src/domain/extracted-field';
 import { createEmptyRow, createFormValues } from '../src/use-cases/documents/form/create-form-values';
 import type { DocumentFormValues, RowValues } from '../src/use-cases/documents/form/document-form-schema';
-import { updateDocument } from '../src/use-cases/documents/update-document';
 import { writeAnalysis } from '../src/use-cases/documents/write-analysis';
 import { getDocumentContents } from '../src/use-cases/processing/get-document-contents';
 import { buildPage } from './build-page';
 import { createTestServices } from './create-test-services';
 import { importDocument } from './import-document';
+import { submitDocumentForm } from './submit-forms';
 
 export const BILL_LINES = [
   'Palm Coast Power Company',
@@ -72,8 +72,7 @@ export async function setUpDocument(lines: string[], options?: Parameters<typeof
   const openForm = () => createFormValues(getContents(), { language: 'en', calendar: 'gregorian' });
 
   function editForm(edit: (form: DocumentFormValues) => Partial<DocumentFormValues>): void {
-    const form = openForm();
-    updateDocument(services, documentId, form, { ...form, ...edit(form) });
+    submitDocumentForm(services, documentId, edit);
   }
 
   return {

@@ -5,6 +5,7 @@ import type { Document } from '../domain/document';
 import type { ExtractedField } from '../domain/extracted-field';
 import { findKeyDateField } from '../domain/key-date';
 import { type Language, mapLanguages } from '../domain/language';
+import { needsReview } from '../domain/needs-review';
 import type { PageImage } from '../domain/page-image';
 import { getPersonKey } from '../domain/person';
 import { createSearchKey, KEY_FORM_SEPARATOR } from '../domain/search-key';
@@ -58,7 +59,7 @@ function createIndexRow(
     category: document.category,
     personKey: document.personName === null ? null : getPersonKey(document.personName),
     isArchived: document.archivedAt !== null,
-    needsReview: document.status === 'needs_review',
+    needsReview: needsReview(document, fields),
     createdAt: document.createdAt,
     keyDate: keyDateField?.dateValue,
     isExpiryDate: keyDateField?.key === 'expiry_date',

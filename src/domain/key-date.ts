@@ -3,7 +3,7 @@ import type { ExtractedField } from './extracted-field';
 import type { Task } from './task';
 import type { IsoDate } from './time';
 
-export const KEY_DATE_KEYS = ['expiry_date', 'due_date', 'payment_date'] as const;
+const KEY_DATE_KEYS = ['expiry_date', 'due_date', 'payment_date'] as const;
 export type KeyDateKey = (typeof KEY_DATE_KEYS)[number];
 
 /** A document is "expiring" from this many days before its expiry date. */

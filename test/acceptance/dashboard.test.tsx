@@ -63,7 +63,7 @@ it('shows an overdue bill as paid once its task is completed', async () => {
 });
 
 it('asks for a check instead of showing a flagged date', async () => {
-  const { id } = insertDocument(services, { status: 'needs_review' });
+  const { id } = insertDocument(services);
   insertField(services, id, {
     key: 'due_date',
     dateValue: '2027-04-03',
@@ -77,11 +77,11 @@ it('asks for a check instead of showing a flagged date', async () => {
 });
 
 it('opens all documents to check, whatever narrowed the list before', async () => {
-  insertDocument(services, { title: buildText('Unclear bill'), status: 'needs_review' });
+  insertDocument(services, { title: buildText('Unclear bill'), reviewReasons: ['missing_date'] });
   insertDocument(services, {
     title: buildText('Unclear letter'),
     category: 'letter',
-    status: 'needs_review',
+    reviewReasons: ['missing_date'],
   });
   insertDocument(services, { title: buildText('Clear bill') });
   await renderApp(services, '/documents');

@@ -34,7 +34,7 @@ it.each(['deleteRecord', 'purgeRecord'])('omits a document after %s', (operation
 });
 
 it('lists an archived document only in the archive', () => {
-  const { id } = insertDocument(services, { archivedAt: 1, status: 'needs_review' });
+  const { id } = insertDocument(services, { archivedAt: 1, reviewReasons: ['missing_date'] });
 
   expect([listIds(), listIds({ scope: 'review' }), listIds({ scope: 'archived' })]).toEqual([[], [], [id]]);
 });
@@ -84,7 +84,7 @@ it('filters by kind', () => {
 
 it('counts each scope within the chosen kind', () => {
   insertDocument(services, { category: 'passport' });
-  insertDocument(services, { category: 'bill', status: 'needs_review' });
+  insertDocument(services, { category: 'bill', reviewReasons: ['missing_date'] });
   insertDocument(services, { category: 'bill', archivedAt: 1 });
 
   const counts = countDocumentsByScope(services.database, { category: 'bill', personName: null }, TODAY);
