@@ -38,16 +38,17 @@ export function parsePages(recognizedPages: readonly RecognizedPage[], today: Is
       if (!isPartOfDate) amounts.push({ ...amount, line });
     }
   }
-  const origin = detectOrigin(lines, amounts);
+  const mrz = readMrz(lines, today);
+  const origin = detectOrigin(lines, amounts, mrz?.issuingState);
   return {
     pages,
     lines,
     labels: findLabels(lines),
     dates,
     amounts,
-    mrz: readMrz(lines, today),
+    mrz,
     origin,
-    dateConventions: detectDateConventions(origin, dates),
+    dateConventions: detectDateConventions(origin, dates, lines.map((line) => line.folded).join('\n')),
     today,
   };
 }

@@ -70,7 +70,8 @@ const UNITS: [phraseList: string, unit: CurrencyUnit][] = [
   ...listUnits(CURRENCY_NAMES),
   ...listUnits(CURRENCY_SIGNS),
   ...listUnits(Object.fromEntries(OTHER_CURRENCY_CODES.map((code) => [code, code]))),
-  ['toman, tomans, تومان', { currencies: ['IRR'], exponent: 1 }],
+  // The last spelling is a frequent misreading, and an unread toman would divide the amount by ten.
+  ['toman, tomans, تومان, تومن, نومان', { currencies: ['IRR'], exponent: 1 }],
   ['sr, s.r', { currencies: ['SAR'], isRegional: true }],
   ['r', { currencies: ['ZAR'], isRegional: true }],
   [
@@ -86,7 +87,7 @@ const unitsByName = new Map(
 );
 const unitsByCompactName = new Map([...unitsByName].map(([name, unit]) => [name.replaceAll(' ', ''), unit]));
 const currencyWordKeys = new Set(
-  [...unitsByName.keys(), ...expandPhrases('بالريال, بالدرهم, بالدينار')]
+  [...unitsByName.keys(), ...expandPhrases('بالريال, بالدرهم, بالدينار, هزار, میلیون')]
     .flatMap(splitWords)
     .map((word) => word.key),
 );

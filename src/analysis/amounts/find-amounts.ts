@@ -1,3 +1,4 @@
+import { countLetters } from '../text/script';
 import { findMatches, getMatchRange, type TextRange } from '../text/text-range';
 import { LETTERS } from '../text/words';
 import { CURRENCY_UNIT_PATTERN, type CurrencyUnit, getCurrencyUnit } from './currencies';
@@ -36,9 +37,9 @@ const NUMBER = new RegExp(
 /** A separator with a space or a second separator that recognition added: `, `, `,.` */
 const NOISY_SEPARATOR = /[ ,٬]?([.,٫٬،]) ?/g;
 
-/** `aed `, `-rm `, `dhs. -`, `(` */
+/** `aed `, `-rm `, `dhs. -`, `(`; the hyphen of `:-` is punctuation */
 const PREFIX = new RegExp(
-  String.raw`(?:(?<![\d${LETTERS}-])([-−(]))?(?:(?<![${LETTERS}])(${CURRENCY_UNIT_PATTERN})[.:]? {0,2}([-−(])?)?$`,
+  String.raw`(?:(?<![\d:${LETTERS}-])([-−(]))?(?:(?<![${LETTERS}])(${CURRENCY_UNIT_PATTERN})[.:]? {0,2}([-−(])?)?$`,
 );
 /** ` aed`, ` ميليون تومان`, `/- dhs`, `-`, ` cr` */
 const SUFFIX = new RegExp(
@@ -51,6 +52,19 @@ const NON_MONETARY_SUFFIX = /^(?: ?[%٪]|:\d| ?(?:kwh|days?|months?|years?)\b| (
 /** What precedes minutes, a percentage or the end of a masked card number: `8:`, `%`, `**` */
 const NON_MONETARY_PREFIX = /(?:\d:|[%٪]|• |\*\*|xx)$/;
 
+/** `(هزار ريال)` */
+const SCALED_UNIT = new RegExp(`(${Object.keys(SCALE_EXPONENTS).join('|')}) ?(?:${CURRENCY_UNIT_PATTERN})`);
+
+/**
+ * Brackets mean a credit in English accounts. Arabic and Persian text puts any figure in them, and so does
+ * English after the amount in words: `fifty dirhams (aed 50)`.
+ */
+function canBracketsMeanCredit(textBefore: string): boolean {
+  return (
+    countLetters(textBefore, 'arabic') === 0 && !/(?:dirhams|riyals|rials|dinars|only) $/.test(textBefore)
+  );
+}
+
 function readToken(foldedText: string, match: RegExpExecArray): AmountToken[] {
   const { start, end } = getMatchRange(match);
   const textBefore = foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start);
@@ -60,6 +74,8 @@ function readToken(foldedText: string, match: RegExpExecArray): AmountToken[] {
   const [prefix = '', outerSign, prefixUnit, innerSign] = PREFIX.exec(textBefore) ?? [];
   const [suffix = '', trailingSign, scaleWord = '', suffixUnit, creditMark] = SUFFIX.exec(textAfter) ?? [];
   const signs = [outerSign, innerSign, trailingSign].join('');
+  const isBracketedCredit =
+    signs.includes('()') && canBracketsMeanCredit(textBefore.slice(0, -prefix.length));
   return [
     {
       start: start - prefix.length,
@@ -67,16 +83,40 @@ function readToken(foldedText: string, match: RegExpExecArray): AmountToken[] {
       numberText: match[0].replace(NOISY_SEPARATOR, '$1'),
       unit: getCurrencyUnit(prefixUnit ?? suffixUnit ?? ''),
       scaleExponent: SCALE_EXPONENTS[scaleWord] ?? 0,
-      isNegative: creditMark !== undefined || /[-−]|\(\)/.test(signs),
+      isNegative: creditMark !== undefined || /[-−]/.test(signs) || isBracketedCredit,
     },
   ];
+}
+
+/** Returns `2 ميليون و 300 هزار تومان` as one token, when `high` and `low` are such parts of one amount. */
+function joinScaledParts(high: AmountToken, low: AmountToken, foldedText: string): AmountToken | undefined {
+  const lowLength = high.scaleExponent - low.scaleExponent;
+  const isCompound =
+    foldedText.slice(high.end, low.start).trim() === 'و' &&
+    !high.unit &&
+    low.numberText.length <= lowLength &&
+    !/\D/.test(high.numberText + low.numberText);
+  if (!isCompound) return undefined;
+  return { ...low, start: high.start, numberText: high.numberText + low.numberText.padStart(lowLength, '0') };
 }
 
 /**
  * Returns the numbers in `foldedText` with their units and signs, except percentages, times and measurements.
  */
 export function findAmounts(foldedText: string): AmountToken[] {
-  return findMatches(foldedText, NUMBER).flatMap((match) => readToken(foldedText, match));
+  const tokens: AmountToken[] = [];
+  for (const token of findMatches(foldedText, NUMBER).flatMap((match) => readToken(foldedText, match))) {
+    const previous = tokens.at(-1);
+    const compound = previous && joinScaledParts(previous, token, foldedText);
+    if (compound) tokens.pop();
+    tokens.push(compound ?? token);
+  }
+  return tokens;
+}
+
+/** Returns the power of ten that a heading such as `(هزار ريال)` gives to its numbers. */
+export function findScaleExponent(foldedText: string): number {
+  return SCALE_EXPONENTS[SCALED_UNIT.exec(foldedText)?.[1] ?? ''] ?? 0;
 }
 
 /** Returns whether `token` has a unit or separators, unlike a count or a code. */

@@ -18,6 +18,10 @@ it.each([
   ['۳/۴۸۰/۰۰۰ ریال', 'IRR', 3480000, 'IRR'],
   ['۹۸,۰۰۰ تومان', null, 980000, 'IRR'],
   ['۲/۵ میلیون تومان', null, 25000000, 'IRR'],
+  ['۳ میلیون و ۵۰ هزار تومان', null, 30500000, 'IRR'],
+  ['مبلغ وقدره (480) درهم', null, 48000, 'AED'],
+  ['eighty dirhams (AED 80.00)', null, 8000, 'AED'],
+  ['Total:-AED 80.00', null, 8000, 'AED'],
   ['AED 18.40 CR', null, -1840, 'AED'],
   ['18.40-', 'AED', -1840, 'AED'],
   ['(18.40)', 'AED', -1840, 'AED'],
@@ -30,6 +34,8 @@ it.each([
   ['a comma before three digits of dinars', 'KD 7,250'],
   ['a point before three digits of dirhams', 'AED 7.250'],
   ['a group that lost a digit', 'AED 1,25,000.00'],
+  ['a last group that lost a digit', 'IRR 480,00'],
+  ['a last group with a doubled digit', 'IRR 480,0000'],
   ['rials of an unknown country', '250.00 ريال'],
 ])('finds %s ambiguous', (_cause, text) => {
   expect(parseAmount(text, null).isAmbiguous).toBe(true);

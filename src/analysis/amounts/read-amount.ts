@@ -28,12 +28,19 @@ function readLastSeparator(
   groups: readonly string[],
   separators: readonly string[],
   currency: string | null,
+  scaleExponent: number,
 ) {
   const separator = separators.at(-1);
   const exponent = getCurrencyExponent(currency);
   if (separator === undefined) return { isDecimal: false, isAmbiguous: false };
-  if (groups.at(-1)?.length !== GROUP_LENGTH || groups[0] === '0')
-    return { isDecimal: true, isAmbiguous: false };
+  const lastGroupLength = groups.at(-1)?.length ?? 0;
+  if (lastGroupLength !== GROUP_LENGTH || groups[0] === '0') {
+    // `250,00` rials is a group that lost a digit, and no fraction.
+    return {
+      isDecimal: true,
+      isAmbiguous: separator === separators[0] && lastGroupLength > exponent + scaleExponent,
+    };
+  }
   if (exponent === 0) return { isDecimal: false, isAmbiguous: false };
   if (separators.length === 1) return readSingleSeparator(separator, currency);
   const isDecimal = separator !== separators[0];
@@ -47,7 +54,12 @@ export function readAmount(token: AmountToken, documentCurrency: string | null):
   const currency = resolveCurrency(token.unit, documentCurrency);
   const groups = token.numberText.split(/\D/);
   if (groups.some((group) => group.length > MAX_UNGROUPED_LENGTH)) return null;
-  const { isDecimal, isAmbiguous } = readLastSeparator(groups, token.numberText.match(/\D/g) ?? [], currency);
+  const { isDecimal, isAmbiguous } = readLastSeparator(
+    groups,
+    token.numberText.match(/\D/g) ?? [],
+    currency,
+    token.scaleExponent,
+  );
   const integerGroups = isDecimal ? groups.slice(0, -1) : groups;
 
   const shift = token.scaleExponent + (token.unit?.exponent ?? 0);

@@ -30,9 +30,29 @@ function getOriginOrder({ country, arabicScriptLanguage }: Origin): DateOrder | 
   return country === 'US' ? 'month_first' : 'day_first';
 }
 
-/** The order is certain when the origin and the document's own unambiguous dates all agree on it. */
-export function detectDateConventions(origin: Origin, tokens: readonly DateToken[]): DateConventions {
-  const originOrder = getOriginOrder(origin);
+/** `(mm/dd/yyyy)`, `dd-mm-yy` */
+const ORDER_LEGEND = /\b(?:(mm)[./-]dd|dd[./-]mm)[./-]yy/;
+
+/** Returns the order that a legend in `foldedText` states. */
+function findStatedOrder(foldedText: string): DateOrder | null {
+  const legend = ORDER_LEGEND.exec(foldedText);
+  return legend && (legend[1] ? 'month_first' : 'day_first');
+}
+
+/** Returns whether `token` is the only one of `tokens` in an order that `origin` does not use. */
+export function contradictsOrigin(token: DateToken, tokens: readonly DateToken[], origin: Origin): boolean {
+  const [order] = getProvenOrder(token);
+  if (!order || (getOriginOrder(origin) ?? order) === order) return false;
+  return !tokens.some((other) => other !== token && getProvenOrder(other).includes(order));
+}
+
+/** The order is certain when a legend, or else the origin, and all unambiguous dates agree on it. */
+export function detectDateConventions(
+  origin: Origin,
+  tokens: readonly DateToken[],
+  foldedText = '',
+): DateConventions {
+  const originOrder = findStatedOrder(foldedText) ?? getOriginOrder(origin);
   const provenOrders = [...new Set(tokens.flatMap(getProvenOrder))];
   const provenOrder = provenOrders.length === 1 ? provenOrders[0] : undefined;
   const country: Country | null = origin.country && COUNTRIES[origin.country];

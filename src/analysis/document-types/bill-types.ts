@@ -1,9 +1,16 @@
-import { defineSubtype, type DocumentType, type FieldRule } from './document-type';
+import { defineSubtype, type DocumentType, type FieldRule, type TaskRule } from './document-type';
 
 const DUE_DATE: FieldRule = {
   key: 'due_date',
   roles: ['due', 'last_payment', 'payment', 'before'],
   isRequired: true,
+};
+
+const PAY_BILL: TaskRule = {
+  action: 'pay',
+  title: { en: 'Pay bill', ar: 'دفع الفاتورة', fa: 'پرداخت قبض' },
+  dateKey: 'due_date',
+  condition: 'payable',
 };
 
 export const BILL: DocumentType = {
@@ -12,8 +19,8 @@ export const BILL: DocumentType = {
   name: { en: 'Bill', ar: 'فاتورة', fa: 'قبض' },
   titles: `
     {monthly|your|} bill, {account|billing|monthly} statement, statement of account, payment {notice|reminder|request}
-    {traffic|parking} {fine|violation}, penalty notice, {إشعار|} مخالفة مرورية, {برگ|قبض} جریمه
-    فاتورة {استهلاك|شهرية|}, كشف حساب, {إشعار|مطالبة} {سداد|دفع|مالية}
+    {utility|patient} statement, {reminder|overdue|demand} notice, council tax
+    فاتورة {استهلاك|شهرية|}, فاتورتك, إشعار مطالبة, كشف حساب, {إشعار|مطالبة} {سداد|دفع|مالية}
     قبض, صورتحساب`,
   cues: `
     due {date|by|on}, {amount|balance|total|payment} due, {pay|payable} {by|before|on or before}, previous balance
@@ -21,7 +28,7 @@ export const BILL: DocumentType = {
     payment terms, {bank|banking} details, iban, swift, remit, purchase order, po number, late payment
     تاريخ {الاستحقاق|الفصل|الفاتورة}, {المبلغ|الإجمالي} {المستحق|المطلوب}, آخر موعد, الرصيد السابق, رقم {الحساب|المشترك|الفاتورة}
     فترة الفاتورة, العداد, الاستهلاك, يرجى {السداد|الدفع}
-    شناسه {قبض|پرداخت}, مهلت پرداخت, سررسید, بدهی, قرائت, شماره اشتراک, آبونمان`,
+    شناسه {قبض|پرداخت}, مهلت پرداخت, سررسید, بدهی, قرائت, شماره اشتراک, آبونمان, قبض {آب|برق|گاز|تلفن} شما, پرداخت {نمایید|کنید}`,
   namedAfter: 'issuer',
   fields: [
     { key: 'issuing_authority', roles: ['seller', 'authority'] },
@@ -36,6 +43,7 @@ export const BILL: DocumentType = {
         'amount',
         'credit',
         'current_charges',
+        'change',
       ],
       isRequired: true,
     },
@@ -50,15 +58,12 @@ export const BILL: DocumentType = {
     { key: 'reference', qualifier: 'biller_code', roles: ['biller_code'] },
     { key: 'holder_name', roles: ['customer', 'name', 'tenant'] },
   ],
-  tasks: [
-    {
-      action: 'pay',
-      title: { en: 'Pay bill', ar: 'دفع الفاتورة', fa: 'پرداخت قبض' },
-      dateKey: 'due_date',
-      condition: 'payable',
-    },
-  ],
+  tasks: [PAY_BILL],
 };
+
+const FIELDS_WITH_OPTIONAL_DUE_DATE = BILL.fields.map((rule) =>
+  rule === DUE_DATE ? { ...rule, isRequired: false } : rule,
+);
 
 export const BILL_SUBTYPES = [
   defineSubtype(BILL, {
@@ -115,10 +120,34 @@ export const BILL_SUBTYPES = [
     cues: 'minimum {payment|amount} {due|}, available credit, الحد الأدنى {للدفع|للسداد}',
   }),
   defineSubtype(BILL, {
+    subtype: 'traffic_fine',
+    name: { en: 'Traffic fine', ar: 'مخالفة مرورية', fa: 'جریمه رانندگی' },
+    titles: `
+      {traffic|parking|speeding} {fine|violation|ticket}, penalty {charge|} notice
+      {إشعار|} مخالفة {مرورية|مرور|سير}, إشعار مخالفة
+      {برگ|برگه|قبض} جریمه, {جریمه|تخلف} رانندگی, خلافی خودرو`,
+    cues: '{fine|violation} {amount|date}, black points, {قيمة|مبلغ|تاريخ|رقم} المخالفة, {مبلغ جریمه|تاریخ تخلف}',
+    fields: [
+      ...FIELDS_WITH_OPTIONAL_DUE_DATE,
+      { key: 'reference', qualifier: 'plate_number', roles: ['plate_number'] },
+    ],
+    tasks: [{ ...PAY_BILL, title: { en: 'Pay fine', ar: 'دفع المخالفة', fa: 'پرداخت جریمه' } }],
+  }),
+  defineSubtype(BILL, {
+    subtype: 'school_fees',
+    name: { en: 'School fees', ar: 'رسوم دراسية', fa: 'شهریه' },
+    titles: `
+      {school|tuition|term} {fee|fees} {invoice|notice|statement|}
+      {فاتورة|إشعار|} الرسوم {الدراسية|المدرسية}
+      {صورتحساب|فیش} شهریه`,
+    topics: 'tuition, student, academic year, الطالب, الطالبة, العام الدراسي, شهریه, دانش آموز, سال تحصیلی',
+    tasks: [{ ...PAY_BILL, title: { en: 'Pay school fees', ar: 'دفع الرسوم الدراسية', fa: 'پرداخت شهریه' } }],
+  }),
+  defineSubtype(BILL, {
     subtype: 'invoice',
     name: { en: 'Invoice', ar: 'فاتورة', fa: 'فاکتور' },
     titles:
       '{tax|vat|commercial|proforma|sales|} invoice, debit note, فاتورة {ضريبية|مبيعات}, {پیش|} فاکتور {فروش|}',
-    fields: BILL.fields.map((rule) => (rule === DUE_DATE ? { ...rule, isRequired: false } : rule)),
+    fields: FIELDS_WITH_OPTIONAL_DUE_DATE,
   }),
 ];

@@ -8,6 +8,7 @@ import { PhraseIndex } from '../text/phrase-index';
 import { rangesOverlap, type TextRange } from '../text/text-range';
 import type { DocumentType } from './document-type';
 import { DOCUMENT_TYPES, getDocumentType } from './document-types';
+import { LETTER } from './letter-type';
 
 function createIndex(property: 'titles' | 'cues' | 'topics'): PhraseIndex<DocumentType> {
   return new PhraseIndex(
@@ -32,6 +33,7 @@ const SCORES = {
   cardNumber: 5,
   tillSale: 3,
   priceAndDeadline: 2,
+  amountDueAndDeadline: 4,
   birthAndExpiry: 1,
   unreadableMrz: 6,
 };
@@ -40,8 +42,8 @@ const MAX_COUNTED_CUES = 7;
 const TOP_LINE_COUNT = 8;
 const MAX_EXTRA_HEADING_WORDS = 3;
 const MAX_CARD_LINE_COUNT = 40;
-/** Shops print "tax invoice" on receipts too, so that heading counts for less than others. */
-const INVOICE_HEADING_FACTOR = 0.5;
+/** Shops print "tax invoice" on receipts too, and "passport renewal" may be the subject of a letter. */
+const WEAK_HEADING_FACTOR = 0.5;
 
 /** `18:42` */
 const TIME_OF_DAY = /(?<!\d)[0-2]?\d:[0-5]\d/;
@@ -73,10 +75,12 @@ function scoreTitle(title: TextRange, line: TextLine, lineIndex: number, documen
 function scoreTitles(document: ParsedDocument): Scores {
   const scores: Scores = new Map();
   document.lines.forEach((line, lineIndex) => {
+    const followsSalutation = (scores.get(LETTER) ?? 0) > SCORES.heading;
     for (const match of titleIndex.findPhrases(line)) {
       const score = scoreTitle(match, line, lineIndex, document);
       for (const type of match.values) {
-        const factor = type.subtype === 'invoice' ? INVOICE_HEADING_FACTOR : 1;
+        const isWeak = type.subtype === 'invoice' || (followsSalutation && type.namedAfter === 'holder');
+        const factor = isWeak ? WEAK_HEADING_FACTOR : 1;
         scores.set(type, Math.max(scores.get(type) ?? 0, score * factor));
       }
     }
@@ -109,9 +113,10 @@ function scoreStructure({
 }: ParsedDocument): Partial<Record<Category, number>> {
   const hasPrices = amounts.some((amount) => looksLikeMoney(amount) && /[.,٫٬]/.test(amount.numberText));
   const isCard = !hasPrices && lines.length <= MAX_CARD_LINE_COUNT && findMaskedCardNumbers(lines).length > 0;
+  const billScore = hasLabel(labels, 'amount_due') ? SCORES.amountDueAndDeadline : SCORES.priceAndDeadline;
   const hasTimeOfSale = hasPrices && dates.length > 0 && lines.some((line) => TIME_OF_DAY.test(line.folded));
   return {
-    bill: hasPrices && hasLabel(labels, 'due') ? SCORES.priceAndDeadline : 0,
+    bill: hasPrices && hasLabel(labels, 'due') ? billScore : 0,
     id_card:
       !hasPrices && hasLabel(labels, 'birth') && hasLabel(labels, 'expiry') ? SCORES.birthAndExpiry : 0,
     bank_card: isCard ? SCORES.cardNumber : hasPrices ? -SCORES.cardNumber : 0,

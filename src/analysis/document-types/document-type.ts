@@ -49,6 +49,8 @@ export interface DocumentType {
   country?: RegionalCountryCode;
   /** Whose name tells two documents of the type apart. An unlabelled issuer is read from the letterhead. */
   namedAfter: 'holder' | 'issuer';
+  /** A longer time from the start or issue date to the expiry suggests a misread year. */
+  maxTermYears?: number;
   /** In display order. */
   fields: readonly FieldRule[];
   tasks: readonly TaskRule[];
@@ -58,6 +60,6 @@ type SubtypeDefinition = Partial<DocumentType> & { subtype: string; name: Locali
 
 /** Returns a subtype that has the fields and tasks of `generalType` unless `definition` replaces them. */
 export function defineSubtype(generalType: DocumentType, definition: SubtypeDefinition): DocumentType {
-  const { category, namedAfter, fields, tasks } = generalType;
-  return { category, namedAfter, fields, tasks, ...definition };
+  const { category, namedAfter, maxTermYears, fields, tasks } = generalType;
+  return { category, namedAfter, maxTermYears, fields, tasks, ...definition };
 }

@@ -27,6 +27,7 @@ export const PASSPORT: DocumentType = {
   titles: 'passport, passeport, pasaporte, جواز سفر, گذرنامه',
   cues: 'passport {no|number}, place of birth, country code, given names, رقم الجواز, شماره گذرنامه',
   namedAfter: 'holder',
+  maxTermYears: 11,
   fields: defineIdentityFields(
     [{ key: 'document_number', roles: ['passport_number', 'reference', 'number'] }],
     'passport_expiry',
@@ -45,14 +46,15 @@ export const ID_CARD: DocumentType = {
   titles: `
     {resident|national|} {identity|id|identification} card, {resident|residence|residency|golden|civil|civil id|cpr|personal} card
     {resident|national} identity, {residency|residence|resident} permit, {emirates|national|civil|resident} id, iqama
-    بطاقة {الهوية|الهوية الوطنية|هوية مقيم|مقيم|إقامة|إثبات شخصية}, البطاقة {الوطنية|المدنية|الشخصية|السكانية|الذكية}
-    الهوية الوطنية, هوية مقيم, رخصة إقامة
+    بطاقة {الهوية|الهوية الوطنية|هوية مقيم|مقيم|إقامة|إثبات شخصية|الأحوال المدنية|الأحوال}, البطاقة {الوطنية|المدنية|الشخصية|السكانية|الذكية}
+    الهوية {الوطنية|الشخصية}, هوية مقيم, رخصة إقامة
     کارت {هوشمند|شناسایی|} ملی, کارت ملی هوشمند, کارت شناسایی`,
   cues: `
     {id|civil|civil id|personal} {no|number}, nationality, date of birth, identity and citizenship
     رقم {الهوية|الإقامة|النسخة}, الرقم {المدني|الشخصي}, الجنسية, تاريخ الميلاد, الأحوال المدنية
     {شماره|کد} ملی, نام پدر, تاریخ تولد, ثبت احوال, پایان اعتبار`,
   namedAfter: 'holder',
+  maxTermYears: 11,
   fields: defineIdentityFields([ID_NUMBER], 'residence_expiry'),
   tasks: [
     defineRenewalTask({ en: 'ID card', ar: 'بطاقة الهوية', fa: 'کارت شناسایی' }, EARLY_REMINDER_DAYS.permit),

@@ -6,7 +6,7 @@ export const INSURANCE: DocumentType = {
   subtype: null,
   name: { en: 'Insurance policy', ar: 'وثيقة تأمين', fa: 'بیمه‌نامه' },
   titles: `
-    {insurance|takaful} {policy|certificate|card|schedule}, policy {schedule|document|certificate|summary}, cover note
+    {insurance|takaful} {policy|certificate|card|schedule}, policy {schedule|document|certificate|summary}, cover note, {medical|health} card
     {certificate|schedule|statement} of {motor|} insurance
     {وثيقة|بوليصة|شهادة|بطاقة|عقد} {التأمين|التكافل}, جدول {الوثيقة|وثيقة التأمين}
     بیمه نامه, {کارت|گواهی|دفترچه} بیمه`,
@@ -16,6 +16,7 @@ export const INSURANCE: DocumentType = {
     للتأمين, رقم {الوثيقة|البوليصة}, المؤمن له, {مدة|فترة|قسط} التأمين, القسط, التحمل, التغطية
     بیمه, {حق|مدت|شرکت} بیمه, بیمه {گذار|گزار|گر|شده}, شماره بیمه نامه, تعهدات, ثالث, فرانشیز, خسارت`,
   namedAfter: 'issuer',
+  maxTermYears: 1.5,
   fields: [
     { key: 'issuing_authority', roles: ['seller', 'authority'] },
     { key: 'holder_name', roles: ['insured', 'customer', 'name', 'owner'] },
@@ -82,6 +83,7 @@ export const INSURANCE_SUBTYPES = [
   }),
   defineSubtype(INSURANCE, {
     subtype: 'life_insurance',
+    maxTermYears: Infinity,
     name: { en: 'Life insurance', ar: 'تأمين على الحياة', fa: 'بیمه عمر' },
     titles: 'life {insurance|assurance|policy|takaful}, تأمين {على|} الحياة, بیمه {عمر|زندگی}',
     topics: 'life, death benefit, sum assured, الحياة, عمر و سرمایه گذاری',

@@ -4,7 +4,7 @@ import { defineRenewalTask, EARLY_REMINDER_DAYS } from './renewal-task';
 export const OTHER: DocumentType = {
   category: 'other',
   subtype: null,
-  name: { en: 'Document', ar: 'مستند', fa: 'سند' },
+  name: { en: 'Document', ar: 'مستند', fa: 'مدرک' },
   namedAfter: 'issuer',
   fields: [
     { key: 'issuing_authority', roles: ['authority', 'seller'] },
@@ -29,10 +29,10 @@ export const OTHER: DocumentType = {
     { key: 'reference', roles: ['reference', 'invoice_number', 'account_number'] },
   ],
   tasks: [
-    defineRenewalTask({ en: 'document', ar: 'المستند', fa: 'سند' }, EARLY_REMINDER_DAYS.standard),
+    defineRenewalTask({ en: 'document', ar: 'المستند', fa: 'مدرک' }, EARLY_REMINDER_DAYS.standard),
     {
       action: 'respond',
-      title: { en: 'Follow up on document', ar: 'متابعة المستند', fa: 'پیگیری سند' },
+      title: { en: 'Follow up on document', ar: 'متابعة المستند', fa: 'پیگیری مدرک' },
       dateKey: 'due_date',
       condition: 'dated',
     },
@@ -78,13 +78,36 @@ export const OTHER_SUBTYPES = [
     ],
   }),
   defineSubtype(OTHER, {
+    subtype: 'vehicle_inspection',
+    name: { en: 'Vehicle inspection', ar: 'شهادة فحص فني', fa: 'گواهی معاینه فنی' },
+    titles: `
+      {vehicle|technical|periodic} {inspection|test} {certificate|report|}, mot test certificate
+      {شهادة|تقرير|} الفحص {الفني|الدوري|الفني الدوري}
+      {گواهی|برگه|کارت|} معاینه فنی {خودرو|}`,
+    fields: [
+      { key: 'issuing_authority', roles: ['authority'] },
+      { key: 'document_number', qualifier: 'plate_number', roles: ['plate_number'] },
+      { key: 'expiry_date', roles: ['expiry', 'end', 'period', 'until'], isRequired: true },
+      { key: 'issue_date', roles: ['issue', 'date'] },
+    ],
+    tasks: [
+      defineRenewalTask(
+        { en: 'vehicle inspection', ar: 'الفحص الفني', fa: 'معاینه فنی' },
+        EARLY_REMINDER_DAYS.standard,
+      ),
+    ],
+  }),
+  defineSubtype(OTHER, {
     subtype: 'cheque',
     name: { en: 'Cheque', ar: 'شيك', fa: 'چک' },
     titles: `
       cheque, pay against this cheque, pay to the order of, or bearer
       شيك, ادفعوا بموجب هذا الشيك
       چک {صیادی|}, به موجب این چک, شناسه {صیاد|صیادی}`,
-    cues: 'cheque {no|number}, a c payee, or order, أو لحامله, لأمر, رقم الشيك, در وجه, حواله کرد, تاریخ به حروف',
+    cues: `
+      cheque {no|number}, this cheque, a c payee, or {order|bearer}, the order of
+      هذا الشيك, أو لحامله, لأمر, رقم الشيك
+      این چک, در وجه, حواله کرد, تاریخ به حروف`,
     fields: [
       { key: 'issuing_authority', roles: [] },
       { key: 'amount', roles: ['amount', 'total'], isRequired: true },

@@ -8,12 +8,12 @@ export const AMOUNT_LABELS = {
     {إجمالي|مجموع|صافي|} {المبلغ|المبالغ|الرصيد|القيمة} {المستحق|المستحقة|المطلوب|المطلوبة} {للدفع|للسداد|دفعه|سداده|}
     {الإجمالي|المجموع|الصافي|المبلغ الإجمالي} {المستحق|المطلوب|للدفع}, {إجمالي|مجموع} المستحقات
     {إجمالي|} المبلغ {الواجب دفعه|الواجب سداده|واجب السداد|واجب الدفع}, {المطلوب|المستحق} {دفعه|سداده|للدفع|للسداد}
-    {مبلغ|جمع|مبلغ کل|جمع کل|مانده|خالص|} قابل پرداخت, مبلغ {قبض|صورتحساب|بدهی}, {جمع|کل|مانده} بدهی`,
+    {مبلغ|جمع|مبلغ کل|جمع کل|مانده|خالص|} قابل پرداخت, {جمع|کل|جمع کل} بدهی`,
   grand_total: `
     {grand|net|nett|final|rounded|invoice|bill|g} total {amount|}, total {amount|amt|} {rounded|after rounding|after adj|after adjustment}
     {total|} {invoice|bill} {amount|value}, total {bill|invoice}, after rounding
     {الإجمالي|المجموع|المبلغ} {الكلي|النهائي|العام}, {إجمالي|قيمة|مبلغ|مجموع|صافي|إجمالي قيمة|إجمالي مبلغ} الفاتورة
-    {جمع|مبلغ} {کل|نهایی} {فاکتور|}, جمع فاکتور`,
+    {جمع|مبلغ} {کل|نهایی} {فاکتور|}, {جمع|مبلغ} {فاکتور|قبض|صورتحساب}, {مبلغ|مانده} بدهی`,
   total_with_tax: `
     total {sales|amount|amt|} {incl|inc|including|inclusive|inclusive of|incl of|with|after} {vat|gst|tax|}
     {amount|amt} {incl|inc|including|inclusive of} {vat|gst|tax}, total {vat|gst|tax} {incl|inclusive}, gross total
@@ -30,7 +30,7 @@ export const AMOUNT_LABELS = {
   balance: `payable, outstanding, {current|account|} balance, bal, المستحق, المطلوب, المستحقات, الرصيد {الحالي|}, بدهی, مانده`,
   credit: `credit balance, {amount|balance|account} in credit, {رصيد|مبلغ} دائن, {مبلغ|مانده} بستانکاری`,
   paid: `
-    {total|} {amount|amt|} {paid|received}, {paid|received|payment|purchase|sale|transaction} amount, {total|} payment
+    {total|} {amount|amt|} {paid|received}, {paid|received|payment|purchase|sale|transaction} amount, {total|} payment, advance {paid|payment|}
     visa, master, mastercard, amex, mada, knet, {credit|debit} card, card
     {إجمالي|} {المبلغ|} {المدفوع|المستلم|المسدد}, مبلغ {الشراء|العملية}, مدى, فيزا
     مبلغ {پرداخت شده|دریافتی|تراکنش|خرید|واریزی}, پرداختی, کارتخوان`,
@@ -83,7 +83,7 @@ export const AMOUNT_LABELS = {
     {total|card|} {discount|disc|savings|saving|qty|quantity|item|items|pcs|points|units|consumption|usage} {amount|}
     {credit|annual|cash|cover} limit, available {credit|balance}, {total|} sum {insured|assured}, excess, deductible
     {insured|vehicle|declared} value, {basic|net|base} premium, unit price, service charge, late {payment|} fee
-    {الرصيد|المبلغ|المستحق} السابق, {مبلغ|} الفاتورة السابقة, المتأخرات, {إجمالي|} {المدفوعات|الدفعات|الخصم|الكمية|الاستهلاك}
+    {الرصيد|المبلغ|المستحق} {السابق|المرحل}, مستحقات سابقة, {مبلغ|} الفاتورة السابقة, المتأخرات, {إجمالي|} {المدفوعات|الدفعات|الخصم|الكمية|الاستهلاك}
     الحد الائتماني, {مبلغ|} التحمل, قيمة {المركبة|الاستهلاك}, القيمة التأمينية, سعر الوحدة, القسط {الأساسي|الصافي}
     {مبلغ|} {بدهی|مانده} {قبلی|پیشین|گذشته|از قبل}, بدهکاری, {جمع|مبلغ|} تخفیف, {سقف|} تعهدات {مالی|بدنی|جانی|}
     سرمایه بیمه, فرانشیز, {مبلغ|قیمت} واحد, حق بیمه {پایه|خالص}, موجودی, آبونمان`,

@@ -2,7 +2,7 @@
 export const DATE_LABELS = {
   birth: `
     date of birth, birth date, d o b, born on, born
-    تاريخ {الميلاد|الولادة}, الميلاد, ت الميلاد
+    تاريخ {الميلاد|الولادة}, الميلاد, ت الميلاد, المواليد
     تاریخ تولد, تولد, متولد`,
   issue: `
     {issue|issuing|issuance|issued|iss} date, date {of issue|of issuance|issued}, issued {on|}, iss, d o i
@@ -27,8 +27,8 @@ export const DATE_LABELS = {
   expiry: `
     {card|id|document|} {expiry|expiration} {date|}, {exp|expire|expiring|validity} date, exp, d o e
     date of {expiry|expiration}, {expires|expire|expiring|expired} on, expires, {expires|exp} end, validity, thru
-    {valid|good} {until|till|thru|through|to|up to}, {end of validity|validity end} {date|}
-    تاريخ {الانتهاء|الصلاحية|النفاد}, الانتهاء, الصلاحية, ت الانتهاء
+    {valid|good} {until|till|thru|through|to|up to}, {end of validity|validity end} {date|}, valid, {must|} enter {by|before}
+    تاريخ {الانتهاء|الصلاحية|النفاد}, الانتهاء, الصلاحية, ت الانتهاء, {العودة|الدخول} قبل
     {تاريخ|} {انتهاء|نهاية} {الصلاحية|البطاقة|الهوية|السريان|صلاحية البطاقة}
     {صالح|صالحة|ساري|سارية|سارية المفعول|ساري المفعول} {حتى|لغاية|إلى} {تاريخ|}
     {تنتهي|ينتهي} {الصلاحية|صلاحيتها|صلاحيته|} {في|بتاريخ}
@@ -54,28 +54,30 @@ export const DATE_LABELS = {
     {تاريخ|} {انتهاء|نهاية} {التأمين|الوثيقة|التغطية|البوليصة}, {ينتهي التأمين|تنتهي الوثيقة|تنتهي التغطية} {في|بتاريخ}
     {تاریخ|} {پایان|انقضای|انقضاء|اتمام|خاتمه|سررسید} {بیمه|بیمه نامه|پوشش}`,
   passport_expiry: `
-    passport {exp|expiry|expiration|validity} {date|}
-    {تاريخ|} {انتهاء|صلاحية} {الجواز|جواز السفر}
+    {passport|pp} {exp|expiry|expiration|validity|expires} {date|on|}, passport valid {until|till|to}
+    {تاريخ|} {انتهاء|صلاحية|انتهاء صلاحية} {الجواز|جواز السفر}
     {تاریخ|} {انقضای|اعتبار} گذرنامه`,
   licence_expiry: `
-    {licence|license|lic|registration|reg} {exp|expiry|expiration|validity} {date|}
-    {تاريخ|} {انتهاء|نهاية|صلاحية} {الرخصة|الترخيص|التسجيل|الاستمارة|الملكية}
+    {licence|license|lic|registration|reg} {exp|expiry|expiration|validity|expires|valid until|valid to} {date|on|}
+    {تاريخ|} {انتهاء|نهاية|صلاحية|انتهاء صلاحية} {الرخصة|الترخيص|التسجيل|الاستمارة|الملكية}
     {تاریخ|} {انقضای|اعتبار|پایان اعتبار} {گواهینامه|پروانه}`,
   residence_expiry: `
-    {residence|residency|visa|iqama|permit} {exp|expiry|expiration|validity} {date|}
-    {تاريخ|} {انتهاء|صلاحية} {الإقامة|التأشيرة}
+    {residence|residency|visa|iqama|permit} {exp|expiry|expiration|validity|expires|valid until|valid to} {date|on|}
+    {تاريخ|} {انتهاء|صلاحية|انتهاء صلاحية} {الإقامة|التأشيرة}
     {تاریخ|} {انقضای|اعتبار|پایان} {اقامت|روادید|ویزا}`,
   due: `
     {payment|bill|invoice|} due {date|by|on|before|on or before}, date due, {payment|} {is|} due, {payment|} deadline
     {please|} {pay|payable|settle|to be paid|be paid|be settled} {by|before|on or before|until|no later than} {date|}
     {last|final|latest} {date|day} {of payment|for payment|to pay|}, {final|latest} payment {date|day}
-    {reply|respond|response|submit|return|rsvp} {by|before}, closing date, cut off date
+    {reply|respond|response|submit|return|rsvp} {by|before}, closing date, cut off date, {reach us|be received} {by|before}
+    {autopay|auto pay|direct debit} {date|on|is scheduled for|scheduled for}
     {تاريخ|موعد} {الاستحقاق|استحقاق الدفع|استحقاق السداد|استحقاق الفاتورة}, الاستحقاق
     {آخر|أقصى} {موعد|تاريخ|يوم|أجل|مهلة} {للسداد|للدفع|للتسديد|للرد|للتقديم|للتسجيل|لسداد الفاتورة|}
     {الموعد|التاريخ} {النهائي|الأخير|الأقصى} {للسداد|للدفع|}, {مهلة|موعد|نهاية مهلة} {السداد|الدفع}
     {يرجى|الرجاء|يجب|} {الدفع|السداد|التسديد|ادفع|سدد|تدفع|تسدد|يسدد} قبل {تاريخ|}, موعد أقصاه
+    {المهلة تنتهي|تنتهي المهلة} {في|بتاريخ|}
     {تستحق|يستحق|مستحق|مستحقة} {الدفع|السداد|} {في|بتاريخ|قبل}
-    {آخرین|} {مهلت|موعد} {پرداخت|ارسال|ثبت نام|پاسخ|مراجعه|تسویه|واریز|اقدام} {قبض|}, {آخرین|} مهلت
+    {آخرین|} {مهلت|موعد} {پرداخت|ارسال|ثبت نام|پاسخ|مراجعه|تسویه|واریز|اقدام} {قبض|}, {آخرین|} مهلت, آخرین فرصت
     {تاریخ|} سررسید {پرداخت|قسط|}, {قابل|} پرداخت تا {تاریخ|}, آخرین {تاریخ|روز} پرداخت, حداکثر تا {تاریخ|}`,
   /** Either the deadline or the date of the previous payment; the issue date tells which. */
   last_payment: `last payment {date|day}`,
@@ -102,7 +104,8 @@ export const DATE_LABELS = {
     التاريخ, بتاريخ, التاريخ والوقت, التاريخ {الميلادي|الهجري}
     مورخ, تاریخ و {ساعت|زمان}`,
   other_date: `
-    {next|previous|last|current|prev|} {meter|} {reading|read} date, {next|previous|last} {reading|bill date|due date}
+    {next|previous|last|current|prev|} {meter|} {reading|read} date, {next|previous|last} {reading|bill date|due date|bill due}
+    payments {received|made} {by|before|until|up to|after}
     {disconnection|suspension|delivery|order|supply|print|printing|posting|ship|service|activation|entry} date
     {bill|billing|statement|invoice|service|consumption|usage|supply} {period|cycle|month}, printed {on|at}
     date of {supply|delivery|entry|disconnection}, {member|customer} since, {points|offer|voucher} {expiry|expire|expires|valid} {date|on|until|till|}

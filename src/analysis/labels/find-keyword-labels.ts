@@ -20,7 +20,7 @@ const KEYWORD_STEMS: Record<KeywordKind, [LabelRole, string][]> = {
     ['start', 'start, begin, commenc, بداي, بدء, ابتدا, شروع, آغاز'],
     [
       'due',
-      'due, deadline, pay, settle, remit, debit, استحق, مستحق, سداد, دفع, تسديد, مهل, پرداخت, سررسید, تسویه',
+      'due, deadline, pay, settle, remit, debit, clear, استحق, مستحق, سداد, سدد, دفع, تسديد, مهل, پرداخت, سررسید, تسویه, واریز',
     ],
     [
       'expiry',

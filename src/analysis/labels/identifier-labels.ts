@@ -3,25 +3,25 @@ const NUMBER = '{no|number|num|nr|#}';
 /** The labels of numbers and codes by role, as phrase lists (see `expandPhrases`). */
 export const IDENTIFIER_LABELS = {
   id_number: `
-    {id|identity|id card|civil|civil id|personal|national|national id|emirates id|iqama|resident|qid|cpr} ${NUMBER}
+    {id|identity|identification|id card|civil|civil id|personal|national|national id|emirates id|iqama|resident|qid|cpr} ${NUMBER}
     {civil|national|emirates|personal|qatar|holder|cardholder} id, qid, cpr, eid
-    رقم {الهوية|الهوية الوطنية|الإقامة|بطاقة الهوية|البطاقة الشخصية|البطاقة المدنية|السجل المدني}
+    رقم {الهوية|الهوية الوطنية|الإقامة|بطاقة الهوية|البطاقة الشخصية|البطاقة المدنية|السجل المدني|الإثبات}
     الرقم {المدني|الشخصي|الوطني|السكاني}, السجل المدني
     {شماره|کد} ملی`,
   passport_number: `{passport|travel document} ${NUMBER}, رقم {الجواز|جواز السفر}, شماره {گذرنامه|پاسپورت}`,
   licence_number: `
     {driving|driver|} {licence|license|lic|dl} ${NUMBER}, dln
     رقم {الرخصة|رخصة القيادة|الترخيص|الإجازة}
-    شماره {گواهینامه|پروانه|مجوز}`,
+    {شماره|ش|شماره سریال} {گواهینامه|پروانه|مجوز}`,
   policy_number: `
     {policy|certificate|cover note} {no|number|#|ref|reference|id}
     رقم {الوثيقة|البوليصة|وثيقة التأمين|بوليصة التأمين|الشهادة}
-    شماره بیمه نامه`,
+    {شماره|ش} بیمه نامه`,
   member_number: `
     {member|membership} {no|number|#|id}, رقم {العضوية|العضو}, شماره عضویت, کد {یکتا|یکتای بیمه نامه}`,
   contract_number: `
     {contract|agreement|lease|tenancy|ejari|tawtheeq} {no|number|#|ref|reference|id}
-    رقم {العقد|سجل العقد|الاتفاقية|عقد الإيجار|إيجاري}
+    رقم {العقد|سجل العقد|الاتفاقية|عقد الإيجار|إيجاري|التوثيق}
     شماره {قرارداد|اجاره نامه}`,
   invoice_number: `
     {tax|} {invoice|inv|bill|statement} {no|number|num|nr|#|ref|reference}, invoice id
@@ -36,7 +36,7 @@ export const IDENTIFIER_LABELS = {
   account_number: `
     {contract|customer|} {account|acct|acc|a c} {no|number|#|id}, {contract|customer} account
     {consumer|customer|subscriber|subscription|service|electricity} {no|number|#|id|code}
-    رقم {الحساب|حساب العقد|حساب العميل|المشترك|الاشتراك|العميل|المستهلك|المتعامل|الخدمة}
+    رقم {الحساب|حساب العقد|حساب العميل|المشترك|الاشتراك|العميل|المستهلك|المتعامل|الخدمة}, حساب العقد
     {شماره|کد} {اشتراک|حساب|مشترک|مشتری}`,
   bill_id: `bill id, شناسه قبض`,
   payment_id: `payment {id|reference|ref}, sadad ${NUMBER}, رقم {السداد|سداد}, شناسه {پرداخت|واریز}`,

@@ -12,7 +12,7 @@ export const TEXT_LABELS = {
     {اسم|} {العميل|المشترك|المستهلك|المتعامل|الزبون|المشتري|صاحب الحساب|صاحب الاشتراك}, اسم المستفيد, استلمنا من
     {نام|} {مشترک|مشتری|خریدار|صاحب حساب|صاحب اشتراک|صاحب امتیاز|مصرف کننده|پرداخت کننده}`,
   insured: `
-    {insured|policyholder|member|participant|insured person|insured s} name, {the|named|life|} insured, policyholder
+    {insured|policyholder|member|participant|insured person|insured s} name, {the|named|life|} insured, policyholder, participant
     name of {the|} {insured|assured|policyholder}, insured {person|party}, {the|} assured, policy owner, proposer
     {اسم|} {المؤمن له|المؤمن عليه|حامل الوثيقة|صاحب الوثيقة|المتعاقد}, اسم العضو
     {نام|} {بیمه گذار|بیمه گزار|بیمه شده|بیمه شونده}`,

@@ -1,10 +1,17 @@
+import { isValidCardNumber } from '../../domain/card-number';
+import { extractDigits } from '../../domain/digits';
 import type { RecognizedLine, RecognizedPage } from '../../domain/recognized-line';
 import { findLineBelow, getHorizontalOverlap, type TextLine } from './lay-out-pages';
 import { uniteBoxes } from './span';
 
-/** `4000`, `4000 0566` */
-const DIGIT_GROUPS_LINE = /^\d{4}(?: \d{4}){0,2}$/;
+/** `4000`, `4000 0566`, `822463` */
+const DIGIT_GROUPS_LINE = /^\d{4,6}(?: \d{4,6}){0,2}$/;
+/** `4000 0566 5566 5556`, `3782 822463 10005` */
+const CARD_GROUPS = /^\d{4} (?:\d{4} \d{4} \d{4}|\d{6} \d{5})$/;
 const CARD_GROUP_COUNT = 4;
+/** `your card 4000 0566`, and the `5566 5556 was charged` that continues it */
+const TRAILING_GROUPS = /[^\d ] (\d{4}(?:[ -]\d{4}){0,2})-?$/;
+const LEADING_GROUPS = /^\d{4}(?:[ -]\d{4}){0,2}(?![\d/-])/;
 /** In character widths: the widest gap that is only a space. */
 const MAX_SPACE_WIDTH = 1.3;
 /** Tills pad the parts of a date to a fixed width. */
@@ -19,14 +26,23 @@ function listStackedGroups(line: TextLine | undefined, maxCount: number): TextLi
   return [line, ...listStackedGroups(findLineBelow(line), maxCount - 1)];
 }
 
-/** Returns the row or the column of `line` when it holds the four groups of a card number. */
+/** Returns the row or the column of `line` when it holds the groups of a card number. */
 function findCardPieces(line: TextLine): TextLine[] | undefined {
   if (!isDigitGroups(line)) return undefined;
-  const pieces = line.row.length > 1 ? line.row : listStackedGroups(line, CARD_GROUP_COUNT);
-  const isCardNumber =
-    pieces.every(isDigitGroups) &&
-    pieces.flatMap((piece) => piece.folded.split(' ')).length === CARD_GROUP_COUNT;
-  return isCardNumber ? pieces : undefined;
+  const pieces =
+    line.row.length > 1 ? line.row.filter(isDigitGroups) : listStackedGroups(line, CARD_GROUP_COUNT);
+  const text = pieces.map((piece) => piece.folded).join(' ');
+  // Among other cells, four numbers may as well be meter readings.
+  const isAlone = pieces.length >= line.row.length;
+  return CARD_GROUPS.test(text) && (isAlone || isValidCardNumber(extractDigits(text))) ? pieces : undefined;
+}
+
+/** Returns `line` and the next one when a line break in a sentence splits a valid card number. */
+function findWrappedCardPieces(line: TextLine): TextLine[] | undefined {
+  const head = TRAILING_GROUPS.exec(line.folded)?.[1];
+  const nextLine = head && findLineBelow(line);
+  const tail = nextLine && LEADING_GROUPS.exec(nextLine.folded)?.[0];
+  return tail && isValidCardNumber(extractDigits(head + tail)) ? [line, nextLine] : undefined;
 }
 
 /** Adjacent numbers are separate table cells, except in a date such as `April`, `1,`, `2016`. */
@@ -67,7 +83,11 @@ export function joinSplitLines(
   lines: readonly TextLine[],
 ): RecognizedPage[] | null {
   const groups = lines
-    .map((line) => (findCardPieces(line) ?? findPhrasePieces(line)).map((piece) => piece.source))
+    .map((line) =>
+      (findCardPieces(line) ?? findWrappedCardPieces(line) ?? findPhrasePieces(line)).map(
+        (piece) => piece.source,
+      ),
+    )
     .filter((pieces) => pieces.length > 1)
     .sort((first, second) => second.length - first.length);
   if (groups.length === 0) return null;

@@ -35,6 +35,7 @@ function getRowText(line: TextLine): string {
     .map((piece) => piece.folded)
     .join('')
     .toUpperCase()
+    .replace(/^([PV])«/, '$1<')
     .replaceAll('«', '<<')
     .replace(/[‹([{]/g, '<')
     .replace(/[^A-Z0-9</:]/g, '');

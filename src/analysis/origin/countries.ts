@@ -2,6 +2,8 @@ import type { Calendar } from '../../domain/time';
 
 export interface Country {
   currency: string;
+  /** The issuing state in the MRZ of the country's ID cards. */
+  icaoCode?: string;
   /** The calendar of a year between 1300 and 1500 on the country's papers. */
   hijriCalendar?: Calendar;
   /** A phrase list of the country's names, cities and national institutions. */
@@ -14,6 +16,7 @@ export interface Country {
 export const COUNTRIES = {
   AE: {
     currency: 'AED',
+    icaoCode: 'ARE',
     hijriCalendar: 'umm_al_qura',
     names: `
       united arab emirates, emirates, uae, dubai, abu dhabi, sharjah, ajman, fujairah, ras al khaimah, al ain, dewa, ejari
@@ -23,6 +26,7 @@ export const COUNTRIES = {
   },
   SA: {
     currency: 'SAR',
+    icaoCode: 'SAU',
     hijriCalendar: 'umm_al_qura',
     names: `
       {kingdom of|} saudi {arabia|}, ksa, riyadh, jeddah, dammam, khobar, makkah, madinah, iqama, sadad
@@ -32,24 +36,28 @@ export const COUNTRIES = {
   },
   QA: {
     currency: 'QAR',
+    icaoCode: 'QAT',
     hijriCalendar: 'umm_al_qura',
     names: '{state of|} qatar, qatari, doha, lusail, kahramaa, {دولة|} قطر, القطرية, الدوحة, كهرماء',
     pattern: /\+974|\w\.qa\b/,
   },
   KW: {
     currency: 'KWD',
+    icaoCode: 'KWT',
     hijriCalendar: 'umm_al_qura',
     names: '{state of|} kuwait, kuwaiti, hawalli, salmiya, {دولة|} الكويت, الكويتية, الفروانية, الجهراء',
     pattern: /\+965|\w\.kw\b/,
   },
   BH: {
     currency: 'BHD',
+    icaoCode: 'BHR',
     hijriCalendar: 'umm_al_qura',
     names: '{kingdom of|} bahrain, bahraini, manama, muharraq, riffa, batelco, {مملكة|} البحرين, المنامة',
     pattern: /\+973|\w\.bh\b/,
   },
   OM: {
     currency: 'OMR',
+    icaoCode: 'OMN',
     hijriCalendar: 'umm_al_qura',
     names: '{sultanate of|} oman, omani, muscat, salalah, sohar, omantel, سلطنة عمان, العمانية, مسقط, عمانتل',
     pattern: /\+968|\w\.om\b/,
@@ -63,7 +71,12 @@ export const COUNTRIES = {
   },
   US: {
     currency: 'USD',
-    names: 'united states {of america|}, usa, california, texas, florida, new york, washington',
+    names: `
+      united states {of america|}, usa, alabama, alaska, arizona, arkansas, california, colorado, connecticut, delaware
+      florida, hawaii, idaho, illinois, indiana, iowa, kansas, kentucky, louisiana, maryland, massachusetts, michigan
+      minnesota, mississippi, missouri, montana, nebraska, nevada, new {hampshire|jersey|mexico|york}, ohio, oklahoma
+      {north|south} {carolina|dakota}, oregon, pennsylvania, rhode island, tennessee, texas, utah, vermont, virginia
+      washington, wisconsin, wyoming`,
     // austin, tx 78701
     pattern:
       /[a-z],? (?:a[klrz]|c[aot]|d[ce]|fl|ga|hi|i[al]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hk]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy]),? \d{5}(?:-\d{4})?$/,

@@ -16,7 +16,7 @@ const nameIndex = new PhraseIndex(countryEntries.map(([code, country]) => [code,
 
 /** The issuer's country is in the first lines; a later one may be a nationality or a customer's address. */
 const HEADER_LINE_COUNT = 6;
-const EVIDENCE_WEIGHTS = { header: 3, body: 1, currency: 4, persianText: 5 };
+const EVIDENCE_WEIGHTS = { header: 3, body: 1, currency: 4, persianText: 5, mrz: 6 };
 /** These are billed all over the world, so they do not tell the country. */
 const INTERNATIONAL_CURRENCIES = ['USD'];
 
@@ -56,7 +56,11 @@ function findPrintedCurrency(
 }
 
 /** Returns where a document comes from, which decides its calendar, its date order and what "rial" means. */
-export function detectOrigin(lines: readonly TextLine[], amounts: readonly AmountToken[]): Origin {
+export function detectOrigin(
+  lines: readonly TextLine[],
+  amounts: readonly AmountToken[],
+  mrzState?: string,
+): Origin {
   const languages = detectLanguages(lines);
   const votes = lines.flatMap((line, index) => {
     const weight = index < HEADER_LINE_COUNT ? EVIDENCE_WEIGHTS.header : EVIDENCE_WEIGHTS.body;
@@ -67,7 +71,8 @@ export function detectOrigin(lines: readonly TextLine[], amounts: readonly Amoun
   }
 
   const printedCurrency = findPrintedCurrency(lines, amounts, findHeaviest(votes));
-  for (const [code, { currency }] of countryEntries) {
+  for (const [code, { currency, icaoCode }] of countryEntries) {
+    if (icaoCode && icaoCode === mrzState) votes.push([code, EVIDENCE_WEIGHTS.mrz]);
     if (currency === printedCurrency && !INTERNATIONAL_CURRENCIES.includes(currency)) {
       votes.push([code, EVIDENCE_WEIGHTS.currency]);
     }

@@ -20,8 +20,26 @@ it.each([
   ['split across a row', '5555 | 5555 | 5555 | 4444'],
   ['stacked in a column', '5555\n5555\n5555\n4444'],
   ['misread in one digit', '5555 5565 5555 4444'],
+  ['misread as letters', '5S55 5555 555S 4444'],
+  ['short of a digit', '555 5555 5555 4444'],
+  ['spaced irregularly', '5 555 55 55 5555 4444'],
 ])('masks a number that is %s', async (_fault, rows) => {
   expect(await getRawText(`Oasis Bank\n${rows}`)).toBe('Oasis Bank\n•••• 4444');
+});
+
+it.each([
+  ['with no mention of cards', 'Corner Shop\n5555555555554444'],
+  ['in cells beside its label', 'Card No | 5555 | 5555 | 5555 | 4444'],
+  ['that wraps in a sentence', 'We charged 5555 5555\n5555 4444 today'],
+  ['beside the wording of a cheque', 'در وجه مدیر\nبه کارت 5555 5555 5555 4444'],
+])('masks a number %s', async (_position, table) => {
+  expect(await getRawText(table)).not.toContain('5555');
+});
+
+it('keeps the IBAN on a bank card', async () => {
+  const iban = 'IR20 0170 0000 0000 0123 4567 89';
+
+  expect(await getRawText(`Oasis Bank\n4242 4242 4242 4242\n${iban}`)).toContain(iban);
 });
 
 it('restores groups that were recognized from right to left', async () => {
@@ -44,6 +62,8 @@ it.each([
   ['joined to its label', 'CVV2739'],
   ['beside its label', 'CVC | 739'],
   ['without a label', '739'],
+  ['after a misread label', 'GVV2 7391'],
+  ['before the expiry', '7391 08/29'],
 ])('masks a security code %s', async (_position, row) => {
   expect(await getRawText(`Oasis Bank\n4242 4242 4242 4242\n${row}`)).not.toContain('739');
 });

@@ -1,4 +1,3 @@
-import { findUnitInText } from '../../amounts/currencies';
 import { looksLikeMoney } from '../../amounts/find-amounts';
 import { type AmountReading, readAmount } from '../../amounts/read-amount';
 import { groupBy } from '../../group-by';
@@ -6,7 +5,6 @@ import { findKeywordLabels } from '../../labels/find-keyword-labels';
 import type { LabelsByLine } from '../../labels/find-labels';
 import { isDirectPair, type LabelledValue, pairLabels } from '../../labels/pair-labels';
 import type { TextLine } from '../../layout/lay-out-pages';
-import { getFoldedText, getLineSpan } from '../../layout/span';
 import type { AmountSpan, ParsedDocument } from '../../parse-pages';
 
 export type Amount = AmountSpan & AmountReading;
@@ -40,16 +38,6 @@ function pairAmounts(labels: LabelsByLine, amounts: readonly Amount[]): AmountPa
   return pairLabels(labels, 'amount', amounts, getCost).filter(
     (pair) => pair.gapWordCount === 0 || looksLikeMoney(pair.value),
   );
-}
-
-/** Returns the amount of `pair`, in a unit that is printed with its label if it has none: "Total (toman)". */
-export function applyLabelUnit(
-  { label, value, gap, position }: AmountPair,
-  documentCurrency: string | null,
-): Amount {
-  const spans = position === 'below' ? [getLineSpan(label.line, label.end)] : gap;
-  const unit = value.unit ?? findUnitInText(spans.map(getFoldedText).join(' '));
-  return { ...value, unit, ...readAmount({ ...value, unit }, documentCurrency) };
 }
 
 /** Returns the amounts of `document` with their labels from the tables. */

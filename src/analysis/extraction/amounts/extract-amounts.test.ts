@@ -31,6 +31,16 @@ it.each([
   ],
   ['the currency of the country', 'فاتورة مياه - مسقط\nالمبلغ المستحق | 7.550 ريال', 7550, 'OMR'],
   ['the unit in the label', 'رسید خرید\nجمع کل (تومان) | ۷۵,۵۰۰', 755000, 'IRR'],
+  ['the scale in the label', 'قبض آب\nمبلغ قابل پرداخت (هزار ریال) | ۷۵۵', 755000, 'IRR'],
+  ['the unit in the next cell', 'رسید خرید\nجمع کل | ۷۵,۵۰۰ | تومان', 755000, 'IRR'],
+  ['the toman of a note', 'رسید خرید\nمبالغ به تومان است\nجمع کل | ۷۵,۵۰۰', 755000, 'IRR'],
+  ['the credit mark in the next cell', 'Gas Bill\nAmount Due | AED 75.50 | CR', -7550, 'AED'],
+  [
+    'the total, not the arrears in it',
+    'Gas Bill\nOutstanding Balance | 20.00\nCurrent Charges | 55.50\nGrand Total | AED 75.50',
+    7550,
+    'AED',
+  ],
 ])('takes %s', async (_choice, table, amountMinor, currency) => {
   expect(await extractField(table, 'amount')).toMatchObject({ amountMinor, currency, reviewReasons: [] });
 });
@@ -49,6 +59,11 @@ it.each([
     `${IRANIAN_BILL}\nمبلغ قابل پرداخت: 1,350,000`,
     'conflicting_values',
   ],
+  [
+    'a number without a unit among rials and tomans',
+    'رسید خرید\nتخفیف | ۵۰۰ تومان\nمالیات | ۹۰۰ ریال\nجمع کل | ۷۵,۵۰۰',
+    'ambiguous_amount',
+  ],
 ])('flags %s', async (_fault, table, reason) => {
   expect((await extractField(table, 'amount')).reviewReasons).toEqual([reason]);
 });
@@ -57,4 +72,26 @@ it('proposes the sum of the other amounts when no label is readable', async () =
   const field = await extractField('Gas Bill\nAED 70.00\nAED 5.50\nAED 75.50\nAED 200.00', 'amount');
 
   expect(field).toMatchObject({ amountMinor: 7550, reviewReasons: ['missing_label'] });
+});
+
+it.each([
+  ['a letter for its first digit', 'AED l,275.50'],
+  ['a letter for a later digit', 'AED 2O5.50'],
+  ['a lost first digit', 'AED ,275.50'],
+  ['a leading zero', 'AED 075.50'],
+  ['a space for its point', 'AED 275 50'],
+  ['a space between its digits', '27 5.50'],
+  ['points for its zeros', 'IRR 275,...'],
+  ['fils in words', 'KD 27 and 550 fils'],
+  ['fils in the next cell', 'KD 27 | 550'],
+])('flags an amount with %s', async (_fault, amount) => {
+  const field = await extractField(`Gas Bill\nAmount Due | ${amount}`, 'amount');
+
+  expect(field.reviewReasons).toContain('unverified_digits');
+});
+
+it('proposes the balance of a partly paid bill', async () => {
+  const table = 'Gas Bill\nTotal | AED 100.00\nAdvance Paid | AED 24.50\nBalance | AED 75.50';
+
+  expect((await extractField(table, 'amount')).amountMinor).toBe(7550);
 });

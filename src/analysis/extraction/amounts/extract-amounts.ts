@@ -4,15 +4,11 @@ import type { DocumentType, FieldRule } from '../../document-types/document-type
 import { isDirectPair } from '../../labels/pair-labels';
 import type { ParsedDocument } from '../../parse-pages';
 import { type FoundValue, getRecognitionDoubts, listReasons } from '../found-value';
-import {
-  addKeywordLabels,
-  type Amount,
-  type AmountCandidates,
-  applyLabelUnit,
-  collectAmounts,
-} from './collect-amounts';
+import { addKeywordLabels, type Amount, type AmountCandidates, collectAmounts } from './collect-amounts';
 import { guessAmount } from './guess-amount';
+import { isAmountFragment } from './is-amount-fragment';
 import { contradictsChange, hasVagueRole, rankAmounts } from './rank-amounts';
+import { readAmountInContext } from './read-amount-in-context';
 
 /** Two different amounts whose scores are closer than this conflict. */
 const MIN_SCORE_MARGIN = 0.75;
@@ -76,19 +72,20 @@ function chooseAmount(
   }
 
   const { label, score } = best;
-  const value = applyLabelUnit(best, document.origin.currency);
+  const value = readAmountInContext(best, document);
   const rival = others.find((other) => other.value.amountMinor !== best.value.amountMinor);
   const hasCloseRival = rival !== undefined && score - rival.score < MIN_SCORE_MARGIN;
   const isWeak =
     label.role === 'current_charges' || (score < MIN_CERTAIN_SCORE && candidates.prices.length !== 1);
   return createFoundAmount(
     rule,
-    label.role === 'credit' ? { ...value, amountMinor: -Math.abs(value.amountMinor) } : value,
+    value,
     listReasons({
       conflicting_values:
         hasCloseRival || (isReceipt && contradictsChange(value.amountMinor, candidates.pairs)),
       missing_label: isWeak || hasUnreadLabel(rule, candidates, document),
       ambiguous_amount: lacksUsualDecimals(value, candidates),
+      unverified_digits: isAmountFragment(value, isReceipt),
     }),
   );
 }

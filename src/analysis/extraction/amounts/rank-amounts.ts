@@ -24,6 +24,7 @@ const RECEIPT_SCORES = {
   subtotalPlusTax: 1.5,
 };
 
+const BILL_SCORES = { arrears: -5, partlyPaid: -8 };
 /** Above a number, these words head a column of item prices. */
 const COLUMN_HEADING_ROLES: readonly LabelRole[] = ['total', 'amount', 'subtotal'];
 /** These are often something other than the final amount. */
@@ -91,13 +92,33 @@ function createReceiptScorer(pairs: readonly AmountPair[]): (total: number) => n
   };
 }
 
+/**
+ * Returns a function that lowers the score of a bill's figure when the others show that it is not the sum to
+ * pay: arrears that a total includes, or a total of which only a balance remains.
+ */
+function createBillScorer(pairs: readonly AmountPair[]): (total: number) => number {
+  const amountsDue = listAmounts(pairs, 'amount_due');
+  const totals = [...amountsDue, ...listAmounts(pairs, 'grand_total', 'total')];
+  const currentCharges = listAmounts(pairs, 'current_charges').filter((charge) => charge > 0);
+  const payments = listAmounts(pairs, 'paid', 'deposit').filter((payment) => payment > 0);
+  const balances = listAmounts(pairs, 'balance', 'change');
+
+  return (total) => {
+    const isArrears =
+      total > 0 && currentCharges.some((charge) => charge !== total && totals.includes(total + charge));
+    const isPartlyPaid =
+      amountsDue.length === 0 && payments.some((payment) => balances.includes(total - payment));
+    return (isArrears ? BILL_SCORES.arrears : 0) + (isPartlyPaid ? BILL_SCORES.partlyPaid : 0);
+  };
+}
+
 /** Returns those of `pairs` that fit `rule`, best first. Of equals, the larger amount comes first. */
 export function rankAmounts(
   pairs: readonly AmountPair[],
   rule: FieldRule,
   isReceipt: boolean,
 ): RankedAmount[] {
-  const scoreArithmetic = isReceipt ? createReceiptScorer(pairs) : () => 0;
+  const scoreArithmetic = isReceipt ? createReceiptScorer(pairs) : createBillScorer(pairs);
   return pairs
     .filter((pair) => rule.roles.includes(pair.label.role))
     .map((pair) => ({ ...pair, score: scoreLabel(pair, rule) + scoreArithmetic(pair.value.amountMinor) }))

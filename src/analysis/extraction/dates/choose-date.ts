@@ -3,8 +3,9 @@ import { countDaysBetween, type IsoDate } from '../../../domain/time';
 import { readDate, type ResolvedDate } from '../../dates/read-date';
 import type { FieldRule } from '../../document-types/document-type';
 import type { ParsedDocument } from '../../parse-pages';
+import { createPhraseTest } from '../../text/phrase-index';
 import { type FoundDate, getRecognitionDoubts, listReasons } from '../found-value';
-import type { DateCandidate } from './date-candidate';
+import { type DateCandidate, hasRole } from './date-candidate';
 
 export interface DateRule extends FieldRule {
   key: DateFieldKey;
@@ -16,6 +17,11 @@ export interface ReadCandidate extends DateCandidate {
 
 /** Published lunar tables differ by up to this many days. */
 const MAX_CALENDAR_DIFFERENCE_DAYS = 2;
+
+const mentionsExtension = createPhraseTest(`
+  extended, revised, postponed, rescheduled, moved to
+  {تم|تقرر} {تمديد|تأجيل}, بعد التمديد, مددت, الموعد الجديد
+  تمدید {شد|شده|گردید}, به تعویق, مهلت جدید`);
 
 export function readCandidates(
   candidates: readonly DateCandidate[],
@@ -92,7 +98,26 @@ function narrowEquals(equals: ReadCandidate[], key: DateFieldKey, today: IsoDate
 }
 
 /**
- * Returns the date whose labels fit `rule` best. Context alone is doubted when another date could be meant.
+ * Returns whether a deadline without a direct label may be another date: it has passed, a bare "by" is all
+ * that supports a bill's due date, or one word supports it and one of `rivals` is upcoming too.
+ */
+function isContextWeak(
+  chosen: ReadCandidate,
+  rivals: readonly ReadCandidate[],
+  rule: DateRule,
+  today: IsoDate,
+): boolean {
+  const roles = rule.roles.filter((role) => hasRole(chosen, role));
+  if (chosen.reading.date < today) return true;
+  if (roles.length > 1) return false;
+  return (
+    (rule.isRequired === true && roles[0] === 'before') || rivals.some(({ reading }) => reading.date > today)
+  );
+}
+
+/**
+ * Returns the date whose labels fit `rule` best. A later date to which a deadline is extended replaces it,
+ * flagged.
  */
 export function chooseLabelledDate(
   rule: DateRule,
@@ -104,19 +129,29 @@ export function chooseLabelledDate(
   const bestRank = Math.min(...readable.map((candidate) => rankEvidence(candidate, rule)));
   const best = readable.filter((candidate) => rankEvidence(candidate, rule) === bestRank);
   const equals = narrowEquals(best, rule.key, document.today);
+  const [chosen] = equals;
+  if (!chosen) return undefined;
 
   const hasUnreadableBetter = fitting.some(
     (candidate) => !candidate.span.needsLabel && rankEvidence(candidate, rule) < bestRank,
   );
-  const isDeadline = rule.key === 'due_date' || rule.key === 'expiry_date';
-  const unlabelled = candidates.filter(
-    ({ span, evidence }) => !span.needsLabel && !evidence.some(({ isDirect }) => isDirect),
+  if (rule.key !== 'due_date' && rule.key !== 'expiry_date') {
+    return chooseAmongEquals(rule, equals, listReasons({ missing_label: hasUnreadableBetter }));
+  }
+
+  const unlabelled = readCandidates(
+    candidates.filter(({ span, evidence }) => !span.needsLabel && !evidence.some(({ isDirect }) => isDirect)),
+    rule.key,
+    document,
   );
-  const hasRival = () =>
-    readCandidates(unlabelled, rule.key, document).some(
-      ({ reading }) =>
-        reading.date > document.today && !equals.some((equal) => isSameDay(equal.reading, reading)),
-    );
-  const isDoubtful = hasUnreadableBetter || (isDeadline && bestRank >= rule.roles.length && hasRival());
-  return chooseAmongEquals(rule, equals, listReasons({ missing_label: isDoubtful }));
+  const rivals = unlabelled.filter(
+    ({ reading }) => !equals.some((equal) => isSameDay(equal.reading, reading)),
+  );
+  const extensions = rivals.filter(
+    ({ span, reading }) => reading.date > chosen.reading.date && span.line.row.some(mentionsExtension),
+  );
+  const isDoubtful =
+    hasUnreadableBetter ||
+    (bestRank >= rule.roles.length && isContextWeak(chosen, rivals, rule, document.today));
+  return chooseAmongEquals(rule, [...extensions, ...equals], listReasons({ missing_label: isDoubtful }));
 }

@@ -21,9 +21,9 @@ export interface BaseDates {
 }
 
 const mentionsDeadline = createPhraseTest(`
-  terms, due, pay, payment, payable, settle, reply, respond, submit
-  السداد, الدفع, تسديد, الرد, تقديم, مراجعة
-  پرداخت, تسویه, پاسخ, ارسال, اقدام, مهلت`);
+  terms, due, pay, payment, payable, settle, reply, respond, submit, please, kindly, must
+  السداد, الدفع, تسديد, الرد, تقديم, مراجعة, يرجى, نرجو, نأمل, يجب
+  پرداخت, تسویه, پاسخ, ارسال, اقدام, مهلت, خواهشمند, لطفا, فرمایید, نمایید`);
 const mentionsNotice = createPhraseTest('notice, notify, إشعار, بإشعار, إخطار, بإخطار, إبلاغ, اطلاع, اعلام');
 
 /** `net 30` */

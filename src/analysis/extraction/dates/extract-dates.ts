@@ -88,7 +88,8 @@ function listDueDateCandidates(
  * Returns the dates of `document`: labelled or from the MRZ, else calculated from a term, else guessed and
  * flagged.
  */
-export function extractDates(document: ParsedDocument, { category, fields }: DocumentType): FoundDate[] {
+export function extractDates(document: ParsedDocument, type: DocumentType): FoundDate[] {
+  const { category, fields } = type;
   const allCandidates = collectDateCandidates(document);
   const rules = EXTRACTION_ORDER.flatMap((key) =>
     fields.filter(isDateRule).filter((rule) => rule.key === key),
@@ -108,7 +109,7 @@ export function extractDates(document: ParsedDocument, { category, fields }: Doc
     if (!date) continue;
     dates.push({
       ...date,
-      reviewReasons: [...date.reviewReasons, ...checkDeadline(date, bases, category, document)],
+      reviewReasons: [...date.reviewReasons, ...checkDeadline(date, bases, type, document)],
     });
   }
   return dates;

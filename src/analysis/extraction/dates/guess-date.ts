@@ -96,9 +96,13 @@ function guessDeadline(
     .sort((first, second) => (first.reading.date < second.reading.date ? -1 : 1));
   const futureDates = laterDates.filter(({ reading }) => reading.date > context.document.today);
   const proposals = futureDates.length > 0 || !rule.isRequired ? futureDates : laterDates;
-  return chooseAmongEquals(rule, rule.key === 'expiry_date' ? proposals.reverse() : proposals, [
-    'missing_label',
-  ]);
+  // The only upcoming date on a bank card can be nothing but its expiry.
+  const isCertain = context.category === 'bank_card' && futureDates.length === 1;
+  return chooseAmongEquals(
+    rule,
+    rule.key === 'expiry_date' ? proposals.reverse() : proposals,
+    listReasons({ missing_label: !isCertain }),
+  );
 }
 
 /** Returns a date for `rule` from `unusedCandidates`, when no label fits the rule. */

@@ -16,6 +16,8 @@ const RANGE_END_ROLES: readonly LabelRole[] = [
 ];
 /** ` - `, `م - ` */
 const RANGE_DASH = /^ ?[مه]? ?[-–—~] ?$/;
+/** What follows the start of a range: ` to `, ` -`, ` لغايت ` */
+const RANGE_CONNECTIVE = /^ ?[مه]? (?:[-–—~]|to|until|till|الي|حتي|تا|لغايت|لغايه)(?: |$)/;
 const MAX_CONNECTIVE_WORD_COUNT = 3;
 /** A date is compared with this many dates after it. */
 const NEIGHBOUR_COUNT = 4;
@@ -25,6 +27,21 @@ function isNextInRow(first: DateCandidate, second: DateCandidate): boolean {
   const indices = [row.indexOf(first.span.line), row.indexOf(second.span.line)];
   const linesBetween = row.slice(Math.min(...indices) + 1, Math.max(...indices));
   return !indices.includes(-1) && !linesBetween.some((line) => /\d{4}/.test(line.folded));
+}
+
+function precedesConnective({ span }: DateCandidate): boolean {
+  return RANGE_CONNECTIVE.test(span.line.folded.slice(span.end));
+}
+
+/** Returns whether `start` and `end`, which are in different lines, are the two ends of a range. */
+function opensAndCloses(start: DateCandidate, end: DateCandidate): boolean {
+  if (end.evidence.length === 0) {
+    return (
+      hasRole(start, 'period') && (precedesConnective(start) || start.span.line.row.includes(end.span.line))
+    );
+  }
+  const isOtherPeriod = hasRole(start, 'other_date') && !end.evidence.some(({ isDirect }) => isDirect);
+  return (isOtherPeriod || hasRole(start, 'from', 'period', 'start')) && hasRole(end, 'until');
 }
 
 function formsRange(first: DateCandidate, second: DateCandidate): boolean {
@@ -38,8 +55,6 @@ function formsRange(first: DateCandidate, second: DateCandidate): boolean {
       RANGE_DASH.test(getFoldedText(gap))
     );
   }
-  const opensAndCloses = (start: DateCandidate, end: DateCandidate) =>
-    hasRole(start, 'from', 'period', 'start', 'other_date') && hasRole(end, 'until');
   return (
     opensAndCloses(first, second) || (line.row.includes(second.span.line) && opensAndCloses(second, first))
   );
@@ -59,6 +74,15 @@ function markRange(start: DateCandidate, end: DateCandidate): void {
   ];
 }
 
+/** "Validity: 60 days from 02/01/2027" labels a start, and so does a period whose end is unreadable. */
+function markOpenRange(candidate: DateCandidate): void {
+  if (hasRole(candidate, 'range_end', 'until')) return;
+  const isOpen =
+    hasRole(candidate, 'from') || (hasRole(candidate, 'period') && precedesConnective(candidate));
+  if (isOpen && hasRole(candidate, 'period', 'expiry'))
+    candidate.evidence = [{ role: 'start', isDirect: true }];
+}
+
 function relatePair(
   first: DateCandidate,
   second: DateCandidate,
@@ -70,7 +94,11 @@ function relatePair(
     readDate(span, hasRole(first, 'birth') ? 'birth_date' : 'expiry_date', dateConventions, today),
   );
 
-  if (firstDate && secondDate && firstDate.calendar !== secondDate.calendar) {
+  if (
+    firstDate &&
+    secondDate &&
+    (firstDate.calendar === 'gregorian') !== (secondDate.calendar === 'gregorian')
+  ) {
     // One day in two calendars: 1448/05/14 هـ الموافق 25/10/2026
     if (first.evidence.length === 0) first.evidence = second.evidence;
     else if (second.evidence.length === 0) second.evidence = first.evidence;
@@ -78,8 +106,10 @@ function relatePair(
     ![first, second].some((date) => hasRole(date, 'range_start', 'range_end')) &&
     formsRange(first, second)
   ) {
-    // Right-to-left layout can put the end of a range first.
-    if (firstDate && secondDate && secondDate.date < firstDate.date) markRange(second, first);
+    // Right-to-left layout can put the end of a range first, but not within "from ... to ...".
+    const isOrderStated = first.span.line === second.span.line && hasRole(second, 'until');
+    if (!isOrderStated && firstDate && secondDate && secondDate.date < firstDate.date)
+      markRange(second, first);
     else markRange(first, second);
   } else if (isStacked && second.evidence.length === 0 && second.span.start === 0) {
     // A column of instalments under one heading
@@ -95,4 +125,5 @@ export function relateDates(candidates: readonly DateCandidate[], document: Pars
     for (const second of candidates.slice(index + 1, index + 1 + NEIGHBOUR_COUNT))
       relatePair(first, second, document);
   });
+  candidates.forEach(markOpenRange);
 }
