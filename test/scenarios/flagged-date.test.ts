@@ -63,3 +63,21 @@ describe('a task with an added time', () => {
     expect(policy.getContents().tasks[0].dueAt).toBe(Date.parse('2028-04-03T01:00+04:00'));
   });
 });
+
+describe('the reminder on the day before the earlier reading', () => {
+  async function findReminder() {
+    await runAppSession(policy.services);
+    const notifications = await policy.services.notifications.listScheduled();
+    return notifications.find(({ triggerAt }) => triggerAt === Date.parse('2028-03-03T09:00+04:00'));
+  }
+
+  it('asks for a check while the date is unconfirmed', async () => {
+    expect((await findReminder())?.body).toContain('Check the date');
+  });
+
+  it('is cancelled when the later reading is confirmed', async () => {
+    confirmField(policy.services, policy.getField('expiry_date').id);
+
+    expect(await findReminder()).toBeUndefined();
+  });
+});

@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
 
-import { findField } from '../../analysis/document-facts';
 import { MAX_SUGGESTED_TASK_COUNT, suggestTasks } from '../../analysis/suggest-tasks';
 import type { Database, DatabaseServices } from '../../database/database';
 import { listDocumentTasks } from '../../database/queries/document-contents';
@@ -13,25 +12,8 @@ import type { Task } from '../../domain/task';
 import type { IsoDate, ZonedTime } from '../../domain/time';
 import { createTrilingual, mergeGeneratedText } from '../../domain/trilingual';
 import { canAddTask } from '../plan/plan-limits';
-import { deriveSuggestedTaskId } from '../../domain/derive-record-ids';
 import { type DocumentState, getFacts } from './document-state';
-
-interface Suggestion extends SuggestedTask {
-  taskId: string;
-  sourceFieldId: string | null;
-}
-
-function resolveIds({ document, fields }: DocumentState, suggestions: SuggestedTask[]): Suggestion[] {
-  return suggestions.map((suggestion) => {
-    const { action, sourceField } = suggestion;
-    const field = sourceField && findField(fields, sourceField.key, sourceField.qualifier);
-    return {
-      ...suggestion,
-      taskId: deriveSuggestedTaskId(document.id, action),
-      sourceFieldId: field?.id ?? null,
-    };
-  });
-}
+import { resolveSuggestions, type Suggestion } from './resolve-suggestions';
 
 /** The source row also identifies a task, because its action can change with the document's category. */
 function findSuggestion(suggestions: Suggestion[], task: Task): Suggestion | undefined {
@@ -136,8 +118,12 @@ export function writeSuggestedTasks(
 ): void {
   const now = clock.getNow();
   const documentId = next.document.id;
-  const suggestions = resolveIds(next, suggestedTasks);
-  const previousSuggestions = resolveIds(previous, suggestTasks(getFacts(previous), now.date));
+  const suggestions = resolveSuggestions(next, suggestedTasks, now.date);
+  const previousSuggestions = resolveSuggestions(
+    previous,
+    suggestTasks(getFacts(previous), now.date),
+    now.date,
+  );
   const unmatchedSuggestions = new Set(suggestions);
 
   for (const stored of listDocumentTasks(database, documentId).filter((task) => task.suggested)) {
