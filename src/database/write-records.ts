@@ -11,6 +11,7 @@ import { listDocumentTasks, listFields, listPages } from './queries/document-con
 import { findLiveRecord, findRecord, getRecordTable } from './queries/records';
 import { addOutboxEntry, removeOutboxEntry } from './queries/sync-outbox';
 import { refreshDocumentIndex } from './refresh-document-index';
+import { runTransaction } from './run-transaction';
 
 type AnyRecord = RecordByType[RecordType];
 
@@ -103,7 +104,7 @@ function createRecordWriter(database: Database, timestamp: Timestamp, changeLog:
   return writer;
 }
 
-/** Rejects an asynchronous callback at compile time: drizzle would commit at its first `await`. */
+/** Rejects an asynchronous callback at compile time: the transaction would commit at its first `await`. */
 type Synchronous<Result> = Result extends PromiseLike<unknown> ? never : Result;
 
 /** Runs `write` in one transaction and returns its result. Calls must not be nested. */
@@ -112,7 +113,7 @@ export function writeRecords<Result>(
   write: (writer: RecordWriter) => Synchronous<Result>,
 ): Result {
   const changeLog: ChangeLog = { rowCount: 0, documentIds: new Set(), releasedFileNames: [] };
-  const result = database.transaction(() => {
+  const result = runTransaction(database, () => {
     const writeResult = write(createRecordWriter(database, clock.getNow().timestamp, changeLog));
     for (const documentId of changeLog.documentIds) refreshDocumentIndex(database, documentId);
     return writeResult;

@@ -2,5 +2,7 @@
 const STORAGE_FULL_MESSAGE = /ENOSPC|disk is full/;
 
 export function isStorageFullError(error: unknown): boolean {
-  return error instanceof Error && STORAGE_FULL_MESSAGE.test(error.message);
+  return (
+    error instanceof Error && (STORAGE_FULL_MESSAGE.test(error.message) || isStorageFullError(error.cause))
+  );
 }

@@ -1,5 +1,6 @@
 import { listStagedRecords, markServerRecordsForRefetch } from '../../database/queries/server-records';
 import { getSyncState, writeSyncState } from '../../database/queries/sync-state';
+import { runTransaction } from '../../database/run-transaction';
 import { writeRecords } from '../../database/write-records';
 import { type CloudChanges, isCloudError } from '../../services/sync/cloud-store';
 import { hasNewerFormat } from './cloud-payload';
@@ -14,7 +15,7 @@ async function fetchNextPage(context: SyncContext): Promise<CloudChanges> {
     return await cloudStore.fetchChanges(changeToken);
   } catch (error) {
     if (changeToken === null || !isCloudError(error, 'token_expired')) throw error;
-    database.transaction(() => {
+    runTransaction(database, () => {
       markServerRecordsForRefetch(database);
       writeSyncState(database, { changeToken: null });
     });
