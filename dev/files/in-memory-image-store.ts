@@ -1,5 +1,3 @@
-import { fromByteArray as encodeBase64 } from 'base64-js';
-
 import type { ImageStore } from '../../src/services/image-store';
 import type { InMemoryFileSystem } from './in-memory-file-system';
 
@@ -24,7 +22,6 @@ export function createInMemoryImageStore(fileSystem: InMemoryFileSystem): InMemo
     addImage: async (fileName, sourceUri) => writeImage(fileName, fileSystem.readFile(sourceUri)),
     writeImage,
     readImage: async (fileName) => readBytes(fileName),
-    readImageBase64: async (fileName) => encodeBase64(readBytes(fileName)),
     hasImage: (fileName) => uriByFileName.has(fileName),
     getImageUri,
     getThumbnailUri: getImageUri,

@@ -18,19 +18,7 @@ export function createInMemoryTemporaryFiles(
       const uri = fileSystem.addFile(fileName, new Uint8Array());
       return { uri, writeBytes: (bytes) => fileSystem.appendBytes(uri, bytes), close: () => undefined };
     },
-    openFile(uri) {
-      const bytes = fileSystem.readFile(uri);
-      let offset = 0;
-      return {
-        byteCount: bytes.length,
-        readBytes(maxByteCount) {
-          const chunk = bytes.slice(offset, offset + maxByteCount);
-          offset += chunk.length;
-          return chunk;
-        },
-        close: () => undefined,
-      };
-    },
+    getByteCount: (uri) => fileSystem.readFile(uri).length,
     deleteFile: (uri) => fileSystem.deleteFile(uri),
     deleteStaleFiles() {
       for (const uri of listUris()) fileSystem.deleteFile(uri);

@@ -4,18 +4,11 @@ export interface WritableFile {
   close(): void;
 }
 
-export interface ReadableFile {
-  byteCount: number;
-  /** Returns the next `maxByteCount` bytes, or fewer at the end of the file. */
-  readBytes(maxByteCount: number): Uint8Array<ArrayBuffer>;
-  close(): void;
-}
-
 /** Files in the cache directory: exports, backups, and copies made by the system's pickers. */
 export interface TemporaryFiles {
   /** Creates an empty file named `fileName` in a directory of its own. */
   createFile(fileName: string): WritableFile;
-  openFile(uri: string): ReadableFile;
+  getByteCount(uri: string): number;
   /** Does nothing when the file does not exist. */
   deleteFile(uri: string): void;
   /** Deletes the files that an earlier run of the app did not delete. */

@@ -11,7 +11,6 @@ export interface ImageStore {
   /** Stores the JPEG `bytes` and creates the thumbnail. Stores nothing on failure. */
   writeImage(fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   readImage(fileName: string): Promise<Uint8Array<ArrayBuffer>>;
-  readImageBase64(fileName: string): Promise<string>;
   hasImage(fileName: string): boolean;
   getImageUri(fileName: string): string;
   getThumbnailUri(fileName: string): string;

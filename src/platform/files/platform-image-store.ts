@@ -63,7 +63,6 @@ export function createPlatformImageStore(): ImageStore {
       storeImage(fileName, (file) => new File(sourceUri).copy(file, { overwrite: true })),
     writeImage: (fileName, bytes) => storeImage(fileName, (file) => file.write(bytes)),
     readImage: (fileName) => getImage(fileName).bytes(),
-    readImageBase64: (fileName) => getImage(fileName).base64(),
     hasImage: (fileName) => getImage(fileName).exists,
     getImageUri: (fileName) => getImage(fileName).uri,
     getThumbnailUri: (fileName) => getThumbnail(fileName).uri,

@@ -43,15 +43,7 @@ export const platformTemporaryFiles: TemporaryFiles = {
     return { uri: file.uri, writeBytes: (bytes) => handle.writeBytes(bytes), close: () => handle.close() };
   },
 
-  openFile(uri) {
-    const file = new File(uri);
-    const handle = file.open(FileMode.ReadOnly);
-    return {
-      byteCount: file.size,
-      readBytes: (maxByteCount) => handle.readBytes(maxByteCount),
-      close: () => handle.close(),
-    };
-  },
+  getByteCount: (uri) => new File(uri).size,
 
   deleteFile(uri) {
     const file = new File(uri);

@@ -46,7 +46,5 @@ export function assertEntrySize(byteCount: number): void {
 }
 
 export function assertFileSize(temporaryFiles: TemporaryFiles, uri: string): void {
-  const file = temporaryFiles.openFile(uri);
-  file.close();
-  if (file.byteCount > MAX_BACKUP_GIGABYTES * 1e9) throw new BackupError('too_large');
+  if (temporaryFiles.getByteCount(uri) > MAX_BACKUP_GIGABYTES * 1e9) throw new BackupError('too_large');
 }

@@ -158,7 +158,7 @@ describe('bad files', () => {
   });
 
   it('rejects a file above 10 GB without reading it', async () => {
-    target.temporaryFiles.openFile = () => ({ byteCount: 10_000_000_001, close: jest.fn() });
+    target.temporaryFiles.getByteCount = () => 10_000_000_001;
 
     await expect(restoreBackup(target, 'file:///large', PASSPHRASE, jest.fn())).rejects.toMatchObject({
       code: 'too_large',

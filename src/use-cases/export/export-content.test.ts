@@ -124,8 +124,8 @@ describe('PDF', () => {
     const images = (await exportContent('pdf')).match(/(?<=image\/jpeg;base64,)[^"]+/g);
 
     expect(images).toEqual([
-      await services.imageStore.readImageBase64(firstPage.fileName),
-      await services.imageStore.readImageBase64(secondPage.fileName),
+      Buffer.from(await services.imageStore.readImage(firstPage.fileName)).toString('base64'),
+      Buffer.from(await services.imageStore.readImage(secondPage.fileName)).toString('base64'),
     ]);
   });
 
