@@ -14,7 +14,7 @@ import type { DocumentState } from '../document-state';
 import { editReadings } from '../edit-readings';
 import { markReviewed } from '../set-field-value';
 import { applyRow } from './apply-row';
-import { getReadingEdits } from './clean-typed-text';
+import { getReadingEdits } from './readings';
 import { createDocumentFormSchema, type DocumentFormValues, type RowValues } from './document-form-schema';
 
 function findRow({ rows }: DocumentFormValues, fieldId: string | null): RowValues | undefined {

@@ -2,7 +2,8 @@ import { cleanTypedText, trimTypedText } from '../../../domain/clean-typed-text'
 import type { ExtractedField } from '../../../domain/extracted-field';
 import { copyToUneditedReadings, editReadings } from '../edit-readings';
 import { setAmount, setDate, setFreeText, setVerbatimText } from '../set-field-value';
-import { getReadingEdits, hasText, keepsFullNumber } from './clean-typed-text';
+import { keepsFullNumber } from './keeps-full-number';
+import { getReadingEdits, hasText } from './readings';
 import { EMPTY_READINGS } from './create-form-values';
 import type { ParsedRow, RowValues } from './document-form-schema';
 

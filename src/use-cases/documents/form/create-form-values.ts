@@ -8,7 +8,7 @@ import { getText, type Trilingual } from '../../../domain/trilingual';
 import { formatDate } from '../../../i18n/format-date';
 import { formatNumber } from '../../../i18n/format-number';
 import type { DocumentState } from '../document-state';
-import type { Readings } from './clean-typed-text';
+import type { Readings } from './readings';
 import type { DocumentFormValues, RowValues } from './document-form-schema';
 
 /** What a row assumes where the user types no calendar or currency. */

@@ -4,7 +4,7 @@ import { getDocumentType } from '../../../analysis/document-types/document-types
 import type { Category, Document } from '../../../domain/document';
 import type { FieldIdentity } from '../../../domain/document-analysis';
 import { FIELD_KEYS, type FieldKey } from '../../../domain/extracted-field';
-import { hasText } from './clean-typed-text';
+import { hasText } from './readings';
 import { createEmptyRow, type RowDefaults } from './create-form-values';
 import type { RowValues } from './document-form-schema';
 
