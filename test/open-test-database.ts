@@ -1,9 +1,10 @@
 import path from 'node:path';
 
-import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/sql-js';
 import { migrate } from 'drizzle-orm/sql-js/migrator';
 import initSqlJs from 'sql.js';
+
+import { configureDatabase } from '../src/database/configure-database';
 
 const MIGRATION_DIRECTORY = path.join(__dirname, '../src/database/migrations');
 
@@ -18,6 +19,6 @@ export async function openTestDatabase(fileBytes?: Uint8Array) {
   connection.run('pragma journal_mode = memory; pragma locking_mode = exclusive');
   const database = drizzle(connection);
   migrate(database, { migrationsFolder: MIGRATION_DIRECTORY });
-  database.run(sql`pragma foreign_keys = on`);
+  configureDatabase(database);
   return { database, connection };
 }

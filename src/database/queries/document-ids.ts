@@ -101,7 +101,8 @@ export function listDocumentIds(
       .orderBy(asc(documentIndex.isArchived), desc(isTitleMatch), ...sortKeys);
   }
   if (limit !== undefined) statement.limit(limit);
-  return statement.all().map((row) => row.id);
+  // Unmapped rows, because drizzle's mapping costs as much as the query for thousands of ids.
+  return statement.values().map(([id]) => id as string);
 }
 
 export function countDocumentsByScope(

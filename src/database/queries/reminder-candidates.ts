@@ -12,7 +12,7 @@ const ALL_DAY_MARGIN_MIN = (15 + 2) * 60;
 
 interface ReminderCandidate {
   task: TaskSchedule;
-  /** No reminder of `task` or of its later occurrences is earlier than this. */
+  /** No pending or future reminder of `task` or of its later occurrences is earlier than this. */
   lowerBound: Timestamp;
 }
 
@@ -31,8 +31,12 @@ const getCandidateStatement = cacheStatement((database) => {
   const windowStart = sql.placeholder('windowStart');
   const isSnoozed = sql`${tasks.snoozedUntil} > ${windowStart}`;
   const earlyOffsets = tasks.earlyReminderOffsetsMin;
+  // An offset that has passed no longer counts, unless a later occurrence uses it again.
+  const isOffsetRelevant = sql`${tasks.repeatRule} is not null
+    or ${ESTIMATED_DEADLINE} - value * ${MS_PER_MINUTE} > ${windowStart}`;
   const maxOffsetMin = sql`max(${tasks.remindOffsetMin},
-    iif(${earlyOffsets} = '[]', 0, (select max(value) from json_each(${earlyOffsets}))))`;
+    iif(${earlyOffsets} = '[]', 0,
+      (select coalesce(max(value), 0) from json_each(${earlyOffsets}) where ${isOffsetRelevant})))`;
   const lowerBound = sql<Timestamp>`iif(${isSnoozed}, 0,
     ${ESTIMATED_DEADLINE} - (${maxOffsetMin} + ${ALL_DAY_MARGIN_MIN}) * ${MS_PER_MINUTE})`.as('lower_bound');
   return database
