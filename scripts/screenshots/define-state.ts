@@ -48,14 +48,19 @@ interface ScreenState {
   reach?: (page: Page, t: Translate, language: Language) => Promise<unknown>;
 }
 
-async function openState(
-  page: Page,
-  { url, configure, reach }: ScreenState,
-  language: Language,
-): Promise<void> {
+async function preparePage(page: Page, { configure }: ScreenState): Promise<void> {
   // Without its socket, the bundler cannot reload the page when a file changes.
   await page.routeWebSocket(/.*/, () => undefined);
+  // The device has the language of the URL, for the screens that cannot read the settings.
+  await page.addInitScript(() => {
+    Object.defineProperty(navigator, 'languages', {
+      value: new URLSearchParams(location.search).getAll('language'),
+    });
+  });
   if (configure) await page.addInitScript(`window.configureDevServices = ${configure.toString()}`);
+}
+
+async function openState(page: Page, { url, reach }: ScreenState, language: Language): Promise<void> {
   await page.goto(`${url}${url.includes('?') ? '&' : '?'}language=${language}`, { timeout: 0 });
   await page.locator('#root [dir]').first().waitFor();
   await reach?.(page, getTranslator(language), language);
@@ -65,10 +70,10 @@ async function openState(
 export function defineState(name: string, state: ScreenState): void {
   const getPath = (variantName: string) => path.join(OUTPUT_DIRECTORY, name, `${variantName}.png`);
 
-  test(name, async ({ browser }) => {
+  test(name, async ({ page }) => {
+    page.on('pageerror', (error) => console.error(`${name}: ${error.message}`));
+    await preparePage(page, state);
     for (const language of LANGUAGES) {
-      const page = await browser.newPage({ locale: language });
-      page.on('pageerror', (error) => console.error(`${name} (${language}): ${error.message}`));
       await openState(page, state, language);
       for (const { viewport, colorScheme } of VARIANTS[language]) {
         await page.setViewportSize(VIEWPORTS[viewport]);
@@ -76,7 +81,8 @@ export function defineState(name: string, state: ScreenState): void {
         await page.waitForTimeout(SETTLE_DELAY_MS);
         await page.screenshot({ path: getPath(`${language}-${colorScheme}-${viewport}`) });
       }
-      await page.close();
+      // A state can end in the middle of a drag.
+      await page.mouse.up();
     }
     await writeContactSheet(CONTACT_SHEET_VARIANTS.map(getPath), path.join(OUTPUT_DIRECTORY, `${name}.png`));
   });
