@@ -37,14 +37,14 @@ const NUMBER = new RegExp(
 /** A separator with a space or a second separator that recognition added: `, `, `,.` */
 const NOISY_SEPARATOR = /[ ,٬]?([.,٫٬،]) ?/g;
 
-/** `aed `, `-rm `, `dhs. -`, `(`; the hyphen of `:-` is punctuation */
+/** `aed `, `-rm `, `dhs. -`, `(`, `cr `; the hyphen of `:-` is punctuation */
 const PREFIX = new RegExp(
-  String.raw`(?:(?<![\d:${LETTERS}-])([-−(]))?(?:(?<![${LETTERS}])(${CURRENCY_UNIT_PATTERN})[.:]? {0,2}([-−(])?)?$`,
+  String.raw`(?:(?<![\d:${LETTERS}-])([-−–(]|cr ))?(?:(?<![${LETTERS}])(${CURRENCY_UNIT_PATTERN})[.:]? {0,2}([-−–(])?)?$`,
 );
 /** ` aed`, ` ميليون تومان`, `/- dhs`, `-`, ` cr` */
 const SUFFIX = new RegExp(
   String.raw`^(?:/[-=]|([-−)])(?![\d-]))?(?: ?(${Object.keys(SCALE_EXPONENTS).join('|')}))?` +
-    String.raw`(?: {0,2}(${CURRENCY_UNIT_PATTERN})(?![${LETTERS}]))?( ?\(?(?:cr|in credit|داين|بستانكار)(?![${LETTERS}]))?`,
+    String.raw`(?: {0,2}(${CURRENCY_UNIT_PATTERN})(?![${LETTERS}]))?( ?\(?(?:cr|in credit|credit$|داين|بستانكار)(?![${LETTERS}]))?`,
 );
 /** What follows a percentage, a time or a measurement: `%`, `:30`, ` kwh` */
 const NON_MONETARY_SUFFIX = /^(?: ?[%٪]|:\d| ?(?:kwh|days?|months?|years?)\b| (?:يوم|روز))/;
@@ -83,7 +83,7 @@ function readToken(foldedText: string, match: RegExpExecArray): AmountToken[] {
       numberText: match[0].replace(NOISY_SEPARATOR, '$1'),
       unit: getCurrencyUnit(prefixUnit ?? suffixUnit ?? ''),
       scaleExponent: SCALE_EXPONENTS[scaleWord] ?? 0,
-      isNegative: creditMark !== undefined || /[-−]/.test(signs) || isBracketedCredit,
+      isNegative: creditMark !== undefined || /[-−–]|cr/.test(signs) || isBracketedCredit,
     },
   ];
 }

@@ -23,6 +23,8 @@ it.each([
   ['eighty dirhams (AED 80.00)', null, 8000, 'AED'],
   ['Total:-AED 80.00', null, 8000, 'AED'],
   ['AED 18.40 CR', null, -1840, 'AED'],
+  ['CR 18.40', 'AED', -1840, 'AED'],
+  ['AED –18.40', null, -1840, 'AED'],
   ['18.40-', 'AED', -1840, 'AED'],
   ['(18.40)', 'AED', -1840, 'AED'],
   ['18.40 دائن', 'AED', -1840, 'AED'],

@@ -38,7 +38,8 @@ function readLastSeparator(
     // `250,00` rials is a group that lost a digit, and no fraction.
     return {
       isDecimal: true,
-      isAmbiguous: separator === separators[0] && lastGroupLength > exponent + scaleExponent,
+      isAmbiguous:
+        (exponent === 0 || separator === separators[0]) && lastGroupLength > exponent + scaleExponent,
     };
   }
   if (exponent === 0) return { isDecimal: false, isAmbiguous: false };

@@ -26,7 +26,7 @@ const OTHER_SPELLINGS: Record<Calendar, readonly string[]> = {
     'المحرم',
     '',
     'ربيع أول, rabi {al|ul|} awwal',
-    'ربيع {الآخرة|ثاني|آخر}, rabi {al|ul|} {thani|akhir}',
+    'ربيع {الآخرة|الثاني|ثاني|آخر}, rabi {al|ul|} {thani|akhir}',
     '{جمادى|جماد} {الأول|أول|أولى}, jumada {al|} {awwal|ula}',
     '{جمادى|جماد} {الآخر|الثانية|الثاني|ثانية|ثاني|آخر}, jumada {al|} {thani|akhirah}',
     '',

@@ -11,6 +11,8 @@ export interface ResolvedDate extends DateReading {
 }
 
 const DAYS_PER_YEAR = 365.25;
+/** An older date on a card is a birth date, because no card is in use for so long. */
+export const MIN_HOLDER_AGE_DAYS = 16 * DAYS_PER_YEAR;
 
 /** How many years before and after today a date of each kind can reasonably be. */
 const PLAUSIBLE_YEARS: Record<DateFieldKey, { past: number; future: number }> = {

@@ -2,7 +2,7 @@ import { defineSubtype, type DocumentType, type FieldRule, type TaskRule } from 
 
 const DUE_DATE: FieldRule = {
   key: 'due_date',
-  roles: ['due', 'last_payment', 'payment', 'before'],
+  roles: ['due', 'last_payment', 'payment', 'before', 'until'],
   isRequired: true,
 };
 

@@ -1,14 +1,12 @@
 import type { Category } from '../../domain/document';
-import { looksLikeMoney } from '../amounts/find-amounts';
-import { hasLabel } from '../labels/find-labels';
 import type { TextLine } from '../layout/lay-out-pages';
 import type { ParsedDocument } from '../parse-pages';
-import { findMaskedCardNumbers } from '../redaction/masked-card-numbers';
 import { PhraseIndex } from '../text/phrase-index';
 import { rangesOverlap, type TextRange } from '../text/text-range';
 import type { DocumentType } from './document-type';
 import { DOCUMENT_TYPES, getDocumentType } from './document-types';
 import { LETTER } from './letter-type';
+import { scoreStructure } from './score-structure';
 
 function createIndex(property: 'titles' | 'cues' | 'topics'): PhraseIndex<DocumentType> {
   return new PhraseIndex(
@@ -30,31 +28,34 @@ const SCORES = {
   titleInText: 1,
   cue: 1.5,
   country: 1,
-  cardNumber: 5,
-  tillSale: 3,
-  priceAndDeadline: 2,
-  amountDueAndDeadline: 4,
-  birthAndExpiry: 1,
-  unreadableMrz: 6,
 };
 const MIN_CATEGORY_SCORE = 3;
 const MAX_COUNTED_CUES = 7;
 const TOP_LINE_COUNT = 8;
 const MAX_EXTRA_HEADING_WORDS = 3;
-const MAX_CARD_LINE_COUNT = 40;
 /** Shops print "tax invoice" on receipts too, and "passport renewal" may be the subject of a letter. */
 const WEAK_HEADING_FACTOR = 0.5;
-
-/** `18:42` */
-const TIME_OF_DAY = /(?<!\d)[0-2]?\d:[0-5]\d/;
+const RENEWABLE_CATEGORIES: readonly Category[] = [
+  'passport',
+  'id_card',
+  'driving_licence',
+  'insurance',
+  'contract',
+];
 
 type Scores = Map<DocumentType, number>;
 
 function scoreTitle(title: TextRange, line: TextLine, lineIndex: number, document: ParsedDocument): number {
-  const isPartOfLabel = document.labels
-    .get(line)
-    ?.some((label) => rangesOverlap(label, title) && (label.start < title.start || label.end > title.end));
-  if (isPartOfLabel) return 0;
+  const labels = document.labels.get(line) ?? [];
+  const isPartOfLabel = labels.some(
+    (label) => rangesOverlap(label, title) && (label.start < title.start || label.end > title.end),
+  );
+  // "Passport valid until" and "expiry of passport" are labels too.
+  const qualifiesExpiry = labels.some(
+    ({ role, start, end }) =>
+      role === 'expiry' && (start === title.end + 1 || line.folded.slice(end, title.start) === ' of '),
+  );
+  if (isPartOfLabel || qualifiesExpiry) return 0;
   const titleWords = line.words.filter((word) => rangesOverlap(word, title));
   // The issuer's name may precede a heading: Example Supply - Monthly Bill
   const headingStart = line.folded.lastIndexOf(' - ', title.start);
@@ -76,10 +77,12 @@ function scoreTitles(document: ParsedDocument): Scores {
   const scores: Scores = new Map();
   document.lines.forEach((line, lineIndex) => {
     const followsSalutation = (scores.get(LETTER) ?? 0) > SCORES.heading;
+    const isSubject = followsSalutation || document.labels.get(line)?.[0]?.role === 'subject';
     for (const match of titleIndex.findPhrases(line)) {
       const score = scoreTitle(match, line, lineIndex, document);
       for (const type of match.values) {
-        const isWeak = type.subtype === 'invoice' || (followsSalutation && type.namedAfter === 'holder');
+        const isWeak =
+          type.subtype === 'invoice' || (isSubject && RENEWABLE_CATEGORIES.includes(type.category));
         const factor = isWeak ? WEAK_HEADING_FACTOR : 1;
         scores.set(type, Math.max(scores.get(type) ?? 0, score * factor));
       }
@@ -100,34 +103,6 @@ function scorePhrases(index: PhraseIndex<DocumentType>, lines: readonly TextLine
   return scores;
 }
 
-/**
- * Scores the evidence that is no phrase: a combination of fields, a card number, the time of a sale, a
- * damaged MRZ.
- */
-function scoreStructure({
-  lines,
-  labels,
-  amounts,
-  dates,
-  mrz,
-}: ParsedDocument): Partial<Record<Category, number>> {
-  const hasPrices = amounts.some((amount) => looksLikeMoney(amount) && /[.,٫٬]/.test(amount.numberText));
-  const isCard = !hasPrices && lines.length <= MAX_CARD_LINE_COUNT && findMaskedCardNumbers(lines).length > 0;
-  const billScore = hasLabel(labels, 'amount_due') ? SCORES.amountDueAndDeadline : SCORES.priceAndDeadline;
-  const hasTimeOfSale = hasPrices && dates.length > 0 && lines.some((line) => TIME_OF_DAY.test(line.folded));
-  return {
-    bill: hasPrices && hasLabel(labels, 'due') ? billScore : 0,
-    id_card:
-      !hasPrices && hasLabel(labels, 'birth') && hasLabel(labels, 'expiry') ? SCORES.birthAndExpiry : 0,
-    bank_card: isCard ? SCORES.cardNumber : hasPrices ? -SCORES.cardNumber : 0,
-    receipt:
-      hasTimeOfSale || (hasPrices && hasLabel(labels, 'change') && hasLabel(labels, 'subtotal', 'tendered'))
-        ? SCORES.tillSale
-        : 0,
-    ...(mrz && { [mrz.documentKind === 'passport' ? 'passport' : 'id_card']: SCORES.unreadableMrz }),
-  };
-}
-
 function findBestType(
   types: readonly DocumentType[],
   getScore: (type: DocumentType) => number,
@@ -145,6 +120,8 @@ function chooseCategory(document: ParsedDocument, titles: Scores, cues: Scores):
   const getScore = (type: DocumentType) => {
     const generalType = getDocumentType(type.category);
     const titleScore = Math.max(titles.get(type) ?? 0, titles.get(generalType) ?? 0);
+    // Other documents cite a passport, so its cues alone do not make one.
+    if (type.category === 'passport' && titleScore === 0 && !document.mrz) return 0;
     const cueScore = (cues.get(generalType) ?? 0) + (type === generalType ? 0 : (cues.get(type) ?? 0));
     return titleScore + cueScore + (structure[type.category] ?? 0);
   };

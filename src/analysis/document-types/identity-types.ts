@@ -10,7 +10,7 @@ function defineIdentityFields(numberRules: readonly FieldRule[], ownExpiryRole: 
     ...numberRules,
     {
       key: 'expiry_date',
-      roles: ['expiry', ownExpiryRole, 'end', 'period', 'range_end', 'until'],
+      roles: ['expiry', ownExpiryRole, 'end', 'period', 'range_end', 'until', 'renewal'],
       isRequired: true,
     },
     { key: 'issue_date', roles: ['issue', 'start', 'first_issue'] },
@@ -76,7 +76,10 @@ export const DRIVING_LICENCE: DocumentType = {
   namedAfter: 'holder',
   fields: defineIdentityFields(
     [
-      { key: 'document_number', roles: ['licence_number', 'number', 'id_number'] },
+      {
+        key: 'document_number',
+        roles: ['licence_number', 'file_number', 'number', 'id_number', 'reference'],
+      },
       { key: 'reference', qualifier: 'id_number', roles: ['id_number'] },
     ],
     'licence_expiry',

@@ -6,10 +6,10 @@ export const INSURANCE: DocumentType = {
   subtype: null,
   name: { en: 'Insurance policy', ar: 'وثيقة تأمين', fa: 'بیمه‌نامه' },
   titles: `
-    {insurance|takaful} {policy|certificate|card|schedule}, policy {schedule|document|certificate|summary}, cover note, {medical|health} card
+    {insurance|takaful} {policy|certificate|card|schedule|id card|identification card}, policy {schedule|document|certificate|summary}, cover note, {medical|health} card
     {certificate|schedule|statement} of {motor|} insurance
     {وثيقة|بوليصة|شهادة|بطاقة|عقد} {التأمين|التكافل}, جدول {الوثيقة|وثيقة التأمين}
-    بیمه نامه, {کارت|گواهی|دفترچه} بیمه`,
+    بیمه نامه, {کارت|گواهی|دفترچه} بیمه, بیمه {حوادث|مسئولیت}`,
   cues: `
     insurance, takaful, policy {no|number|period}, policyholder, insured, insurer, premium, sum insured, deductible, excess
     period of {insurance|cover}
@@ -33,7 +33,7 @@ export const INSURANCE: DocumentType = {
     { key: 'issue_date', qualifier: 'start', roles: ['start', 'range_start', 'from'] },
     {
       key: 'amount',
-      roles: ['total_premium', 'amount_due', 'grand_total', 'total_with_tax', 'total', 'premium'],
+      roles: ['total_premium', 'amount_due', 'grand_total', 'total_with_tax', 'total', 'premium', 'paid'],
       isUsual: true,
     },
     { key: 'due_date', roles: ['due'] },

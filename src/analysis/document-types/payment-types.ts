@@ -7,9 +7,10 @@ export const RECEIPT: DocumentType = {
   name: { en: 'Receipt', ar: 'إيصال', fa: 'رسید' },
   titles: `
     {payment|sales|cash|official|tax|bill payment|rent|} receipt, receipt voucher, simplified tax invoice
-    cash {bill|sale|sales|memo|invoice|inv}, payment confirmation, guest check
-    {إيصال|وصل} {دفع|استلام|سداد|شراء|سداد فاتورة|دفع فاتورة|}, سند {قبض|استلام}, فاتورة {ضريبية مبسطة|مبسطة|نقدية}
-    رسید {پرداخت|خرید|فروشگاه|مشتری|تراکنش|پرداخت قبض|دریافت وجه|}, فیش {واریزی|فروش}`,
+    cash {bill|sale|sales|memo|invoice|inv}, payment confirmation, guest check, proof of payment, {sale|sales} slip
+    {إيصال|وصل} {دفع|استلام|سداد|شراء|سداد فاتورة|دفع فاتورة|}, سند {قبض|استلام}, قسيمة شراء, فاتورة {ضريبية مبسطة|مبسطة|نقدية}
+    رسید {پرداخت|خرید|فروشگاه|مشتری|تراکنش|پرداخت قبض|دریافت وجه|}, فیش {واریزی|فروش}
+    {عملیات|تراکنش|پرداخت} موفق`,
   cues: `
     cash, change {due|}, cashier, tendered, rounding, come again, for shopping, your {visit|purchase}, pos, terminal, counter
     goods sold, {approval|auth} code, customer copy, amount paid, paid {by|on}, served by, salesperson, received {from|with thanks}

@@ -40,3 +40,9 @@ it('lists the invoice number before the account number, and omits the tax number
 it('does not take a street number for a reference', async () => {
   expect(await extractField('Gas Bill\nNo. 412, Corniche Road', 'reference')).toBeUndefined();
 });
+
+it.each(['Schedule No', 'Policy'])('takes a long code after the unlisted label "%s"', async (label) => {
+  const field = await extractField(`Insurance Certificate\n${label} | MT-480921`, 'document_number');
+
+  expect(field.value.en).toBe('MT-480921');
+});

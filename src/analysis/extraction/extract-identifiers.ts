@@ -2,13 +2,20 @@ import { extractDigits } from '../../domain/digits';
 import { readDate } from '../dates/read-date';
 import type { DocumentType, FieldRule } from '../document-types/document-type';
 import { groupBy } from '../group-by';
-import { findIdentifiers } from '../identifiers/find-identifiers';
+import { findIdentifiers, LONG_CODE } from '../identifiers/find-identifiers';
 import type { NumberFormat } from '../identifiers/number-formats';
 import { restoreGroupOrder } from '../identifiers/restore-group-order';
 import { findKeywordLabels } from '../labels/find-keyword-labels';
 import { isContentWord } from '../labels/find-labels';
 import { isDirectPair, type LabelledValue, pairLabels, selectPairs } from '../labels/pair-labels';
-import { getFoldedText, getLineSpan, getPrintedText, getWords, type Span } from '../layout/span';
+import {
+  findLinesNear,
+  getFoldedText,
+  getLineSpan,
+  getPrintedText,
+  getWords,
+  type Span,
+} from '../layout/span';
 import type { Mrz } from '../mrz/read-mrz';
 import type { ParsedDocument } from '../parse-pages';
 import { type FoundText, getRecognitionDoubts, listReasons } from './found-value';
@@ -35,10 +42,11 @@ function createIdentifier(rule: FieldRule, span: Span, hasLabel: boolean): Found
   return { rule, content: { type: 'verbatim', text }, span, reviewReasons: isConfirmed ? [] : doubts };
 }
 
-/** A bare "No." counts only when it and its value fill the line, unlike in "No. 12, Corniche Road". */
+/** A bare "No." labels a long code, or a value that fills the line, unlike in "No. 12, Corniche Road". */
 function isUsablePair(pair: IdentifierPair): boolean {
   if (pair.label.role === 'invoice_title' && pair.position !== 'later_in_line') return false;
-  if (pair.label.role !== 'number') return pair.gapWordCount === 0;
+  if (pair.label.role !== 'number' || LONG_CODE.test(getFoldedText(pair.value)))
+    return pair.gapWordCount === 0;
   const wordsAfter = getWords(getLineSpan(pair.value.line, pair.value.end));
   return (
     isDirectPair(pair) && !wordsAfter.some((word) => word.script === pair.label.script && isContentWord(word))
@@ -50,7 +58,11 @@ function findPrintedIdentifier(rule: FieldRule, pairs: readonly IdentifierPair[]
   const labelled = selectPairs(pairs, rule.roles).map((pair) => createIdentifier(rule, pair.value, true));
   if (!format) return labelled[0];
   const unlabelled = spans
-    .filter((span) => /^[\d -]+$/.test(getFoldedText(span)) && !pairs.some((pair) => pair.value === span))
+    .filter(
+      (span) =>
+        /^[\d -]+$/.test(getFoldedText(span)) &&
+        !pairs.some((pair) => pair.value === span && pair.label.role !== 'card_number'),
+    )
     .map((span) => createIdentifier(rule, span, false));
   return (
     labelled.find(({ reviewReasons }) => reviewReasons.length === 0) ??
@@ -120,11 +132,17 @@ export function extractIdentifiers(document: ParsedDocument, type: DocumentType)
   const { lines, labels, mrz } = document;
   const spans = findIdentifierSpans(document);
   const listedPairs = pairLabels(labels, 'identifier', spans).filter(isUsablePair);
-  const labelledSpans = new Set(listedPairs.map((pair) => pair.value));
-  const otherSpans = spans.filter((span) => !labelledSpans.has(span));
-  const keywordPairs = pairLabels(findKeywordLabels(lines, 'identifier'), 'identifier', otherSpans).filter(
-    isUsablePair,
+  const labelledSpans = new Set(
+    listedPairs
+      .filter((pair) => pair.label.role !== 'number' || isDirectPair(pair))
+      .map((pair) => pair.value),
   );
+  const otherSpans = spans.filter((span) => !labelledSpans.has(span));
+  const keywordPairs = pairLabels(
+    findKeywordLabels(findLinesNear(lines, otherSpans), 'identifier'),
+    'identifier',
+    otherSpans,
+  ).filter(isUsablePair);
   const pairs = [...listedPairs, ...keywordPairs];
 
   const identifiers: FoundText[] = [];

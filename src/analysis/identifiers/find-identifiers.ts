@@ -6,6 +6,10 @@ import { findMatches, getMatchRange, type TextRange } from '../text/text-range';
  */
 const IDENTIFIER = /\d+(?: ?- ?\d+| \d+)+(?![\w/-]|[.:,]\d)|[a-z\d]+(?:(?:[/_-]|(?<=\d)\.(?=\d))[a-z\d]+)*/g;
 const MIN_IDENTIFIER_LENGTH = 3;
+/** More digits in a row than a house number, a year or a price has. */
+export const LONG_CODE = /\d{6}/;
+/** What precedes the `644` of `49,644,000` */
+const PREVIOUS_PRICE_GROUP = /^\d[,٬،]$/;
 
 /** Returns the numbers and codes in `foldedText`. */
 export function findIdentifiers(foldedText: string): TextRange[] {
@@ -13,7 +17,10 @@ export function findIdentifiers(foldedText: string): TextRange[] {
   return findMatches(foldedText, IDENTIFIER)
     .filter(
       ({ 0: text, index }) =>
-        text.length >= MIN_IDENTIFIER_LENGTH && /\d/.test(text) && foldedText[index - 2] !== '•',
+        text.length >= MIN_IDENTIFIER_LENGTH &&
+        /\d/.test(text) &&
+        foldedText[index - 2] !== '•' &&
+        !PREVIOUS_PRICE_GROUP.test(foldedText.slice(index - 2, index)),
     )
     .map(getMatchRange);
 }

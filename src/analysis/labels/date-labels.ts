@@ -3,7 +3,7 @@ export const DATE_LABELS = {
   birth: `
     date of birth, birth date, d o b, born on, born
     تاريخ {الميلاد|الولادة}, الميلاد, ت الميلاد, المواليد
-    تاریخ تولد, تولد, متولد`,
+    تاریخ تولد, تولد, متولد, زادروز, تاریخ ولادت, ت تولد`,
   issue: `
     {issue|issuing|issuance|issued|iss} date, date {of issue|of issuance|issued}, issued {on|}, iss, d o i
     {bill|billing|invoice|inv|statement|document|letter|notice} {issue|} date, date of {bill|invoice|statement}
@@ -11,7 +11,7 @@ export const DATE_LABELS = {
     تاريخ {الإصدار|التحرير|الفاتورة|الفوترة|الكشف|كشف الحساب|الخطاب|الإشعار|العقد|التسجيل|الترخيص|التوقيع|المنح}
     تاريخ {إصدار|صدور} {الفاتورة|الوثيقة|البطاقة|الرخصة|الهوية|الكشف|الإقامة}, تاريخ {إبرام|توقيع} العقد
     {صدرت|صدر|حرر|حررت} {في|بتاريخ}, الإصدار, ت الإصدار
-    تاریخ {صدور|تنظیم|قبض|صورتحساب|فاکتور|نامه|قرارداد|عقد قرارداد|ثبت}, صدور
+    تاریخ {صدور|تنظیم|قبض|صورتحساب|فاکتور|نامه|قرارداد|عقد قرارداد|ثبت}, صدور, ت صدور
     تاریخ صدور {قبض|صورتحساب|فاکتور|کارت|گواهینامه|بیمه نامه|گذرنامه}`,
   first_issue: `
     {date of|} {first|1st|original} {issue|issued} {date|}
@@ -20,15 +20,15 @@ export const DATE_LABELS = {
   start: `
     {policy|contract|lease|tenancy|cover|} {start|starting|commencement|inception|effective} date
     {valid|effective|with effect} from, date of {commencement|inception}, {starts|commences|commencing} on
-    {policy|contract|lease|tenancy|cover|coverage} {start|starts}, inception, from date
+    {policy|contract|lease|tenancy|cover|coverage|risk|term} {start|starts|begins}, move in date, inception, from date
     تاريخ {البدء|البداية|الابتداء|السريان|النفاذ}, {سارية|ساري|صالحة|اعتبارا|تبدأ|يبدأ} من, {تبدأ|يبدأ} في
     {تاريخ|} {بداية|بدء|سريان} {العقد|التأمين|الوثيقة|التغطية|الإيجار|مدة الإيجار|السريان}
     تاریخ {شروع|آغاز}, {تاریخ|} {شروع|آغاز} {قرارداد|بیمه|بیمه نامه|اعتبار|اجاره|پوشش}`,
   expiry: `
     {card|id|document|} {expiry|expiration} {date|}, {exp|expire|expiring|validity} date, exp, d o e
-    date of {expiry|expiration}, {expires|expire|expiring|expired} on, expires, {expires|exp} end, validity, thru
+    date of {expiry|expiration}, {expires|expire|expiring|expired} on, expires, {expires|exp} end, validity, thru, month year
     {valid|good} {until|till|thru|through|to|up to}, {end of validity|validity end} {date|}, valid, {must|} enter {by|before}
-    تاريخ {الانتهاء|الصلاحية|النفاد}, الانتهاء, الصلاحية, ت الانتهاء, {العودة|الدخول} قبل
+    تاريخ {الانتهاء|الصلاحية|النفاد}, الانتهاء, الصلاحية, صلاحية البطاقة, ت الانتهاء, {العودة|الدخول} قبل
     {تاريخ|} {انتهاء|نهاية} {الصلاحية|البطاقة|الهوية|السريان|صلاحية البطاقة}
     {صالح|صالحة|ساري|سارية|سارية المفعول|ساري المفعول} {حتى|لغاية|إلى} {تاريخ|}
     {تنتهي|ينتهي} {الصلاحية|صلاحيتها|صلاحيته|} {في|بتاريخ}
@@ -40,21 +40,21 @@ export const DATE_LABELS = {
     تاریخ {پایان|خاتمه|اتمام}`,
   contract_end: `
     {contract|lease|tenancy|agreement|warranty|membership|subscription} {end|ends|expiry|expires|expiration} {date|on|}
-    end of {contract|lease|tenancy}
+    end of {contract|lease|tenancy|term}, term ends, move out date, vacate by
     {تاريخ|} {نهاية|انتهاء} {العقد|الإيجار|مدة الإيجار|عقد الإيجار|المدة|الضمان|الاشتراك|العضوية}
-    ينتهي {العقد|الضمان|الاشتراك} {في|بتاريخ}
+    ينتهي {العقد|الضمان|الاشتراك} {في|بتاريخ}, تاريخ الإخلاء, انقضاء {المدة|العقد}
     تاریخ تخلیه, {تاریخ|} {پایان|خاتمه|اتمام|انقضای} {قرارداد|اجاره|گارانتی|ضمانت|اشتراک}`,
   renewal: `
     {next|} renewal {date|due|due date|due on}, renew {by|before}, renews on
     {تاريخ|موعد} التجديد {القادم|}
     {موعد|مهلت|سررسید} تمدید`,
   insurance_expiry: `
-    {ins|insurance|policy|cover|coverage} {exp|expiry|expiration|expires|end|ends} {date|on|}
+    {ins|insurance|policy|cover|coverage|risk} {exp|expiry|expiration|expires|end|ends} {date|on|}
     {insurance|policy} valid {until|till|to}, {insured|covered} {until|till}
     {تاريخ|} {انتهاء|نهاية} {التأمين|الوثيقة|التغطية|البوليصة}, {ينتهي التأمين|تنتهي الوثيقة|تنتهي التغطية} {في|بتاريخ}
     {تاریخ|} {پایان|انقضای|انقضاء|اتمام|خاتمه|سررسید} {بیمه|بیمه نامه|پوشش}`,
   passport_expiry: `
-    {passport|pp} {exp|expiry|expiration|validity|expires} {date|on|}, passport valid {until|till|to}
+    {passport|pp|travel document} {exp|expiry|expiration|validity|expires} {date|on|}
     {تاريخ|} {انتهاء|صلاحية|انتهاء صلاحية} {الجواز|جواز السفر}
     {تاریخ|} {انقضای|اعتبار} گذرنامه`,
   licence_expiry: `
@@ -68,16 +68,17 @@ export const DATE_LABELS = {
   due: `
     {payment|bill|invoice|} due {date|by|on|before|on or before}, date due, {payment|} {is|} due, {payment|} deadline
     {please|} {pay|payable|settle|to be paid|be paid|be settled} {by|before|on or before|until|no later than} {date|}
-    {last|final|latest} {date|day} {of payment|for payment|to pay|}, {final|latest} payment {date|day}
-    {reply|respond|response|submit|return|rsvp} {by|before}, closing date, cut off date, {reach us|be received} {by|before}
+    {last|final|latest} {date|day} {of payment|for payment|for settlement|to pay|}, {final|latest} {payment|pay} {date|day}
+    payable on, grace period ends, {applications|registration|enrolment} {close|closes} {on|}
+    {reply|respond|response|submit|return|rsvp} {by|before}, cheque date, {reach us|be received} {by|before}
     {autopay|auto pay|direct debit} {date|on|is scheduled for|scheduled for}
-    {تاريخ|موعد} {الاستحقاق|استحقاق الدفع|استحقاق السداد|استحقاق الفاتورة}, الاستحقاق
-    {آخر|أقصى} {موعد|تاريخ|يوم|أجل|مهلة} {للسداد|للدفع|للتسديد|للرد|للتقديم|للتسجيل|لسداد الفاتورة|}
-    {الموعد|التاريخ} {النهائي|الأخير|الأقصى} {للسداد|للدفع|}, {مهلة|موعد|نهاية مهلة} {السداد|الدفع}
+    {تاريخ|موعد} {الاستحقاق|استحقاق الدفع|استحقاق السداد|استحقاق الفاتورة}, الاستحقاق, تاريخ الشيك
+    {آخر|أقصى} {موعد|تاريخ|يوم|أجل|مهلة} {للسداد|للدفع|للأداء|للتسديد|للرد|للتقديم|للتسجيل|لسداد الفاتورة|}
+    {الموعد|التاريخ} {النهائي|الأخير|الأقصى} {للسداد|للدفع|}, {مهلة|موعد|أجل|نهاية مهلة|تاريخ وجوب} {السداد|الدفع}, نهاية فترة السماح
     {يرجى|الرجاء|يجب|} {الدفع|السداد|التسديد|ادفع|سدد|تدفع|تسدد|يسدد} قبل {تاريخ|}, موعد أقصاه
     {المهلة تنتهي|تنتهي المهلة} {في|بتاريخ|}
     {تستحق|يستحق|مستحق|مستحقة} {الدفع|السداد|} {في|بتاريخ|قبل}
-    {آخرین|} {مهلت|موعد} {پرداخت|ارسال|ثبت نام|پاسخ|مراجعه|تسویه|واریز|اقدام} {قبض|}, {آخرین|} مهلت, آخرین فرصت
+    {آخرین|} {مهلت|موعد|فرصت} {پرداخت|ارسال|ثبت نام|پاسخ|مراجعه|تسویه|واریز|اقدام} {قبض|}, {آخرین|} مهلت, آخرین فرصت, تاریخ چک
     {تاریخ|} سررسید {پرداخت|قسط|}, {قابل|} پرداخت تا {تاریخ|}, آخرین {تاریخ|روز} پرداخت, حداکثر تا {تاریخ|}`,
   /** Either the deadline or the date of the previous payment; the issue date tells which. */
   last_payment: `last payment {date|day}`,
@@ -91,14 +92,14 @@ export const DATE_LABELS = {
     تاريخ {الدفع|السداد|الإيصال|العملية|المعاملة|الشراء|البيع|السند|التحويل}
     {تاریخ|زمان} {پرداخت|تراکنش|خرید|واریز|رسید|فروش}`,
   appointment: `
-    {appointment|hearing|interview|visit|exam|meeting} {date|on|is on}, scheduled {for|on}
-    تاريخ {الموعد|الجلسة|المقابلة|الزيارة|الحضور}, موعدكم, موعد {الجلسة|المقابلة|الحضور}
+    {appointment|hearing|interview|visit|exam|meeting} {date|on|is on}, scheduled {for|on}, your appointment
+    تاريخ {الموعد|الجلسة|المقابلة|الزيارة|الحضور}, موعدكم, موعد {الجلسة|المقابلة|الحضور}, الحضور {يوم|بتاريخ|في}
     {تاریخ|زمان|وقت} {مراجعه|جلسه|حضور|نوبت|مصاحبه}`,
   period: `
     period of {insurance|cover|coverage|validity|lease|tenancy|contract}, cover effective dates, valid for, duration, term
     {insurance|policy|cover|coverage|contract|lease|tenancy|rental|validity|warranty} {period|term|duration|dates}
-    {مدة|فترة} {التأمين|التغطية|الوثيقة|العقد|الإيجار|الصلاحية|السريان|الضمان}
-    {مدت|دوره} {اعتبار|بیمه|بیمه نامه|اعتبار بیمه نامه|قرارداد|اجاره|پوشش|گارانتی|ضمانت}, اعتبار`,
+    {مدة|فترة} {التأمين|التغطية|الوثيقة|العقد|الإيجار|الصلاحية|السريان|الضمان}, {صالحة|} لمدة
+    {مدت|دوره} {اعتبار|بیمه|بیمه نامه|اعتبار بیمه نامه|قرارداد|اجاره|پوشش|گارانتی|ضمانت}, اعتبار, مدت زمان اعتبار, {معتبر|} به مدت, مدت`,
   date: `
     date, dated, date {and|} time, dt
     التاريخ, بتاريخ, التاريخ والوقت, التاريخ {الميلادي|الهجري}

@@ -88,6 +88,11 @@ function hasUnknownModifier(label: Omit<Label, 'isQualified'>, labelRanges: read
 /** A colon, or a number other than a percentage. */
 const LABEL_END = /:|\d(?![\d.]{0,5} ?[%٪])/;
 
+/** Returns whether `label` only introduces the label at `nextStart`, as in "total arrears". */
+function isGeneralAmountLabel(label: Label | undefined, nextStart: number): boolean {
+  return (label?.role === 'total' || label?.role === 'amount') && label.end + 1 === nextStart;
+}
+
 function findLineLabels(line: TextLine, index: PhraseIndex<LabelMeaning>): Label[] {
   const matches = index.findPhrases(line);
   if (matches.length === 0) return [];
@@ -96,6 +101,7 @@ function findLineLabels(line: TextLine, index: PhraseIndex<LabelMeaning>): Label
     const [meaning] = values;
     if (!meaning) continue;
     const script = detectScript(key);
+    if (meaning.role === 'other_amount' && isGeneralAmountLabel(labels.at(-1), start)) labels.pop();
     const previous = labels.at(-1);
     const isSubordinate =
       (meaning.kind === 'amount' || meaning.role === 'date' || meaning.role === 'number') &&

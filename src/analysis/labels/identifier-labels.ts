@@ -12,11 +12,11 @@ export const IDENTIFIER_LABELS = {
   licence_number: `
     {driving|driver|} {licence|license|lic|dl} ${NUMBER}, dln
     رقم {الرخصة|رخصة القيادة|الترخيص|الإجازة}
-    {شماره|ش|شماره سریال} {گواهینامه|پروانه|مجوز}`,
+    {شماره|ش|سریال|شماره سریال} {گواهینامه|پروانه|مجوز}`,
   policy_number: `
     {policy|certificate|cover note} {no|number|#|ref|reference|id}
     رقم {الوثيقة|البوليصة|وثيقة التأمين|بوليصة التأمين|الشهادة}
-    {شماره|ش} بیمه نامه`,
+    {شماره|ش|سریال} بیمه نامه`,
   member_number: `
     {member|membership} {no|number|#|id}, رقم {العضوية|العضو}, شماره عضویت, کد {یکتا|یکتای بیمه نامه}`,
   contract_number: `

@@ -36,6 +36,10 @@ it.each([
   expect(await getRawText(table)).not.toContain('5555');
 });
 
+it('masks the security code on the back of a card without its number', async () => {
+  expect(await getRawText('Oasis Bank\nAuthorised Signature\n739')).not.toContain('739');
+});
+
 it('keeps the IBAN on a bank card', async () => {
   const iban = 'IR20 0170 0000 0000 0123 4567 89';
 

@@ -5,11 +5,14 @@ import { classifyDocument } from '../document-types/classify-document';
 import { restoreGroupOrder } from '../identifiers/restore-group-order';
 import type { Span } from '../layout/span';
 import { type ParsedDocument, parsePages } from '../parse-pages';
+import { createPhraseTest } from '../text/phrase-index';
 import { findCardSpans } from './find-card-spans';
 import { findSecurityCodes } from './find-security-codes';
 import { replaceSpans } from './replace-spans';
 
 const MASKED_SECURITY_CODE = '•••';
+/** The back of a card has its security code, but may not have its number. */
+const mentionsSignaturePanel = createPhraseTest('{authorized|authorised} signature');
 
 interface Redaction {
   document: ParsedDocument;
@@ -34,7 +37,8 @@ export function redactPages(pages: readonly RecognizedPage[], today: IsoDate): R
   const masked = maskSpans(original, cardNumbers, (text) =>
     formatMaskedCardNumber(restoreGroupOrder(text, isValidCardNumber)),
   );
-  const isBankCard = cardNumbers.length > 0 && classifyDocument(masked).category === 'bank_card';
+  const mayBeBankCard = cardNumbers.length > 0 || masked.lines.some(mentionsSignaturePanel);
+  const isBankCard = mayBeBankCard && classifyDocument(masked).category === 'bank_card';
   return {
     document: maskSpans(masked, findSecurityCodes(masked, isBankCard), () => MASKED_SECURITY_CODE),
     cardNumbers,

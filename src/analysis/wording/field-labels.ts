@@ -4,7 +4,7 @@ import type { LocalizedText } from '../../domain/trilingual';
 
 export const KEY_LABELS: Record<FieldKey, LocalizedText> = {
   holder_name: { en: 'Name', ar: 'الاسم', fa: 'نام' },
-  document_number: { en: 'Document number', ar: 'رقم المستند', fa: 'شماره سند' },
+  document_number: { en: 'Document number', ar: 'رقم المستند', fa: 'شماره مدرک' },
   issuing_authority: { en: 'Issued by', ar: 'جهة الإصدار', fa: 'صادرکننده' },
   issue_place: { en: 'Place of issue', ar: 'مكان الإصدار', fa: 'محل صدور' },
   issue_date: { en: 'Issue date', ar: 'تاريخ الإصدار', fa: 'تاریخ صدور' },

@@ -3,6 +3,7 @@ import { type AmountReading, readAmount } from '../../amounts/read-amount';
 import { groupBy } from '../../group-by';
 import { findKeywordLabels } from '../../labels/find-keyword-labels';
 import type { LabelsByLine } from '../../labels/find-labels';
+import type { LabelRole } from '../../labels/label-roles';
 import { isDirectPair, type LabelledValue, pairLabels } from '../../labels/pair-labels';
 import type { TextLine } from '../../layout/lay-out-pages';
 import type { AmountSpan, ParsedDocument } from '../../parse-pages';
@@ -21,6 +22,8 @@ const BARE_NUMBER_COST = 2;
 
 /** Makes a label take the gross amount of a row with net, tax and gross columns. */
 const ROW_SUM_COST = -1;
+/** A keyword with one of these roles changes the meaning of the label that it qualifies. */
+const OVERRIDING_ROLES: readonly LabelRole[] = ['other_amount', 'current_charges'];
 
 function isRowSum(amount: Amount, amountsByLine: ReadonlyMap<TextLine, Amount[]>): boolean {
   const terms = amount.line.row
@@ -59,9 +62,9 @@ export function addKeywordLabels(
   const allPairs = [...pairs, ...pairAmounts(findKeywordLabels(lines, 'amount'), otherPrices)];
   // "Prior amount due" is a previous balance, although it contains the label of an amount due.
   const otherAmounts = new Set(
-    allPairs.filter(({ label }) => label.role === 'other_amount').map((pair) => pair.value),
+    allPairs.filter(({ label }) => OVERRIDING_ROLES.includes(label.role)).map((pair) => pair.value),
   );
   const isKept = (pair: AmountPair) =>
-    isDirectPair(pair) || pair.label.role === 'other_amount' || !otherAmounts.has(pair.value);
+    isDirectPair(pair) || OVERRIDING_ROLES.includes(pair.label.role) || !otherAmounts.has(pair.value);
   return { pairs: allPairs.filter(isKept), prices };
 }

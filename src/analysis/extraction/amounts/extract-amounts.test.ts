@@ -41,6 +41,19 @@ it.each([
     7550,
     'AED',
   ],
+  [
+    'the price that unlabelled banknotes paid',
+    'Receipt\nIn all | QR 75.50\nReceived | 100.00\nBack | 24.50',
+    7550,
+    'QAR',
+  ],
+  ['the premium, not the total cover', 'بیمه‌نامه\nجمع تعهدات | ۹۰۰,۰۰۰\nحق بیمه | ۷۵,۵۰۰', 75500, 'IRR'],
+  [
+    'a round total between its net amount and its tax',
+    'Receipt\nGoods | 95.24\nTotal | AED 100.00\nVAT | 4.76',
+    10000,
+    'AED',
+  ],
 ])('takes %s', async (_choice, table, amountMinor, currency) => {
   expect(await extractField(table, 'amount')).toMatchObject({ amountMinor, currency, reviewReasons: [] });
 });
@@ -63,6 +76,17 @@ it.each([
     'a number without a unit among rials and tomans',
     'رسید خرید\nتخفیف | ۵۰۰ تومان\nمالیات | ۹۰۰ ریال\nجمع کل | ۷۵,۵۰۰',
     'ambiguous_amount',
+  ],
+  ['two decimals in a currency with three', 'Gas Bill\nAmount Due | OMR 75.50', 'ambiguous_amount'],
+  [
+    'a loosely labelled term of a sum',
+    'Gas Bill\nGarden Bill Total | 70.00\nLevy | 6.50\nIn all | 76.50',
+    'missing_label',
+  ],
+  [
+    'a sum that lost a digit',
+    'Gas Bill\nUsage | 170.00\nLevy | 6.50\nAmount Due | 16.50',
+    'unverified_digits',
   ],
 ])('flags %s', async (_fault, table, reason) => {
   expect((await extractField(table, 'amount')).reviewReasons).toEqual([reason]);

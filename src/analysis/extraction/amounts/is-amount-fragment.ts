@@ -4,9 +4,9 @@ import { getFoldedText } from '../../layout/span';
 import type { Amount } from './collect-amounts';
 
 /** What precedes the rest of a number: the `l,` of `l,310`, the `s` of `s10`, `1 ,`, a lone `.`, or `:-` */
-const LOST_START = /(?:(?<![a-z.])[oilsbz][.,]?|(?:^|\d| ) ?[,٬]|(?:^| )\.|:-)$/;
-/** The `31 ` of `31 0.00`. On a receipt it is usually a quantity. */
-const DETACHED_START = /(?<![\d.,/:-])\d{1,3} $/;
+const LOST_START = /(?:(?<![a-z.])[oilsbz?!][.,]?|(?:^|\d| ) ?[,٬]|(?:^| )\.|:-)$/;
+/** The `31 ` of `31 0.00`, the `4,3 ` of `4,3 74,000`. On a receipt it is usually a quantity. */
+const DETACHED_START = /(?<![\d.,/:-])\d{1,3}(?:[,٬/]\d{1,2})? $/;
 /** What follows the start of a number: the `o.00` of `31o.00`, the ` 50` of `310 50`, `,...`, `, ريال` */
 const LOST_END = new RegExp(
   String.raw`^(?:[.,]?[oilsbz]{1,2}(?![a-z])|[ .,٬]{1,2}\d{1,3}(?![\d/:%-])|[,٬](?:\.| ?(?:${CURRENCY_UNIT_PATTERN})$))`,

@@ -18,6 +18,7 @@ const LABEL_SCORES = {
 };
 const RECEIPT_SCORES = {
   notPositive: -8,
+  unpaidRemainder: -8,
   paymentMinusChange: 5,
   payment: 3,
   roundedTotal: 3,
@@ -79,6 +80,10 @@ function createReceiptScorer(pairs: readonly AmountPair[]): (total: number) => n
 
   return (total) => {
     if (total <= 0) return RECEIPT_SCORES.notPositive;
+    const isRemainder = payments.some(
+      (payment) => payment > 0 && payment !== total && totals.includes(total + payment),
+    );
+    if (isRemainder) return RECEIPT_SCORES.unpaidRemainder;
     const isSettled = payments.some((payment) => changes.has(payment - total));
     const isRounded =
       total % ROUNDING_STEP === 0 &&

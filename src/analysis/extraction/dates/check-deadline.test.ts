@@ -42,3 +42,9 @@ it.each([
 
   expect((await extractField(table, 'expiry_date')).reviewReasons).toEqual(reasons);
 });
+
+it('flags a past expiry on a document that has an upcoming date', async () => {
+  const field = await extractField(`${POLICY}\n17/10/2027\nExpiry Date\n18/10/2026`, 'expiry_date');
+
+  expect(field.reviewReasons).toEqual(['implausible_date']);
+});

@@ -2,6 +2,7 @@ import type { Category } from '../../../domain/document';
 import type { FieldReviewReason } from '../../../domain/extracted-field';
 import { countDaysBetween, type IsoDate } from '../../../domain/time';
 import { contradictsOrigin } from '../../dates/date-conventions';
+import { listUpcomingDates } from '../../dates/list-upcoming-dates';
 import type { DocumentType } from '../../document-types/document-type';
 import type { DateSpan, ParsedDocument } from '../../parse-pages';
 import { type FoundDate, listReasons } from '../found-value';
@@ -34,12 +35,15 @@ function checkExpiryDate(
   date: IsoDate,
   termStart: IsoDate,
   { category, maxTermYears = Infinity }: DocumentType,
-  today: IsoDate,
+  document: ParsedDocument,
 ): FieldReviewReason[] {
+  const { today } = document;
+  // A label may have taken the start date of a document that is still valid.
+  const hasLaterDate = date < today && listUpcomingDates(document).length > 0;
   const isLongExpired =
     IDENTITY_CATEGORIES.includes(category) && countDaysBetween(date, today) > MAX_DAYS_EXPIRED;
   const isTermTooLong = countDaysBetween(termStart, date) > maxTermYears * DAYS_PER_LEAP_YEAR;
-  return listReasons({ implausible_date: isLongExpired || isTermTooLong });
+  return listReasons({ implausible_date: hasLaterDate || isLongExpired || isTermTooLong });
 }
 
 /**
@@ -65,6 +69,6 @@ export function checkDeadline(
     ...formReasons,
     ...(key === 'due_date'
       ? checkDueDate(date, bases, today)
-      : checkExpiryDate(date, startDate ?? today, type, today)),
+      : checkExpiryDate(date, startDate ?? today, type, document)),
   ];
 }

@@ -49,3 +49,10 @@ it.each([
     reviewReasons: [],
   });
 });
+
+it('offers the current expiry beside a proposed period', async () => {
+  const table =
+    'Insurance Policy\nYour current policy expires on 14/02/2027\nPolicy Period 15/02/2027 to 14/02/2028';
+
+  expect((await extractField(table, 'expiry_date')).alternativeDates).toMatchObject([{ date: '2027-02-14' }]);
+});

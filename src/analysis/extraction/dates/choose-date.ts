@@ -98,8 +98,8 @@ function narrowEquals(equals: ReadCandidate[], key: DateFieldKey, today: IsoDate
 }
 
 /**
- * Returns whether a deadline without a direct label may be another date: it has passed, a bare "by" is all
- * that supports a bill's due date, or one word supports it and one of `rivals` is upcoming too.
+ * Returns whether a deadline that only one word supports may be another date: it has passed, the word is a
+ * bare "by" on a bill, or one of `rivals` is upcoming too.
  */
 function isContextWeak(
   chosen: ReadCandidate,
@@ -108,10 +108,11 @@ function isContextWeak(
   today: IsoDate,
 ): boolean {
   const roles = rule.roles.filter((role) => hasRole(chosen, role));
-  if (chosen.reading.date < today) return true;
   if (roles.length > 1) return false;
+  if (chosen.reading.date < today) return true;
   return (
-    (rule.isRequired === true && roles[0] === 'before') || rivals.some(({ reading }) => reading.date > today)
+    (rule.isRequired === true && rule.key === 'due_date' && hasRole(chosen, 'before', 'until')) ||
+    rivals.some(({ reading }) => reading.date > today)
   );
 }
 
@@ -150,8 +151,17 @@ export function chooseLabelledDate(
   const extensions = rivals.filter(
     ({ span, reading }) => reading.date > chosen.reading.date && span.line.row.some(mentionsExtension),
   );
+  // "Your current policy expires on" is no direct label, but it contradicts a proposed period.
+  const betterRoles = bestRank < rule.roles.length ? rule.roles.slice(0, bestRank) : [];
+  const contradictions = rivals.filter(
+    (rival) => rival.reading.date > document.today && hasRole(rival, ...betterRoles),
+  );
   const isDoubtful =
     hasUnreadableBetter ||
     (bestRank >= rule.roles.length && isContextWeak(chosen, rivals, rule, document.today));
-  return chooseAmongEquals(rule, [...extensions, ...equals], listReasons({ missing_label: isDoubtful }));
+  return chooseAmongEquals(
+    rule,
+    [...extensions, ...equals, ...contradictions],
+    listReasons({ missing_label: isDoubtful }),
+  );
 }

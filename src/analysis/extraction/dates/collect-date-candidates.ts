@@ -11,6 +11,8 @@ import { relateDates } from './relate-dates';
 
 type DatePair = LabelledValue<DateSpan>;
 
+const PASSPORT_WORD = /passport|جواز|گذرنامه/;
+
 /**
  * A preposition governs a date that follows it in its line, or that is in the next cell when it ends its
  * line.
@@ -32,6 +34,22 @@ function hasUnknownColumnOrder({ label, value, position }: DatePair): boolean {
   );
 }
 
+/** Returns whether the heading of `pair` continues with a word that may change it: "term begins". */
+function hasLongerHeading({ label: { line, start, end, script }, position }: DatePair): boolean {
+  const wordsAfter = getWords(getLineSpan(line, end)).filter(
+    (word) => word.script === script && isContentWord(word),
+  );
+  return position === 'below' && start === 0 && wordsAfter.length === 1;
+}
+
+/** `expiry of passport`, but not `passport no. x123 expiry` */
+function isAboutPassport({ role, line, start, end }: Label): boolean {
+  if (role !== 'expiry') return false;
+  const textBefore = line.folded.slice(0, start).split(/[\d:]/).at(-1);
+  const textAfter = line.folded.slice(end).split(/[\d:]/)[0];
+  return PASSPORT_WORD.test(`${textBefore} ${textAfter}`);
+}
+
 /**
  * A general label gives way to a more specific translation or preposition, as "date" does in "until date".
  */
@@ -44,8 +62,10 @@ function listEvidence(
     .filter(({ label }) => label.role !== 'date' || roles.every((role) => role === 'date'))
     .filter(({ label }) => label.role !== 'expiry' || !roles.includes('passport_expiry'))
     .map((pair) => ({
-      role: pair.label.role,
-      isDirect: isDirectPair(pair) && !hasUnknownColumnOrder(pair),
+      role: isAboutPassport(pair.label) ? 'passport_expiry' : pair.label.role,
+      isDirect:
+        isAboutPassport(pair.label) ||
+        (isDirectPair(pair) && !hasUnknownColumnOrder(pair) && !hasLongerHeading(pair)),
       isHeading: pair.position === 'below',
     }));
   const prepositions = prepositionPairs.map(({ label }) => ({ role: label.role, isDirect: false }));
@@ -70,6 +90,8 @@ function addKeywordEvidence(candidates: readonly DateCandidate[], { lines }: Par
     const candidate = unlabelled.get(value);
     if (!candidate || (isProse(value.line) && label.line !== value.line)) continue;
     const otherEvidence = candidate.evidence.filter(({ role }) => role !== 'date');
+    // The Arabic for "final date" contains the keyword for an end.
+    if (label.role === 'expiry' && hasRole(candidate, 'due')) continue;
     if (isIncidentalKeyword(label, otherEvidence.length > 0)) continue;
     candidate.evidence = [...otherEvidence, { role: label.role, isDirect: false }];
   }

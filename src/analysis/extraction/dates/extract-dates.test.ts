@@ -5,8 +5,14 @@ describe('calendar and order', () => {
     ['Solar Hijri on an Iranian licence', 'گواهینامه رانندگی\nتاریخ انقضا: 1405/01/01', '2026-03-21'],
     ['Solar Hijri in Persian read as Arabic', 'كارت ملى\nنام: مينا\nيايان اعتبار: ١٤٠٧/٠٦/٠١', '2028-08-22'],
     ['Umm al-Qura on a Saudi card', 'الهوية الوطنية\nالرياض\nتاريخ الانتهاء: ١٤٤٩/٠١/٠١', '2027-06-06'],
+    [
+      'the other name of the fourth lunar month',
+      'هوية مقيم\nتاريخ الانتهاء: 1 ربيع الثاني 1449',
+      '2027-09-02',
+    ],
     ['the day first in the Gulf', 'State of Qatar\nID Card\nExpiry: 05/06/2028', '2028-06-05'],
     ['the month first in the US', 'Driver License\nDenver, CO 80202\nExp 05/06/2028', '2028-05-06'],
+    ['the order that a legend states', 'ID Card\nExpires (MM/DD/YYYY) 05/06/2028', '2028-05-06'],
     ['the order that another date proves', 'ID Card\nIssued 05/26/2023\nExpires 05/06/2028', '2028-05-06'],
   ])('reads %s', async (_convention, table, dateValue) => {
     expect(await extractField(table, 'expiry_date')).toMatchObject({ dateValue, reviewReasons: [] });
@@ -34,6 +40,7 @@ describe('deadlines in text', () => {
   it.each([
     ['English', 'Dear Parent,\nPlease return the form no later than Monday, 15 February 2027.'],
     ['Arabic', 'تحية طيبة\nنرجو موافاتنا بالرد في موعد أقصاه 15 فبراير 2027'],
+    ['labelled Arabic', 'تحية طيبة\nالموعد النهائي للتقديم: 15/02/2027'],
     ['Persian', 'با سلام\nپیرو نامه مورخ ۱۴۰۵/۰۹/۰۱ لازم است مدارک را تا تاریخ ۱۴۰۵/۱۱/۲۶ ارسال نمایید'],
     ['wrapped', 'Dear Parent,\nPlease return the form by 15\nFebruary 2027 to the office.'],
   ])('reads the deadline of a %s sentence', async (_kind, table) => {

@@ -1,5 +1,6 @@
 import type { Category } from '../../../domain/document';
 import { countDaysBetween, type IsoDate } from '../../../domain/time';
+import { MIN_HOLDER_AGE_DAYS } from '../../dates/read-date';
 import { isContentWord } from '../../labels/find-labels';
 import type { LabelRole } from '../../labels/label-roles';
 import type { ParsedDocument } from '../../parse-pages';
@@ -31,9 +32,6 @@ const NON_DEADLINE_ROLES: readonly LabelRole[] = [
   'range_start',
   'passport_expiry',
 ];
-
-/** Older than any card in use. */
-const MIN_HOLDER_AGE_DAYS = 16 * 365;
 
 function isBesideTime({ span }: DateCandidate): boolean {
   return span.line.row.some((line) => /\d:\d\d/.test(line.folded));

@@ -6,7 +6,7 @@ import type { ParsedDocument } from '../../parse-pages';
 const DEADLINE_ROLES: readonly LabelRole[] = ['due', 'before', 'expiry', 'end', 'contract_end'];
 
 /** What is left of a misread date: `: 2s/01/2027`, ` 25 ianvarv 2027` */
-const DATE_REMNANT = /^\W{0,3}(?:\S*\d\S*[/-]\S+[/-]\S|(?:\S{1,2} )?\D{2,14} \d{4})/;
+const DATE_REMNANT = /^\W{0,3}(?:\S*\d\S*[/-]\S+[/-]\S|(?:\S{1,3} )?\D{2,14} \d{4})/;
 
 function precedesDateRemnant({ line, end }: Label): boolean {
   return line.row.some((other) => DATE_REMNANT.test(other === line ? line.folded.slice(end) : other.folded));

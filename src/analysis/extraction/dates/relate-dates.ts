@@ -40,7 +40,7 @@ function opensAndCloses(start: DateCandidate, end: DateCandidate): boolean {
       hasRole(start, 'period') && (precedesConnective(start) || start.span.line.row.includes(end.span.line))
     );
   }
-  const isOtherPeriod = hasRole(start, 'other_date') && !end.evidence.some(({ isDirect }) => isDirect);
+  const isOtherPeriod = hasRole(start, 'other_date') && precedesConnective(start);
   return (isOtherPeriod || hasRole(start, 'from', 'period', 'start')) && hasRole(end, 'until');
 }
 

@@ -20,6 +20,8 @@ const HONORIFICS = expandPhrases(`
 export const LEADING_HONORIFIC = new RegExp(`^(?:dear )?(?:(?:${createAlternation(HONORIFICS)})[ ./]+){1,2}`);
 /** What follows a name in a sentence: `المحترم`, `فرزند`, a final comma */
 const NAME_END = /،|,$| (?:المحترم|فرزند|به شماره|با كد|به كد)/;
+/** A word that shows a text to be a label that the tables lack. */
+const LABEL_WORD = /^(?:ال)?(?:رقم|تاريخ|مده|شماره) |\b(?:date|number|policy|term|period)\b/;
 const MAX_NAME_WORD_COUNT = 9;
 
 /** Returns the name in `span` without its honorific, or nothing when the text is no name. */
@@ -34,8 +36,8 @@ export function readName(span: Span): Name[] {
   const wordCount = getWords(nameSpan).length;
   const text = getPrintedText(nameSpan);
   // A Latin name is capitalized, unlike the rest of a sentence that starts with a label word.
-  const isName = wordCount > 0 && wordCount <= MAX_NAME_WORD_COUNT && !/^[a-z]|[\p{Nd}@]/u.test(text);
-  return isName ? [{ text, span: nameSpan }] : [];
+  const isName = wordCount > 0 && wordCount <= MAX_NAME_WORD_COUNT && !/^[a-z]|[\p{Nd}@:]/u.test(text);
+  return isName && !LABEL_WORD.test(getFoldedText(nameSpan)) ? [{ text, span: nameSpan }] : [];
 }
 
 export function findLabelledNames(pairs: readonly TextPair[], roles: readonly LabelRole[]): Name[] {
