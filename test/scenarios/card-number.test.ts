@@ -1,5 +1,6 @@
 /** Follows a card number from each of its sources through every string that the app stores or emits. */
 import { inspect } from 'node:util';
+
 import { DEFAULT_DOCUMENT_QUERY, listDocumentIds } from '../../src/database/queries/document-ids';
 import { toAsciiDigits, toPersianDigits } from '../../src/domain/digits';
 import { LANGUAGES } from '../../src/domain/language';

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+
 import type { TestServices } from '../create-test-services';
 
 /** Returns the raw rows of every table in the database, so that a new table needs no change here. */

@@ -1,4 +1,4 @@
-import { toTimestamp, toZonedTime, type IsoDate, type Timestamp } from '../../src/domain/time';
+import { type IsoDate, type Timestamp, toTimestamp, toZonedTime } from '../../src/domain/time';
 import type { LocalNotification, NotificationAction } from '../../src/services/reminders/notifications';
 import { processDocument } from '../../src/use-cases/processing/process-document';
 import { archiveRenewedDocument } from '../../src/use-cases/processing/related/archive-renewed-document';

@@ -1,5 +1,6 @@
 /** Repairs write records during sync. Under random use of two devices they must settle, on a consistent document. */
 import fc from 'fast-check';
+
 import { findField } from '../../src/analysis/document-facts';
 import { getDocumentContents } from '../../src/use-cases/processing/get-document-contents';
 import { syncNow } from '../../src/use-cases/sync/sync-now';

@@ -3,8 +3,8 @@ import { importDocument } from '../../../test/import-document';
 import { analyzePages } from '../../analysis/analyze-pages';
 import { findField } from '../../analysis/document-facts';
 import { listDocumentTasks } from '../../database/queries/document-contents';
-import { confirmField } from '../documents/confirm-field';
 import { deriveFieldId } from '../../domain/derive-record-ids';
+import { confirmField } from '../documents/confirm-field';
 import { analyzeWithBestEngine } from './analyze-with-best-engine';
 
 const OPTIONS = { today: '2027-01-09' };

@@ -2,10 +2,10 @@ import { DOCUMENT_TYPES } from '../../analysis/document-types/document-types';
 import type { Database } from '../../database/database';
 import { findLiveRecord, findRecord } from '../../database/queries/records';
 import { deriveId } from '../../domain/derive-id';
+import { deriveFieldId, deriveSuggestedTaskId } from '../../domain/derive-record-ids';
 import type { Task } from '../../domain/task';
 import { buildNextOccurrence } from '../../domain/task-occurrences';
 import type { RecordBatch } from '../../sync/backup/backup-format';
-import { deriveFieldId, deriveSuggestedTaskId } from '../../domain/derive-record-ids';
 
 export interface ReassignedBatch {
   batch: RecordBatch;

@@ -5,13 +5,13 @@ import type { DocumentContents } from '../../database/queries/document-contents'
 import { findRecord } from '../../database/queries/records';
 import { formatMaskedCardNumber } from '../../domain/card-number';
 import { deriveId } from '../../domain/derive-id';
+import { deriveFieldId } from '../../domain/derive-record-ids';
 import { extractDigits } from '../../domain/digits';
 import type { Category } from '../../domain/document';
 import type { AnalyzedField, DocumentAnalysis } from '../../domain/document-analysis';
 import type { ExtractedField } from '../../domain/extracted-field';
 import { EMPTY_FIELD } from '../../domain/records';
 import { getText, mergeGeneratedText } from '../../domain/trilingual';
-import { deriveFieldId } from '../../domain/derive-record-ids';
 
 /** Returns the id of the row that `analyzed` updates or creates. */
 function resolveFieldId({ document, fields }: DocumentContents, analyzed: AnalyzedField): string {

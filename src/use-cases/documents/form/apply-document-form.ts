@@ -3,19 +3,19 @@ import isEqual from 'fast-deep-equal';
 import { getFieldLabel } from '../../../analysis/describe-field';
 import { findField } from '../../../analysis/document-facts';
 import { cleanTypedText } from '../../../domain/clean-typed-text';
+import { deriveFieldId } from '../../../domain/derive-record-ids';
 import type { Document } from '../../../domain/document';
 import type { ExtractedField } from '../../../domain/extracted-field';
 import { EMPTY_FIELD } from '../../../domain/records';
 import { createTrilingual } from '../../../domain/trilingual';
 import type { Services } from '../../../services/services';
 import { assertPaidPlan } from '../../plan/plan-limits';
-import { deriveFieldId } from '../../../domain/derive-record-ids';
 import type { DocumentState } from '../document-state';
 import { editReadings } from '../edit-readings';
 import { markReviewed } from '../set-field-value';
 import { applyRow } from './apply-row';
-import { getReadingEdits } from './readings';
 import { createDocumentFormSchema, type DocumentFormValues, type RowValues } from './document-form-schema';
+import { getReadingEdits } from './readings';
 
 function findRow({ rows }: DocumentFormValues, fieldId: string | null): RowValues | undefined {
   return fieldId === null ? undefined : rows.find((row) => row.fieldId === fieldId);

@@ -2,10 +2,10 @@ import { cleanTypedText, trimTypedText } from '../../../domain/clean-typed-text'
 import type { ExtractedField } from '../../../domain/extracted-field';
 import { copyToUneditedReadings, editReadings } from '../edit-readings';
 import { setAmount, setDate, setFreeText, setVerbatimText } from '../set-field-value';
-import { keepsFullNumber } from './keeps-full-number';
-import { getReadingEdits, hasText } from './readings';
 import { EMPTY_READINGS } from './create-form-values';
 import type { ParsedRow, RowValues } from './document-form-schema';
+import { keepsFullNumber } from './keeps-full-number';
+import { getReadingEdits, hasText } from './readings';
 
 /** Returns `field` with the value of `row`, or null when the row is empty. `subtype` is that of the document. */
 export function applyRow(

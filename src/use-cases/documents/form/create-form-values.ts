@@ -8,8 +8,8 @@ import { getText, type Trilingual } from '../../../domain/trilingual';
 import { formatDate } from '../../../i18n/format-date';
 import { formatNumber } from '../../../i18n/format-number';
 import type { DocumentState } from '../document-state';
-import type { Readings } from './readings';
 import type { DocumentFormValues, RowValues } from './document-form-schema';
+import type { Readings } from './readings';
 
 /** What a row assumes where the user types no calendar or currency. */
 export interface RowDefaults {

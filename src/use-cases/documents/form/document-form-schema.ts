@@ -7,9 +7,9 @@ import { CATEGORIES, MAX_TITLE_LENGTH } from '../../../domain/document';
 import { DATE_FIELD_KEYS, FIELD_KEYS } from '../../../domain/extracted-field';
 import { LANGUAGES } from '../../../domain/language';
 import { CALENDARS, type IsoDate } from '../../../domain/time';
-import { hasText } from './readings';
 import { parseTypedAmount } from './parse-typed-amount';
 import { parseTypedDate } from './parse-typed-date';
+import { hasText } from './readings';
 
 export const MAX_TEXT_LENGTH = 1000;
 const CARD_NUMBER = /^(?:\d[\s.-]*){12,19}$/;

@@ -4,9 +4,9 @@ import { getDocumentType } from '../../../analysis/document-types/document-types
 import type { Category, Document } from '../../../domain/document';
 import type { FieldIdentity } from '../../../domain/document-analysis';
 import { FIELD_KEYS, type FieldKey } from '../../../domain/extracted-field';
-import { hasText } from './readings';
 import { createEmptyRow, type RowDefaults } from './create-form-values';
 import type { RowValues } from './document-form-schema';
+import { hasText } from './readings';
 
 export type DocumentKind = Pick<Document, 'category' | 'subtype'>;
 

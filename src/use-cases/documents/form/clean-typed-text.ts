@@ -1,2 +1,0 @@
-export { keepsFullNumber } from './keeps-full-number';
-export type { Readings } from './readings';
