@@ -13,7 +13,7 @@ const EMPTY_OUTPUT = { category: 'other', summary: '', dates: [], actions: [] };
 /** Standard analysis cannot classify it, and guesses that the earlier date is the deadline. */
 const CLUB_NOTE = `Falcon Swimming Club
   Training for the gala is on 25 January 2027.
-  Entries close 14 February 2027.`;
+  We pick the team on 14 February 2027.`;
 const ENTRY_DEADLINE = { printedText: '14 February 2027', key: 'due_date' };
 const ENTRY_ACTION = { title: 'Enter the swimming gala', deadlineKey: 'due_date' };
 
