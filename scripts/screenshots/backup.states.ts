@@ -3,18 +3,15 @@ import type { Page } from '@playwright/test';
 import type { Language } from '../../src/domain/language';
 import type { MessageKey, Translate } from '../../src/i18n/translator';
 import { defineState } from './define-state';
+import { pressButton } from './page-actions';
 
 const BACKUP_URL = '/backup?samples';
 const PASSPHRASE = 'the blue folder at home';
 
-function pressButton(page: Page, t: Translate, key: MessageKey): Promise<void> {
-  return page.getByRole('button', { name: t(key), exact: true }).click();
-}
-
 async function submitBackup(page: Page, t: Translate): Promise<void> {
   await page.getByLabel(t('backup.passphrase.label'), { exact: true }).fill(PASSPHRASE);
   await page.getByLabel(t('backup.passphrase.repeatLabel')).fill(PASSPHRASE);
-  await pressButton(page, t, 'backup.create.submit');
+  await pressButton(page, t('backup.create.submit'));
 }
 
 /** Backs up the samples, then restores the downloaded file into an empty app and waits for `expectedMessage`. */
@@ -29,7 +26,7 @@ function createRestoreSteps(passphrase: string, expectedMessage: MessageKey) {
     await fileChooser.setFiles(filePath);
     await page.getByText(t('backup.restore.fileChosen')).waitFor();
     await page.getByLabel(t('backup.passphrase.label'), { exact: true }).fill(passphrase);
-    await pressButton(page, t, 'backup.restore.submit');
+    await pressButton(page, t('backup.restore.submit'));
     await page.getByText(t(expectedMessage)).waitFor();
   };
 }
@@ -40,7 +37,7 @@ defineState('backup-validation', {
   url: '/backup',
   reach: async (page, t) => {
     await page.getByLabel(t('backup.passphrase.label'), { exact: true }).fill('short');
-    await pressButton(page, t, 'backup.create.submit');
+    await pressButton(page, t('backup.create.submit'));
   },
 });
 
@@ -86,6 +83,14 @@ defineState('backup-restore-rejected', {
     });
   },
   reach: createRestoreSteps(PASSPHRASE, 'backup.restore.errors.newer_version.title'),
+});
+
+defineState('backup-restore-progress', {
+  url: '/backup',
+  configure: ({ encryptedArchives }) => {
+    encryptedArchives.openArchive = () => new Promise(() => undefined);
+  },
+  reach: createRestoreSteps(PASSPHRASE, 'backup.restore.progress'),
 });
 
 defineState('backup-restored', {

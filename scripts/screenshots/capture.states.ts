@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { MAX_PAGE_COUNT } from '../../src/domain/document';
 import type { Translate } from '../../src/i18n/translator';
-import { importSamples, pressButton } from './capture-steps';
 import { defineState } from './define-state';
+import { importSamples } from './import-samples';
+import { pressButton } from './page-actions';
 
 async function takePhoto(page: Page, t: Translate): Promise<void> {
   await pressButton(page, t('capture.camera.shutter'));

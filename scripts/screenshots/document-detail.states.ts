@@ -1,9 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { defineState } from './define-state';
-
-/** Matches a part of the name, because a menu item's name includes its description. */
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).first().click();
+import { pressButton, pressMatchingButton } from './page-actions';
 
 // prettier-ignore
 const SAMPLE_IDS = ['electricity-bill', 'gas-bill', 'receipt', 'passport', 'emirates-id', 'driving-licence', 'bank-card', 'tenancy-contract', 'school-letter'];
@@ -13,7 +9,7 @@ for (const sampleId of SAMPLE_IDS)
 defineState('document-other-reading', {
   url: '/document/emirates-id?samples',
   reach: async (page, t) => {
-    await pressButton(page, t('document.pages.reveal'));
+    await pressMatchingButton(page, t('document.pages.reveal'));
     await page.getByRole('radio', { checked: false }).click();
   },
 });
@@ -26,7 +22,7 @@ defineState('document-tasks', {
 defineState('document-card-revealed', {
   url: '/document/bank-card?samples',
   reach: async (page) => {
-    await pressButton(page, '4242');
+    await pressMatchingButton(page, '4242');
     await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
   },
 });
@@ -54,9 +50,9 @@ defineState('document-review-sensitive', {
 defineState('document-review-reasons', {
   url: '/document/phone-bill?samples',
   reach: async (page, t) => {
-    await pressButton(page, t('common.actions.edit'));
+    await pressMatchingButton(page, t('common.actions.edit'));
     await page.getByPlaceholder(t('document.form.datePlaceholder')).first().clear();
-    await pressButton(page, t('common.actions.save'));
+    await pressMatchingButton(page, t('common.actions.save'));
     await page.getByText(t('document.review.documentTitle')).waitFor();
   },
 });
@@ -66,10 +62,10 @@ defineState('document-no-images', {
   reach: async (page, t) => {
     await page.getByLabel(t('document.form.title'), { exact: true }).fill('Gym membership');
     await page.getByPlaceholder(t('document.form.datePlaceholder')).first().fill('25/3/2028');
-    await pressButton(page, t('document.form.addCustomRow'));
+    await pressMatchingButton(page, t('document.form.addCustomRow'));
     await page.getByLabel(t('document.form.customLabel')).fill('Branch');
     await page.getByLabel(t('document.form.customValue'), { exact: true }).fill('Marina Walk');
-    await pressButton(page, t('common.actions.save'));
+    await pressMatchingButton(page, t('common.actions.save'));
     await page.getByText(t('document.pages.none')).waitFor();
     await page.getByRole('radio', { checked: false }).click();
   },
@@ -83,8 +79,8 @@ defineState('document-downloading', {
 defineState('document-archived', {
   url: '/document/tenancy-contract?samples',
   reach: async (page, t) => {
-    await pressButton(page, t('common.actions.more'));
-    await pressButton(page, t('document.menu.archive'));
+    await pressMatchingButton(page, t('common.actions.more'));
+    await pressMatchingButton(page, t('document.menu.archive'));
   },
 });
 
@@ -99,22 +95,26 @@ defineState('document-several-pages', severalPagesState);
 defineState('document-zoom', {
   ...severalPagesState,
   reach: async (page, t) => {
-    await pressButton(page, t('document.pages.position', { number: 1, total: 3 }));
-    await pressButton(page, t('document.pages.next'));
+    await pressMatchingButton(page, t('document.pages.position', { number: 1, total: 3 }));
+    await pressMatchingButton(page, t('document.pages.next'));
   },
 });
 
 defineState('document-menu', {
   url: '/document/electricity-bill?samples',
-  reach: (page, t) => pressButton(page, t('common.actions.more')),
+  reach: (page, t) => pressMatchingButton(page, t('common.actions.more')),
 });
 
 defineState('document-delete', {
   url: '/document/electricity-bill?samples',
   reach: async (page, t) => {
-    await pressButton(page, t('common.actions.more'));
-    await pressButton(page, t('document.menu.delete'));
+    await pressMatchingButton(page, t('common.actions.more'));
+    await pressMatchingButton(page, t('document.menu.delete'));
   },
 });
 
+defineState('document-paid-action', {
+  url: '/document/electricity-bill?samples',
+  reach: (page, t) => pressButton(page, t('document.share')),
+});
 defineState('document-not-found', { url: '/document/unknown' });

@@ -4,14 +4,13 @@ import { getFieldLabel } from '../../src/analysis/describe-field';
 import type { FieldKey } from '../../src/domain/extracted-field';
 import type { Language } from '../../src/domain/language';
 import { defineState } from './define-state';
+import { pressButton, scrollToHeading } from './page-actions';
 
 const BILL_URL = '/document/phone-bill/edit?samples&paid';
 
 const getInput = (page: Page, label: string) => page.getByLabel(label, { exact: true });
 const getBillInput = (page: Page, key: FieldKey, language: Language) =>
   getInput(page, getFieldLabel(key, 'bill')[language]);
-const scrollToHeading = (page: Page, name: string) =>
-  page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
 
 defineState('edit-manual-entry', { url: '/document/new?samples' });
 
@@ -59,7 +58,7 @@ defineState('edit-custom-row', {
   reach: async (page, t) => {
     await page.getByText(t('document.form.addCustomRow')).click();
     await getInput(page, t('document.form.customValue')).fill('4242 4242 4242 4242');
-    await page.getByRole('button', { name: t('common.actions.save') }).click();
+    await pressButton(page, t('common.actions.save'));
     await scrollToHeading(page, t('document.form.details'));
   },
 });
@@ -76,15 +75,24 @@ defineState('edit-validation', {
     await getBillInput(page, 'amount', language).fill('12.345');
     await getBillInput(page, 'due_date', language).fill('31/02/2027');
     await getBillInput(page, 'issue_date', language).fill('12/2');
-    await page.getByRole('button', { name: t('common.actions.save') }).click();
+    await pressButton(page, t('common.actions.save'));
     await page.getByRole('radiogroup').evaluate((readingSwitch) => readingSwitch.scrollIntoView());
   },
 });
 
+defineState('edit-validation-limits', {
+  url: BILL_URL,
+  reach: async (page, t, language) => {
+    await getInput(page, t('document.form.title')).fill(`${t('common.categories.bill')} `.repeat(32));
+    await getBillInput(page, 'amount', language).fill('-5');
+    await pressButton(page, t('common.actions.save'));
+    await page.getByRole('radiogroup').evaluate((readingSwitch) => readingSwitch.scrollIntoView());
+  },
+});
 defineState('edit-discard', {
   url: BILL_URL,
   reach: async (page, t, language) => {
     await getBillInput(page, 'amount', language).fill('99');
-    await page.getByRole('button', { name: t('common.actions.cancel') }).click();
+    await pressButton(page, t('common.actions.cancel'));
   },
 });

@@ -6,6 +6,7 @@ import { LANGUAGES } from '../../src/domain/language';
 import { getTranslator, type MessageKey, type Translate } from '../../src/i18n/translator';
 import type { EmbeddedFont } from '../../src/services/paid/pdf-printer';
 import { defineState } from './define-state';
+import { pressMatchingButton } from './page-actions';
 
 const PRINTED_SAMPLE_IDS = ['emirates-id', 'car-insurance', 'bank-card'];
 const EXPORT_ALL_BUTTONS: MessageKey[] = [
@@ -16,11 +17,7 @@ const EXPORT_ALL_BUTTONS: MessageKey[] = [
 
 function pressButtons(...labelKeys: MessageKey[]) {
   return async (page: Page, t: Translate) => {
-    for (const key of labelKeys)
-      await page
-        .getByRole('button', { name: t(key) })
-        .first()
-        .click();
+    for (const key of labelKeys) await pressMatchingButton(page, t(key));
   };
 }
 

@@ -2,8 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Translate } from '../../src/i18n/translator';
 import { defineState } from './define-state';
-
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+import { pressButton } from './page-actions';
 
 const searchFor = (searchText: string) => (page: Page, t: Translate) =>
   page.getByLabel(t('library.search.label')).fill(searchText);
@@ -34,6 +33,13 @@ defineState('dashboard-tasks-without-documents', {
     await pressButton(page, t('common.actions.delete'));
     await pressButton(page, t('library.selection.confirmDelete'));
     await page.getByLabel(t('common.tabs.home')).click();
+  },
+});
+
+defineState('dashboard-all-done', {
+  url: '/?samples',
+  configure: ({ database }) => {
+    database.run('update tasks set completed_at = created_at');
   },
 });
 

@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { PROCESSING_STAGES } from '../../src/domain/document-analysis';
 import type { Translate } from '../../src/i18n/translator';
 import { getAnalysisProgress } from '../../src/use-cases/processing/processing-progress';
-import { importSamples, pressButton } from './capture-steps';
 import { defineState } from './define-state';
+import { importSamples } from './import-samples';
+import { pressButton } from './page-actions';
 
 const BILL_PAGES = ['electricity-bill', 'phone-bill'];
 const ID_FRONT = [

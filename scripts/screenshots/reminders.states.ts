@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { DevServices } from '../../dev/create-dev-services';
 import type { Translate } from '../../src/i18n/translator';
 import { defineState } from './define-state';
+import { scrollToHeading } from './page-actions';
 
 function denyPermission({ notifications }: DevServices): void {
   notifications.permission = 'denied';
@@ -13,9 +14,7 @@ function resetPermission({ notifications }: DevServices): void {
 }
 
 function scrollToSection(page: Page, t: Translate): Promise<void> {
-  return page
-    .getByRole('heading', { name: t('reminders.settings.section') })
-    .evaluate((heading) => heading.scrollIntoView());
+  return scrollToHeading(page, t('reminders.settings.section'));
 }
 
 defineState('reminders-prompt', { url: '/tasks?samples', configure: resetPermission });

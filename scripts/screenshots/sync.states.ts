@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Translate } from '../../src/i18n/translator';
 import { defineState } from './define-state';
+import { scrollToHeading } from './page-actions';
 
 const SYNC_URL = '/sync?samples';
 
@@ -17,8 +18,7 @@ async function turnSyncOff(page: Page, t: Translate): Promise<void> {
 
 defineState('sync-on', {
   url: '/settings?samples',
-  reach: (page, t) =>
-    page.getByRole('heading', { name: t('sync.section') }).evaluate((heading) => heading.scrollIntoView()),
+  reach: (page, t) => scrollToHeading(page, t('sync.section')),
 });
 
 defineState('sync-progress', {

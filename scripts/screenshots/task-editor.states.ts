@@ -4,13 +4,10 @@ import { deriveId } from '../../src/domain/derive-id';
 import { CALENDARS } from '../../src/domain/time';
 import type { Translate } from '../../src/i18n/translator';
 import { defineState } from './define-state';
+import { pressMatchingButton } from './page-actions';
 
 function getTaskUrl(documentId: string, action: string): string {
   return `/task/${deriveId(documentId, 'task', action)}?samples`;
-}
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).click();
 }
 
 function scrollToEnd(page: Page, t: Translate): Promise<void> {
@@ -35,19 +32,19 @@ for (const calendar of CALENDARS) {
   });
 }
 
-defineState('task-editor-years', { url: BILL_TASK_URL, reach: (page) => pressButton(page, YEAR) });
+defineState('task-editor-years', { url: BILL_TASK_URL, reach: (page) => pressMatchingButton(page, YEAR) });
 
 defineState('task-editor-months', {
   url: BILL_TASK_URL,
   async reach(page) {
-    await pressButton(page, YEAR);
+    await pressMatchingButton(page, YEAR);
     await page.getByRole('radio', { name: YEAR }).last().click();
   },
 });
 
 defineState('task-editor-time-sheet', {
   url: BILL_TASK_URL,
-  reach: (page, t) => pressButton(page, t('tasks.editor.allDay')),
+  reach: (page, t) => pressMatchingButton(page, t('tasks.editor.allDay')),
 });
 
 defineState('task-editor-timed', {
@@ -56,23 +53,32 @@ defineState('task-editor-timed', {
     alarmRestrictions.status.canScheduleExactAlarms = false;
   },
   async reach(page, t) {
-    await pressButton(page, t('tasks.editor.allDay'));
-    await pressButton(page, t('tasks.editor.setTime', { time: '' }));
+    await pressMatchingButton(page, t('tasks.editor.allDay'));
+    await pressMatchingButton(page, t('tasks.editor.setTime', { time: '' }));
     await scrollToEnd(page, t);
   },
 });
 
 defineState('task-editor-early-reminders', {
   url: RENEWAL_TASK_URL,
-  reach: (page, t) => pressButton(page, t('tasks.editor.earlyReminders')),
+  reach: (page, t) => pressMatchingButton(page, t('tasks.editor.earlyReminders')),
 });
 
 defineState('task-editor-repeat', {
   url: BILL_TASK_URL,
-  reach: (page, t) => pressButton(page, t('tasks.editor.repeat')),
+  reach: (page, t) => pressMatchingButton(page, t('tasks.editor.repeat')),
 });
 
 defineState('task-editor-validation', {
   url: '/task/new',
-  reach: (page, t) => pressButton(page, t('common.actions.save')),
+  reach: (page, t) => pressMatchingButton(page, t('common.actions.save')),
+});
+defineState('task-editor-long-text', {
+  url: '/task/new',
+  async reach(page, t) {
+    await page
+      .getByLabel(t('tasks.editor.title'), { exact: true })
+      .fill('Transfer the second instalment of the rent to Creekside Properties');
+    await page.getByLabel(t('tasks.editor.note'), { exact: true }).fill('Card 4242 4242 4242 4242');
+  },
 });

@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Translate } from '../../src/i18n/translator';
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './page-actions';
 
 /** Presses Photos on the Capture screen, with the picker returning the samples `sampleIds`. */
 export async function importSamples(page: Page, t: Translate, sampleIds: string[]): Promise<void> {
