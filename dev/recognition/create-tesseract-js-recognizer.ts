@@ -69,7 +69,7 @@ export function createTesseractJsRecognizer(options: Partial<WorkerOptions>): Te
   const schedulersByModel: Record<string, Promise<Scheduler>> = {};
   const recognizer = createTesseractRecognizer(async (image, modelName, pageSegmentationMode) => {
     const scheduler = await (schedulersByModel[modelName] ??= startScheduler(modelName, options));
-    const mode = String(pageSegmentationMode);
+    const mode = String(pageSegmentationMode) as PSM;
     // A job with parameters saves and restores all of them, which takes as long as reading a word.
     const parameters: object = mode === PSM.RAW_LINE ? {} : { tessedit_pageseg_mode: mode };
     // tesseract.js accepts any byte array, though its types name only Buffer.

@@ -7,7 +7,7 @@ import { getTestImage } from './test-images';
 const BOX = { x: 0.125, y: 0.25, width: 0.25, height: 0.0625 };
 const OTHER_BOX = { ...BOX, y: 0.5 };
 /** Around ۱۴۰۵/۰۱/۰۱ in `persian-licence`. */
-const EXPIRY_BOX = { x: 0.265, y: 0.675, width: 0.15, height: 0.075 };
+const EXPIRY_BOX = { x: 0.305, y: 0.7, width: 0.13, height: 0.068 };
 /** Around تاريخ الاستحقاق: ٢٠٢٧/٠١/٢٦ in `arabic-bill`. */
 const DUE_DATE_BOX = { x: 0.68, y: 0.665, width: 0.24, height: 0.075 };
 

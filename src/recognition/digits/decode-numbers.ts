@@ -4,7 +4,6 @@ import { getWidth, type Span, uniteSpans } from '../image/box';
 import { findMaxBy, splitWhere, sumBy } from '../statistics';
 import type { ClassifiedFrame } from './classify-frames';
 import { ARABIC_WORD, BLANK, LATIN_WORD } from './frame-classes';
-import { resolveSeparators } from './resolve-separators';
 
 /** The centres of two characters of one number are at most this many frames apart. */
 const MAX_CHARACTER_DISTANCE = 9;
@@ -62,7 +61,6 @@ export function decodeNumbers(frames: ClassifiedFrame[]): DecodedNumber[] {
     .map((token) => {
       const characters = token.slice(token.findIndex(isDigit), token.findLastIndex(isDigit) + 1);
       const text = characters.map((character) => character.label).join('');
-      const language = detectDigitForms(text);
       return {
         // A character's frame can lie just beside its glyph.
         ...uniteSpans(
@@ -71,10 +69,10 @@ export function decodeNumbers(frames: ClassifiedFrame[]): DecodedNumber[] {
             right: frame.right + getWidth(frame) / 2,
           })),
         ),
-        text: resolveSeparators(toAsciiDigits(text), language === 'fa'),
+        text: toAsciiDigits(text),
         confidence: Math.min(...characters.map((character) => character.probability)),
         meanProbability: sumBy(characters, (character) => character.probability) / characters.length,
-        language,
+        language: detectDigitForms(text),
       };
     });
 }

@@ -7,6 +7,7 @@ import { findMaxBy, splitWhere } from '../statistics';
 import { type ClassifiedFrame, classifyFrames } from './classify-frames';
 import { type DecodedNumber, decodeNumbers } from './decode-numbers';
 import { BLANK } from './frame-classes';
+import { resolveSeparators } from './resolve-separators';
 
 const MIN_FINAL_CONFIDENCE = 0.8;
 /** A shorter number says too little about the size of its digits to be read alone. */
@@ -35,20 +36,26 @@ function decodeSpan(segment: Segment, span: Span, widthScale = 1): DecodedNumber
     left: span.left + frame.left / widthScale,
     right: span.left + frame.right / widthScale,
   }));
-  return decodeNumbers(separateZeros(frames, segment));
+  return decodeNumbers(separateZeros(frames, segment)).map((number) => ({
+    ...number,
+    ...snapToGlyphs(segment, number),
+  }));
 }
 
 /** Reads a doubtful `number` without its neighbours, whose ascenders and descenders made it look small. */
 function refineNumber(segment: Segment, number: DecodedNumber): DecodedNumber {
   if (number.confidence >= MIN_FINAL_CONFIDENCE || number.text.length < MIN_ISOLATED_LENGTH) return number;
-  const [isolated, ...otherParts] = decodeSpan(segment, number, ISOLATED_WIDTH_SCALE);
-  const isBetter = isolated && otherParts.length === 0 && isolated.confidence > number.confidence;
-  return isBetter ? { ...isolated, left: number.left, right: number.right } : number;
+  const [isolated] = decodeSpan(segment, number, ISOLATED_WIDTH_SCALE);
+  const hasSameGlyphs = isolated?.left === number.left && isolated.right === number.right;
+  return hasSameGlyphs && isolated.confidence > number.confidence ? isolated : number;
 }
 
 /** Returns the numbers in Arabic-Indic or Persian digits that the digit model finds in `span` of `segment`. */
-export function readNumbers(segment: Segment, span: Span): DecodedNumber[] {
-  return decodeSpan(segment, span).map((number) =>
-    refineNumber(segment, { ...number, ...snapToGlyphs(segment, number) }),
-  );
+export function readNumbers(segment: Segment, span: Span, pageLanguage?: 'ar' | 'fa'): DecodedNumber[] {
+  return decodeSpan(segment, span)
+    .map((number) => refineNumber(segment, number))
+    .map((number) => ({
+      ...number,
+      text: resolveSeparators(number.text, (pageLanguage ?? number.language) === 'fa'),
+    }));
 }

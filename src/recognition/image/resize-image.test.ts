@@ -1,4 +1,4 @@
-import { resizeImage } from './resize-image';
+import { resizeImage, stretchImage } from './resize-image';
 
 const IMAGE = { width: 4, height: 1, pixels: Uint8Array.of(0, 100, 200, 200) };
 
@@ -11,5 +11,11 @@ describe('resizeImage', () => {
     const { pixels } = resizeImage(IMAGE, { left, right, top: 0, bottom: 1 }, { width, height: 1 });
 
     expect([...pixels]).toEqual(expectedPixels);
+  });
+});
+
+describe('stretchImage', () => {
+  it('interpolates between columns and repeats the outermost ones', () => {
+    expect([...stretchImage(IMAGE, 2).pixels]).toEqual([0, 25, 75, 125, 175, 200, 200, 200]);
   });
 });

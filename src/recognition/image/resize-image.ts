@@ -1,5 +1,6 @@
 import { type GrayImage, type Size, WHITE } from '../../services/recognition/gray-image';
-import { type Box, getImageBox } from './box';
+import { clamp } from '../statistics';
+import type { Box } from './box';
 
 /** Averages each row of `image` over `length` equal intervals from `start` to `end`, and transposes the result. */
 function resampleRows(image: GrayImage, start: number, end: number, length: number): GrayImage {
@@ -34,10 +35,21 @@ export function resizeImage(image: GrayImage, region: Box, size: Size): GrayImag
   return resampleRows(transposed, region.top, region.bottom, size.height);
 }
 
+/** Widens `image` by `widthScale`, which is at least 1, with linear interpolation. */
 export function stretchImage(image: GrayImage, widthScale: number): GrayImage {
   if (widthScale === 1) return image;
-  return resizeImage(image, getImageBox(image), {
-    width: Math.ceil(image.width * widthScale),
-    height: image.height,
-  });
+  const { width: sourceWidth, height, pixels: source } = image;
+  const width = Math.ceil(sourceWidth * widthScale);
+  const pixels = new Uint8Array(width * height);
+  for (let x = 0; x < width; x++) {
+    const sourceX = clamp(((x + 0.5) * sourceWidth) / width - 0.5, 0, sourceWidth - 1);
+    const leftX = Math.floor(sourceX);
+    const rightWeight = sourceX - leftX;
+    for (let y = 0; y < height; y++) {
+      const left = source[y * sourceWidth + leftX] ?? WHITE;
+      const right = source[y * sourceWidth + leftX + 1] ?? WHITE;
+      pixels[y * width + x] = left + rightWeight * (right - left) + 0.5;
+    }
+  }
+  return { width, height, pixels };
 }

@@ -2,7 +2,7 @@ import { getCenterX, getHeight, getWidth, uniteBoxes } from '../image/box';
 import type { Component } from '../image/find-components';
 import { findMaxBy } from '../statistics';
 
-const MAX_RUN_COUNT = 2500;
+const MAX_RUN_COUNT = 1500;
 /** The number of slopes tried on each side of the current estimate. */
 const STEP_COUNT = 10;
 

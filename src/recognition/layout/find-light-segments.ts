@@ -1,74 +1,47 @@
-import { type GrayImage, WHITE } from '../../services/recognition/gray-image';
-import { type Box, containsBox, getHeight, getImageBox, getWidth, growBox, moveBox } from '../image/box';
+import type { GrayImage } from '../../services/recognition/gray-image';
+import { type Box, containsBox, getImageBox, getWidth, growBox, moveBox } from '../image/box';
 import { cropImage, invertImage } from '../image/edit-image';
-import { type Component, findComponents } from '../image/find-components';
-import type { InkRun } from '../image/find-ink-runs';
-import { getQuantile } from '../statistics';
+import { sumBy } from '../statistics';
 import { drawSegment, type Segment } from './draw-segment';
-import { findGlyphs, type TextStyle } from './find-glyphs';
+import { findGlyphs, type Glyph, type TextStyle } from './find-glyphs';
 import { type GlyphGroup, groupGlyphs, isLetter } from './group-glyphs';
+import { isNoise } from './is-noise';
 import { removeGraphics } from './remove-graphics';
 
-/** Panels are found among every third pixel of every third row. */
-const SAMPLE_STEP = 3;
-/** A fraction of the paper's brightness. */
-const MAX_PANEL_BRIGHTNESS = 0.72;
-const MIN_PANEL_DENSITY = 0.6;
-/** Each letter interrupts several rows of its panel. */
-const MIN_INTERRUPTION_COUNT = 20;
 /** Fewer light shapes are the details of a picture. */
 const MIN_LETTER_COUNT = 3;
+/** The holes of dark letters fill less of their line's width. */
+const MIN_LETTER_COVERAGE = 0.6;
+const MIN_ENCLOSED_FRACTION = 0.75;
+/** The distance in pixels at which a letter's background is sampled. */
+const BACKGROUND_DISTANCE = 3;
 
-function findDarkAreas({ width, height, pixels }: GrayImage, threshold: number): Component[] {
-  const runs: InkRun[] = [];
-  for (let y = 0; y < Math.floor(height / SAMPLE_STEP); y++) {
-    let run: InkRun | undefined;
-    for (let x = 0, endX = Math.floor(width / SAMPLE_STEP); x < endX; x++) {
-      if ((pixels[(y * width + x) * SAMPLE_STEP] ?? WHITE) >= threshold) continue;
-      if (run?.right === x) run.right++;
-      else runs.push((run = { y, left: x, right: x + 1 }));
-    }
-  }
-  return findComponents(runs);
+/** Distinguishes a light letter from the paper between two dark ones, which continues above and below it. */
+function isEnclosed({ width, pixels }: GrayImage, letter: Glyph): boolean {
+  const threshold = (letter.inkLevel + letter.paperLevel) / 2;
+  const x = (letter.left + letter.right) >> 1;
+  return [letter.top - BACKGROUND_DISTANCE, letter.bottom + BACKGROUND_DISTANCE - 1].every(
+    (y) => (pixels[y * width + x] ?? 0) > threshold,
+  );
 }
 
-/** Returns the filled dark boxes of `page` that have something light on them. */
-function findPanels(page: GrayImage, threshold: number, textHeight: number): Box[] {
-  return findDarkAreas(page, threshold)
-    .filter(
-      (area) =>
-        getHeight(area) * SAMPLE_STEP > textHeight &&
-        area.area >= MIN_PANEL_DENSITY * getWidth(area) * getHeight(area) &&
-        area.runs.length >= getHeight(area) + MIN_INTERRUPTION_COUNT,
-    )
-    .map(({ left, top, right, bottom }) => ({
-      left: left * SAMPLE_STEP,
-      top: top * SAMPLE_STEP,
-      right: right * SAMPLE_STEP,
-      bottom: bottom * SAMPLE_STEP,
-    }));
+function isLightText(image: GrayImage, line: GlyphGroup, style: TextStyle): boolean {
+  const letters = line.glyphs.filter((glyph) => isLetter(glyph, style));
+  const enclosedCount = letters.filter((letter) => isEnclosed(image, letter)).length;
+  return (
+    sumBy(letters, getWidth) >= MIN_LETTER_COVERAGE * getWidth(line) &&
+    enclosedCount >= Math.max(MIN_LETTER_COUNT, MIN_ENCLOSED_FRACTION * letters.length) &&
+    !isNoise(line, style)
+  );
 }
 
-/** Distinguishes light letters from the paper between dark ones, which has no dark row above it. */
-function hasDarkRowAbove(panelImage: GrayImage, line: GlyphGroup, threshold: number): boolean {
-  const { pixels } = cropImage(panelImage, { ...line, top: line.top - 2, bottom: line.top - 1 });
-  return getQuantile([...pixels], 0.9) < threshold;
-}
-
-/** Returns the light text on the dark panels of `page`, where bills often print the amount and the due date. */
-export function findLightSegments(page: GrayImage, style: TextStyle): Segment[] {
-  const threshold = MAX_PANEL_BRIGHTNESS * style.paperLevel;
-  return findPanels(page, threshold, style.height).flatMap((panel) => {
-    const panelImage = cropImage(page, panel);
-    const image = invertImage(panelImage);
-    const interior = growBox(getImageBox(image), -1);
-    const glyphs = findGlyphs(image).filter(
-      (glyph) => containsBox(interior, glyph) && WHITE - glyph.inkLevel > threshold,
-    );
-    return groupGlyphs(removeGraphics(glyphs, style.height), style)
-      .filter((line) => line.glyphs.filter((glyph) => isLetter(glyph, style)).length >= MIN_LETTER_COUNT)
-      .filter((line) => hasDarkRowAbove(panelImage, line, threshold))
-      .map((line) => drawSegment(image, line))
-      .map((segment) => ({ ...segment, box: moveBox(segment.box, panel.left, panel.top) }));
-  });
+/** Returns the light text on a dark `panel` of `page`, where bills often print the amount and the due date. */
+export function findLightSegments(page: GrayImage, panel: Box, style: TextStyle): Segment[] {
+  const image = invertImage(cropImage(page, panel));
+  const interior = growBox(getImageBox(image), -1);
+  const glyphs = findGlyphs(image).filter((glyph) => containsBox(interior, glyph));
+  return groupGlyphs(removeGraphics(glyphs, style.height), style)
+    .filter((line) => isLightText(image, line, style))
+    .map((line) => drawSegment(image, line))
+    .map((segment) => ({ ...segment, box: moveBox(segment.box, panel.left, panel.top) }));
 }

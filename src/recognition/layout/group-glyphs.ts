@@ -99,13 +99,13 @@ function isDotOfLine(line: Cluster, cluster: Cluster): boolean {
   );
 }
 
-/** Moves the glyphs of each nearby member of `unassigned` that `belongsToLine` accepts into `line`. Returns whether it gained letters. */
+/** Moves the glyphs of each nearby member of `unassigned` that `belongsToLine` accepts into `line`. */
 function absorbClusters(
   line: Cluster,
   clustersByRow: Cluster[][],
   unassigned: Set<Cluster>,
   belongsToLine: (line: Cluster, cluster: Cluster) => boolean,
-): boolean {
+): void {
   const letterCount = line.letters.length;
   const candidates = clustersByRow
     .slice(Math.max(line.top - line.letterHeight / 2, 0), line.bottom + line.letterHeight / 2)
@@ -121,7 +121,8 @@ function absorbClusters(
     }
     Object.assign(line, uniteBoxes([line, cluster]));
   }
-  return line.letters.length > letterCount;
+  // A line that has grown may accept a cluster that it rejected before.
+  if (line.letters.length > letterCount) absorbClusters(line, clustersByRow, unassigned, belongsToLine);
 }
 
 /** Groups `glyphs` into horizontal text lines. A column gap ends a line, and stray marks are dropped. */
@@ -137,10 +138,7 @@ export function groupGlyphs(glyphs: Glyph[], style: TextStyle): GlyphGroup[] {
   const lines: Cluster[] = [];
   for (const chain of sortBy(chains, (cluster) => -cluster.letters.length)) {
     if (!unassigned.delete(chain)) continue;
-    // A line that has grown may accept a cluster that it rejected before.
-    while (
-      absorbClusters(chain, clustersByRow, unassigned, (line, cluster) => continuesLine(line, cluster, style))
-    );
+    absorbClusters(chain, clustersByRow, unassigned, (line, cluster) => continuesLine(line, cluster, style));
     lines.push(chain);
   }
   // A large dot or comma has become a line of its own.

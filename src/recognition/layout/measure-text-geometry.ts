@@ -1,4 +1,5 @@
 import type { GrayImage } from '../../services/recognition/gray-image';
+import type { Checkpoint } from '../checkpoint';
 import { chainLetters } from './chain-letters';
 import { estimateSlope } from './estimate-slope';
 import { estimateTextStyle, findGlyphs, type Glyph, type TextStyle } from './find-glyphs';
@@ -33,8 +34,10 @@ function transposeBox(glyph: Glyph): Glyph {
   return { ...glyph, left: glyph.top, right: glyph.bottom, top: glyph.left, bottom: glyph.right };
 }
 
-export function measureTextGeometry(image: GrayImage): TextGeometry {
+/** Measures the dark text of `image`. */
+export async function measureTextGeometry(image: GrayImage, checkpoint: Checkpoint): Promise<TextGeometry> {
   const glyphs = findGlyphs(image);
+  await checkpoint();
   const letters = listWordLetters(glyphs);
   const verticalLetterCount = listWordLetters(glyphs.map(transposeBox)).length;
   return {

@@ -7,7 +7,7 @@ import type { Glyph } from './find-glyphs';
 const MIN_HORIZONTAL_RULE_LENGTH = 4;
 const MIN_VERTICAL_RULE_LENGTH = 1.6;
 const MAX_RULE_THICKNESS = 0.25;
-const MAX_GLYPH_HEIGHT = 4;
+const MAX_GLYPH_HEIGHT = 7;
 
 /** No letter is this many times taller than wide. */
 const MIN_RULE_ASPECT_RATIO = 13;

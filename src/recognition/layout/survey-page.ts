@@ -30,9 +30,13 @@ function isMostlyDark({ width, height, pixels }: GrayImage): boolean {
 }
 
 /** Measures the light text of `preview` when there is more of it than of the dark text in `darkGeometry`. */
-function findLightGeometry(preview: GrayImage, darkGeometry: TextGeometry): TextGeometry | null {
+async function findLightGeometry(
+  job: RecognitionJob,
+  preview: GrayImage,
+  darkGeometry: TextGeometry,
+): Promise<TextGeometry | null> {
   if (darkGeometry.letterCount >= MIN_CONCLUSIVE_LETTER_COUNT && !isMostlyDark(preview)) return null;
-  const geometry = measureTextGeometry(invertImage(preview));
+  const geometry = await measureTextGeometry(invertImage(preview), job.checkpoint);
   return geometry.letterCount > darkGeometry.letterCount ? geometry : null;
 }
 
@@ -40,16 +44,19 @@ function findLightGeometry(preview: GrayImage, darkGeometry: TextGeometry): Text
 export async function surveyPage(job: RecognitionJob): Promise<PageSurvey | null> {
   const scale = PREVIEW_SIDE / Math.max(job.file.width, job.file.height);
   const preview = await decodeView(job, { rotationDegrees: 0, skewDegrees: 0, scale });
-  const darkGeometry = measureTextGeometry(preview);
+  const darkGeometry = await measureTextGeometry(preview, job.checkpoint);
   await job.checkpoint();
-  const lightGeometry = findLightGeometry(preview, darkGeometry);
+  const lightGeometry = await findLightGeometry(job, preview, darkGeometry);
   const hasLightText = lightGeometry !== null;
 
   let geometry = lightGeometry ?? darkGeometry;
   const rotationDegrees = geometry.isVertical ? 90 : 0;
   if (geometry.isVertical) {
     const rotatedPreview = await decodeView(job, { rotationDegrees, skewDegrees: 0, scale });
-    geometry = measureTextGeometry(hasLightText ? invertImage(rotatedPreview) : rotatedPreview);
+    geometry = await measureTextGeometry(
+      hasLightText ? invertImage(rotatedPreview) : rotatedPreview,
+      job.checkpoint,
+    );
   }
 
   const { style, skewDegrees } = geometry;

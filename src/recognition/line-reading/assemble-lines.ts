@@ -12,6 +12,8 @@ const MAX_SHORT_TEXT_LENGTH = 2;
 const NUMBER = /[\d٠-٩۰-۹].?[\d٠-٩۰-۹]{2}/;
 /** The English model reads the full stop that ends a right-to-left sentence first: .2027 */
 const LEADING_PUNCTUATION = /^([.,:])(\d{2}.*)/;
+/** What stripes and creases are read as. */
+const STROKES_ONLY = /^[١۱اأiIl|[\]=_-]+$/;
 const CODE_PREFIX = /^-[A-Z]+$/;
 const DIGIT_GROUP = /^[\d٠-٩۰-۹]+$/;
 
@@ -55,6 +57,7 @@ function toLogicalOrder(words: Word[]): Word[] {
 }
 
 function isText(words: Word[]): boolean {
+  if (words.every((word) => STROKES_ONLY.test(word.text))) return false;
   if (hasCharacter(words, NUMBER)) return true;
   const isShort = words.every((word) => word.text.length <= MAX_SHORT_TEXT_LENGTH);
   return (

@@ -1,8 +1,8 @@
 import type { Language } from '../../domain/language';
 import { rotateHalfTurn } from '../image/edit-image';
 import type { Segment } from '../layout/draw-segment';
-import { sortBy } from '../statistics';
 import { getFullSpan } from '../layout/spans';
+import { sortBy } from '../statistics';
 import { getMeanConfidence, isLegible } from './word';
 import type { ReadWords } from './word-reader';
 

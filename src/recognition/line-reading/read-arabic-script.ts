@@ -9,7 +9,7 @@ import { findArabicNumbers } from './find-arabic-numbers';
 import type { EnglishReading } from './read-english';
 import { readWithRetry } from './read-with-retry';
 import { verifyArabicNumber } from './verify-arabic-number';
-import { isArabicWord, type Word } from './word';
+import { isArabicWord, isPlausibleWord, type Word } from './word';
 import type { ReadWords } from './word-reader';
 
 const MIN_LONG_WORD_LENGTH = 3;
@@ -20,8 +20,6 @@ const SHORT_WORD_BONUS = -0.3;
 /** A reading below this score counts only when the digit model sees the same script. */
 const MIN_CONVINCING_SCORE = 0.55;
 const MIN_SHARED_WIDTH_FRACTION = 0.4;
-/** "And", and the marks of the Gregorian and Hijri eras. */
-const ONE_LETTER_WORDS = ['و', 'م', 'ه'];
 
 /** The English model turns Arabic into short words, and the Arabic model turns ASCII numbers into letters. */
 function scoreLatinWord({ text, confidence }: Word): number {
@@ -70,7 +68,7 @@ async function readDoubtfulSpan(
 ): Promise<Word[]> {
   const { segment } = reading;
   const engineWords = await readWords(segment, span, page.language);
-  const numbers = findArabicNumbers(segment, span, engineWords).filter(
+  const numbers = findArabicNumbers(segment, span, engineWords, page.language).filter(
     (number) => number.meanProbability >= getLatinScore(reading.words, number),
   );
 
@@ -82,8 +80,7 @@ async function readDoubtfulSpan(
     words.push(...(await readLatinWords(readWords, segment, latinSpan)));
   }
 
-  const isReadable = (word: Word) => word.text.length > 1 || ONE_LETTER_WORDS.includes(word.text);
-  const unreadSpans = findUncoveredSpans(segment, [...numbers, ...words.filter(isReadable)], span);
+  const unreadSpans = findUncoveredSpans(segment, [...numbers, ...words.filter(isPlausibleWord)], span);
   for (const number of numbers) {
     words.push(await verifyArabicNumber(readWords, number, { segment, page, engineWords, unreadSpans }));
   }

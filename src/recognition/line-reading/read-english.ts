@@ -1,9 +1,9 @@
 import { ASCII_DIGIT, countCharacters } from '../character-classes';
 import type { Span } from '../image/box';
 import type { Segment } from '../layout/draw-segment';
+import { findUncoveredSpans, getFullSpan } from '../layout/spans';
 import { splitWhere } from '../statistics';
 import { readMrzLine } from './read-mrz-line';
-import { findUncoveredSpans, getFullSpan } from '../layout/spans';
 import { isLegible, type Word } from './word';
 import type { ReadWords } from './word-reader';
 
@@ -17,6 +17,7 @@ export interface EnglishReading {
   words: Word[];
   /** The parts of the segment that may be in another script. */
   doubtfulSpans: Span[];
+  isMrzLine: boolean;
 }
 
 function isCertainlyLatin(word: Word): boolean {
@@ -35,7 +36,12 @@ function selectLatinWords(words: Word[]): Word[] {
 /** The first pass over a segment, and the only one on a page without Arabic script. */
 export async function readEnglish(readWords: ReadWords, segment: Segment): Promise<EnglishReading> {
   const mrzLine = await readMrzLine(readWords, segment);
-  if (mrzLine) return { segment, words: [mrzLine], doubtfulSpans: [] };
+  if (mrzLine) return { segment, words: [mrzLine], doubtfulSpans: [], isMrzLine: true };
   const words = await readWords(segment, getFullSpan(segment), 'en');
-  return { segment, words, doubtfulSpans: findUncoveredSpans(segment, selectLatinWords(words)) };
+  return {
+    segment,
+    words,
+    doubtfulSpans: findUncoveredSpans(segment, selectLatinWords(words)),
+    isMrzLine: false,
+  };
 }

@@ -2,9 +2,9 @@ import { type GrayImage, WHITE } from '../../services/recognition/gray-image';
 import { type Box, getCenterX, getHeight, getOverlapX, uniteBoxes } from '../image/box';
 import { resizeImage } from '../image/resize-image';
 import type { Segment } from '../layout/draw-segment';
+import { encloseGlyphs, getFullSpan } from '../layout/spans';
 import { findMaxBy, getQuantile, splitWhere } from '../statistics';
 import { resolveLookalikes } from './resolve-lookalikes';
-import { encloseGlyphs, getFullSpan } from '../layout/spans';
 import type { Word } from './word';
 import { PLAIN, type ReadWords, REALIGNED, STRETCHED } from './word-reader';
 

@@ -1,4 +1,5 @@
 import { findSegments } from '../layout/find-segments';
+import { getFullSpan } from '../layout/spans';
 import { surveyPage } from '../layout/survey-page';
 import { getTransform, ORIGINAL_VIEW, roundToQuarterTurn } from '../page-view';
 import type { PageReading, RecognitionJob } from '../recognition-job';
@@ -10,7 +11,6 @@ import { mapConcurrently } from './map-concurrently';
 import { readArabicScript } from './read-arabic-script';
 import { type EnglishReading, readEnglish } from './read-english';
 import { readWithRetry } from './read-with-retry';
-import { getFullSpan } from '../layout/spans';
 import { verifyAsciiNumber } from './verify-ascii-number';
 import type { Word } from './word';
 import { createWordReader, type ReadWords } from './word-reader';
@@ -25,6 +25,7 @@ async function completeReading(
 ): Promise<Word[]> {
   const { segment, doubtfulSpans } = reading;
   let { words } = reading;
+  if (reading.isMrzLine) return words;
   if (doubtfulSpans.length > 0) {
     words = page
       ? await readArabicScript(readWords, reading, page)

@@ -1,6 +1,6 @@
 import { verifyAsciiNumber } from './verify-ascii-number';
 
-const SEGMENT = { image: null, glyphs: [] };
+const SEGMENT = { image: null, glyphs: [], letterHeight: 26 };
 
 function buildWord(text, confidence) {
   return { text, confidence, left: 0, right: 100 };
@@ -37,6 +37,14 @@ describe('verifyAsciiNumber', () => {
     const readWords = createReader(buildWord('27/01/2027', 0.8), buildWord('21/01/2027', 0.8));
 
     expect(await verifyAsciiNumber(readWords, SEGMENT, buildWord('21/01/2027', 0.9))).toMatchObject({
+      hasUnverifiedDigits: true,
+    });
+  });
+
+  it('marks a number in tiny print that may have lost its decimal point', async () => {
+    const segment = { ...SEGMENT, letterHeight: 12 };
+
+    expect(await verifyAsciiNumber(createReader(), segment, buildWord('12967', 0.96))).toMatchObject({
       hasUnverifiedDigits: true,
     });
   });

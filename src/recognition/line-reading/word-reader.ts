@@ -63,6 +63,7 @@ export function createWordReader({ textRecognizer, checkpoint }: RecognitionJob)
     const input = padImage(stretchImage(cropColumns(image, span), widthScale), paddingX, paddingY);
     const toSourceX = (x: number) => span.left + clamp((x - paddingX) / widthScale, 0, getWidth(span));
     const lines = await textRecognizer.recognizeLines(input, language, layout);
+    await checkpoint();
     const words = lines
       .flatMap((line) => line.words ?? [line])
       .filter((word) => word.text !== '')

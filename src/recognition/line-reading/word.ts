@@ -5,6 +5,9 @@ import { sumBy } from '../statistics';
 /** Text in the wrong script or orientation rarely yields a word of this confidence and length. */
 const MIN_LEGIBLE_CONFIDENCE = 0.75;
 const MIN_LEGIBLE_LETTER_COUNT = 3;
+const MIN_PLAUSIBLE_CONFIDENCE = 0.55;
+/** "And", and the mark of the Gregorian era. */
+const ONE_LETTER_WORDS = ['و', 'م'];
 
 /** A word with its position in a segment's image. */
 export interface Word extends Span {
@@ -32,4 +35,9 @@ export function getMeanConfidence(words: Word[]): number {
   return characterCount === 0
     ? 0
     : sumBy(words, (word) => word.confidence * word.text.length) / characterCount;
+}
+
+/** Returns whether `word` explains its glyphs. A poor word or a stray letter is often a misread digit. */
+export function isPlausibleWord({ text, confidence }: Word): boolean {
+  return confidence >= MIN_PLAUSIBLE_CONFIDENCE && (text.length > 1 || ONE_LETTER_WORDS.includes(text));
 }

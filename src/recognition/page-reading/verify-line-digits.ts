@@ -23,18 +23,24 @@ const LATIN_WORD = /[a-z]{3}/i;
 const CROP_MARGIN = 0.3;
 /** Two readings of one number differ in at most this fraction of their characters. */
 const MAX_DIFFERENCE_FRACTION = 0.5;
-const MIN_CORRECTION_CONFIDENCE = 0.7;
+const MIN_CONVINCING_CONFIDENCE = 0.6;
+const MIN_CONVINCING_LENGTH = 3;
 
 /** Runs the digit model on the text whose centre lies in `box`. */
 function readNumbersInBox(page: GrayImage, box: Box): DecodedNumber[] {
   const margin = Math.ceil(CROP_MARGIN * getHeight(box));
   const image = cropImage(page, growBox(box, margin));
-  const glyphs = findGlyphs(image);
+  // A shape that crosses the whole crop is a table's rule.
+  const glyphs = findGlyphs(image).filter((glyph) => getHeight(glyph) < image.height);
   const style = estimateTextStyle(glyphs);
   return groupGlyphs(removeGraphics(glyphs, style.height), style)
     .filter((group) => getCenterY(group) > margin && getCenterY(group) < image.height - margin)
     .map((group) => drawSegment(image, group))
     .flatMap((segment) => readNumbers(segment, getFullSpan(segment)));
+}
+
+function isConvincing({ text, confidence }: DecodedNumber): boolean {
+  return text.length >= MIN_CONVINCING_LENGTH && confidence >= MIN_CONVINCING_CONFIDENCE;
 }
 
 function findClosestNumber(engineText: string, numbers: DecodedNumber[]): DecodedNumber | undefined {
@@ -63,12 +69,11 @@ export function verifyLineDigits(page: GrayImage, line: RecognizedLine): Recogni
     unmatchedNumbers.delete(number);
     if (haveSameDigits(number.text, engineText)) return engineText;
     hasUnverifiedDigits = true;
-    const isCorrection = number.language === 'fa' && number.confidence >= MIN_CORRECTION_CONFIDENCE;
+    const isCorrection =
+      number.language === 'fa' && isConvincing(number) && number.text.length >= engineText.length;
     return isCorrection ? localizeDigits(number.text, 'fa') : engineText;
   });
   // The engine read this number as something else, such as unrelated ASCII digits.
-  hasUnverifiedDigits ||= [...unmatchedNumbers].some(
-    (number) => number.text.length > 2 && number.confidence >= MIN_CORRECTION_CONFIDENCE,
-  );
+  hasUnverifiedDigits ||= [...unmatchedNumbers].some(isConvincing);
   return hasUnverifiedDigits ? { ...line, text, hasUnverifiedDigits } : line;
 }
