@@ -1,7 +1,9 @@
+import { use } from 'react';
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { isolateGroupedNumbers } from '../i18n/bidi';
 import { useLocale } from './locale-scope';
+import { MaxFontScaleContext } from './theme/font-scale';
 import { getFontStyle, hasArabicScript } from './theme/get-font-style';
 import type { ColorName, FontWeight, TextVariant } from './theme/tokens';
 import { useColors } from './theme/use-colors';
@@ -16,7 +18,6 @@ interface TextProps extends NativeTextProps {
 
 /** Android aligns to the layout direction by default. iOS does so only for `left`, which it swaps under RTL. */
 const START_ALIGNMENT = Platform.OS === 'ios' ? 'left' : 'auto';
-export const MAX_FONT_SCALE = 2;
 
 /** Text in the typeface of its script, aligned to the start, with grouped numbers kept in printed order. */
 export function Text({
@@ -33,7 +34,7 @@ export function Text({
   const isBidirectional = direction === 'rtl' || hasArabicScript(children);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       {...textProps}
       style={[
         getFontStyle(children, variant, weight),

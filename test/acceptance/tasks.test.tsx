@@ -9,6 +9,7 @@ import { updateSettings } from '../../src/database/queries/settings';
 import { deriveId } from '../../src/domain/derive-id';
 import { MINUTES_PER_DAY } from '../../src/domain/time';
 import { createTestServices, type TestServices } from '../create-test-services';
+import { fakeBackButton } from '../fake-back-button';
 import { buildText, insertDocument, insertField, insertTask } from '../insert-records';
 import { advanceTimers, fillField, pressControl, renderApp } from '../render-app';
 
@@ -165,6 +166,35 @@ describe('Task editor', () => {
 
   beforeEach(() => {
     insertTask(services, { id: 'task', dueDate: '2027-03-14' });
+  });
+
+  it('replaces a line break that is pasted into the title', async () => {
+    await openTask();
+
+    await fillField('Title', 'Pay\r\nrent');
+
+    expect(screen.getByLabelText('Title')).toHaveProp('value', 'Pay rent');
+  });
+
+  it.each(['Card 4242 4242 4242 4242', 'CVV 123'])(
+    'warns that "%s" in the note will be masked',
+    async (note) => {
+      await openTask();
+
+      await fillField('Note', note);
+
+      expect(screen.getByText(/last four digits are saved/)).toBeVisible();
+    },
+  );
+
+  it('closes only the open sheet with the back button', async () => {
+    const pressBackButton = fakeBackButton();
+    await openTask();
+    await pressControl(/Repeat/);
+
+    await pressBackButton();
+
+    expect(screen.getByRole('heading', { name: 'Edit task' })).toBeVisible();
   });
 
   it.each([

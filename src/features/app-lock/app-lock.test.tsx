@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { createTestServices } from '../../../test/create-test-services';
+import { fakeBackButton } from '../../../test/fake-back-button';
 import { pressControl, renderApp } from '../../../test/render-app';
 import { getSettings } from '../../database/queries/settings';
 
@@ -36,6 +38,18 @@ it('locks again when the app enters the background', async () => {
   act(() => services.lifecycle.setState('background'));
 
   expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+});
+
+it('leaves the app when the back button is pressed on the lock screen', async () => {
+  const pressBackButton = fakeBackButton();
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+  const services = await createLockedServices('authenticated');
+  await renderApp(services, '/settings');
+  act(() => services.lifecycle.setState('background'));
+
+  await pressBackButton();
+
+  expect(exitApp).toHaveBeenCalled();
 });
 
 it('opens when the device no longer has a screen lock', async () => {

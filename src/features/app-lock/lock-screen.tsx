@@ -1,13 +1,13 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import { useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/controls/button';
-import { EMPTY_STATE_ICON_SIZE, EmptyState } from '../../ui/feedback/empty-state';
-import { IconTile } from '../../ui/icon-tile';
+import { EmptyState, EmptyStateIcon } from '../../ui/feedback/empty-state';
 import { ScrollScreen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
+import { useBackButton } from '../../ui/use-back-button';
 import { requestUnlock } from '../../use-cases/settings/app-lock';
 import { useServices } from '../shared/services-context';
 import { useAppState } from '../shared/use-app-state';
@@ -17,6 +17,8 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
   const { t } = useLocale();
   const appState = useAppState();
   const hasPromptedRef = useRef(false);
+  // The back button must not reach the hidden screens.
+  useBackButton(() => BackHandler.exitApp());
 
   async function promptForUnlock(): Promise<void> {
     if (await requestUnlock(services)) onUnlock();
@@ -42,7 +44,7 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
         }
       >
         <EmptyState
-          illustration={<IconTile icon={LockKeyhole} tone="accent" size={EMPTY_STATE_ICON_SIZE} isRound />}
+          illustration={<EmptyStateIcon icon={LockKeyhole} tone="accent" />}
           title={t('launch.lock.title')}
           message={t('launch.lock.message')}
         />

@@ -2,8 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../ui/controls/button';
-import { EMPTY_STATE_ICON_SIZE, EmptyState } from '../../ui/feedback/empty-state';
-import { IconTile } from '../../ui/icon-tile';
+import { EmptyState, EmptyStateIcon } from '../../ui/feedback/empty-state';
 import { ScrollScreen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
 import { goBack } from '../shared/go-back';
@@ -25,10 +24,7 @@ export function BackupResultScreen({ secondaryAction, ...contentProps }: BackupR
   );
   return (
     <ScrollScreen footer={footer}>
-      <EmptyState
-        {...contentProps}
-        illustration={<IconTile icon={Check} tone="accent" size={EMPTY_STATE_ICON_SIZE} isRound />}
-      />
+      <EmptyState {...contentProps} illustration={<EmptyStateIcon icon={Check} tone="accent" />} />
     </ScrollScreen>
   );
 }

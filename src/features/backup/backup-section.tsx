@@ -12,7 +12,7 @@ import { useDatabaseQuery, useNow } from '../shared/use-database-query';
 import { formatPastTime } from '../sync/format-past-time';
 
 export function BackupSection() {
-  const lastBackupAt = useDatabaseQuery(['lastBackupTime'], getLastBackupTime);
+  const lastBackupAt = useDatabaseQuery(['last-backup-time'], getLastBackupTime);
   const now = useNow();
   const locale = useLocale();
   const { t } = locale;

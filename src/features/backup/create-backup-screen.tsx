@@ -12,11 +12,11 @@ import { ListCard } from '../../ui/layout/card';
 import { NavigationHeader } from '../../ui/layout/headers';
 import { ScrollScreen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
+import { ProgressSheet } from '../../ui/overlays/progress-sheet';
 import { type BackupResult, createBackup } from '../../use-cases/backup/create-backup';
 import { goBack } from '../shared/go-back';
 import { useServices } from '../shared/services-context';
 import { BackupIntroduction } from './backup-introduction';
-import { BackupProgressSheet } from './backup-progress-sheet';
 import { BackupResultScreen } from './backup-result-screen';
 import { PassphraseField } from './passphrase-field';
 import { useBackupOperation } from './use-backup-operation';
@@ -29,8 +29,10 @@ export function CreateBackupScreen() {
     defaultValues: { passphrase: '', confirmation: '' },
   });
   const submitForm = () =>
-    void handleSubmit(({ passphrase }) =>
-      runOperation((reportProgress) => createBackup(services, passphrase, reportProgress)),
+    void handleSubmit(
+      ({ passphrase }) =>
+        runOperation((reportProgress) => createBackup(services, passphrase, reportProgress)),
+      () => services.device.playHaptic('error'),
     )();
 
   if (state.status === 'succeeded') return <BackupCreatedScreen {...state.result} onRepeat={resetState} />;
@@ -97,8 +99,9 @@ export function CreateBackupScreen() {
         message={t('backup.create.warningMessage')}
       />
       {state.status === 'running' && (
-        <BackupProgressSheet
+        <ProgressSheet
           title={t('backup.create.progress')}
+          message={t('backup.keepOpen')}
           fraction={state.fraction}
           onCancel={cancelOperation}
         />

@@ -2,13 +2,11 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useController, type UseControllerProps } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../ui/controls/icon-button';
 import { TextField } from '../../ui/controls/text-field';
 import type { TextInputProps } from '../../ui/controls/text-input';
 import { useLocale } from '../../ui/locale-scope';
-import { SPACING } from '../../ui/theme/tokens';
 
 interface PassphraseFieldProps<Values extends Record<string, string>>
   extends Pick<UseControllerProps<Values>, 'control' | 'name' | 'rules'>, Omit<TextInputProps, 'value'> {
@@ -31,35 +29,24 @@ export function PassphraseField<Values extends Record<string, string>>({
   const { t } = useLocale();
   const [isVisible, setIsVisible] = useState(false);
   return (
-    <View style={styles.row}>
-      <View style={styles.field}>
-        <TextField
-          {...inputProps}
-          ref={ref}
-          value={value}
-          onChangeText={onChange}
-          error={fieldState.error?.message ?? error}
-          secureTextEntry={!isVisible}
-          autoCapitalize="none"
-          autoCorrect={false}
-          spellCheck={false}
-        />
-      </View>
-      <View style={styles.toggle}>
+    <TextField
+      {...inputProps}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      error={fieldState.error?.message ?? error}
+      secureTextEntry={!isVisible}
+      autoCapitalize="none"
+      autoCorrect={false}
+      spellCheck={false}
+      trailing={
         <IconButton
           icon={isVisible ? EyeOff : Eye}
           label={t(isVisible ? 'backup.passphrase.hide' : 'backup.passphrase.show')}
           variant="plain"
           onPress={() => setIsVisible(!isVisible)}
         />
-      </View>
-    </View>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  // The negative margin gives the field's end padding to its text.
-  field: { flex: 1, marginEnd: -SPACING.lg },
-  toggle: { paddingTop: SPACING.md, paddingEnd: SPACING.xs },
-});

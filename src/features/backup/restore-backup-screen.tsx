@@ -10,12 +10,12 @@ import { ListCard } from '../../ui/layout/card';
 import { NavigationHeader } from '../../ui/layout/headers';
 import { ScrollScreen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
+import { ProgressSheet } from '../../ui/overlays/progress-sheet';
 import { restoreBackup, type RestoredCounts } from '../../use-cases/backup/restore-backup';
 import { goBack } from '../shared/go-back';
 import { useServices } from '../shared/services-context';
 import { BackupFileRow } from './backup-file-row';
 import { BackupIntroduction } from './backup-introduction';
-import { BackupProgressSheet } from './backup-progress-sheet';
 import { BackupRestoredScreen } from './backup-restored-screen';
 import { PassphraseField } from './passphrase-field';
 import { useBackupOperation } from './use-backup-operation';
@@ -33,8 +33,10 @@ export function RestoreBackupScreen() {
   const fileUri = file.field.value;
   const failure = state.status === 'failed' ? state.failure : null;
   const submitForm = () =>
-    void handleSubmit(({ passphrase }) =>
-      runOperation((reportProgress) => restoreBackup(services, fileUri, passphrase, reportProgress)),
+    void handleSubmit(
+      ({ passphrase }) =>
+        runOperation((reportProgress) => restoreBackup(services, fileUri, passphrase, reportProgress)),
+      () => services.device.playHaptic('error'),
     )();
 
   useEffect(() => {
@@ -87,8 +89,9 @@ export function RestoreBackupScreen() {
         />
       </ListCard>
       {state.status === 'running' && (
-        <BackupProgressSheet
+        <ProgressSheet
           title={t('backup.restore.progress')}
+          message={t('backup.keepOpen')}
           fraction={state.fraction}
           onCancel={cancelOperation}
         />

@@ -1,14 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { CaptureProblem } from '../../domain/capture/capture-problem';
 import { MAX_IMAGE_MEGAPIXELS } from '../../domain/capture/image-limits';
 import { MAX_PAGE_COUNT } from '../../domain/document';
 import { Button } from '../../ui/controls/button';
-import { Icon } from '../../ui/icon';
+import { Note } from '../../ui/feedback/note';
 import { useLocale } from '../../ui/locale-scope';
 import { Sheet } from '../../ui/overlays/sheet';
-import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/tokens';
 import { useServices } from '../shared/services-context';
 import { useAction } from '../shared/use-action';
@@ -36,12 +35,12 @@ export function ProblemSheet({ problem, keptPageCount, onClose }: ProblemSheetPr
       onClose={onClose}
     >
       {keptPageCount > 0 && (
-        <View style={styles.keptPages}>
-          <Icon icon={CircleCheck} color="accent" />
-          <Text weight="medium" color="accent" style={styles.keptPagesText}>
-            {t('capture.pagesKept', { count: keptPageCount })}
-          </Text>
-        </View>
+        <Note
+          icon={CircleCheck}
+          color="accent"
+          message={t('capture.pagesKept', { count: keptPageCount })}
+          style={styles.keptPages}
+        />
       )}
       {problem === 'photo_access_denied' ? (
         <Button label={t('common.actions.openSettings')} onPress={openSettings.run} />
@@ -53,12 +52,5 @@ export function ProblemSheet({ problem, keptPageCount, onClose }: ProblemSheetPr
 }
 
 const styles = StyleSheet.create({
-  keptPages: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
-    paddingBottom: SPACING.md,
-  },
-  keptPagesText: { flex: 1 },
+  keptPages: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.md },
 });

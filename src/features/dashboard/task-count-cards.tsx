@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TaskCounts } from '../../database/queries/task-lists';
 import { formatNumber } from '../../i18n/format-number';
@@ -11,6 +11,7 @@ import { IconTile } from '../../ui/icon-tile';
 import { Card } from '../../ui/layout/card';
 import { useLocale } from '../../ui/locale-scope';
 import { Text } from '../../ui/text';
+import { MAX_COMPACT_FONT_SCALE, useFontScale } from '../../ui/theme/font-scale';
 import { SPACING } from '../../ui/theme/tokens';
 
 const COUNT_CARDS = [
@@ -20,25 +21,31 @@ const COUNT_CARDS = [
 ] as const;
 
 const ICON_SIZE = 30;
-/** At the default text size. With larger text the cards wrap. */
-const MIN_CARD_WIDTH = 88;
+/** With larger text, three cards do not fit side by side. */
+const MAX_COLUMN_FONT_SCALE = 1.2;
 
 export function TaskCountCards({ counts }: { counts: TaskCounts }) {
   const { t, language } = useLocale();
-  const { fontScale } = useWindowDimensions();
+  const isStacked = useFontScale() > MAX_COLUMN_FONT_SCALE;
   return (
-    <View style={styles.cards}>
+    <View style={[styles.cards, !isStacked && styles.columns]}>
       {COUNT_CARDS.map(({ filter, icon, tone }) => (
-        <Card key={filter} style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}>
+        <Card key={filter} style={!isStacked && styles.column}>
           <Touchable
             onPress={() => router.navigate({ pathname: '/tasks', params: { filter } })}
-            style={styles.content}
+            style={[styles.content, isStacked && styles.stackedContent]}
           >
             <IconTile icon={icon} tone={tone} size={ICON_SIZE} isRound />
-            <Text variant="count" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
+            <Text
+              variant="count"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={!isStacked && styles.count}
+            >
               {formatNumber(counts[filter], language)}
             </Text>
-            <Text variant="caption" weight="medium" color="textSecondary">
+            <Text variant="caption" weight="medium" color="textSecondary" style={styles.label}>
               {t(`dashboard.counts.${filter}`)}
             </Text>
           </Touchable>
@@ -49,8 +56,11 @@ export function TaskCountCards({ counts }: { counts: TaskCounts }) {
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  card: { flexGrow: 1 },
+  cards: { gap: SPACING.sm },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
   content: { flexGrow: 1, padding: SPACING.md, paddingEnd: SPACING.xs },
+  stackedContent: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   count: { marginTop: SPACING.xs },
+  label: { flexShrink: 1 },
 });

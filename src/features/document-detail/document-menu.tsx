@@ -4,17 +4,17 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Share from 'lucide-react-native/icons/share';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import type { DocumentOverview } from '../../database/queries/document-overview';
 import { MAX_PAGE_COUNT } from '../../domain/document';
-import { getText } from '../../domain/trilingual';
 import { IconButton } from '../../ui/controls/icon-button';
 import { useLocale } from '../../ui/locale-scope';
 import { ActionSheet, type SheetAction } from '../../ui/overlays/action-sheet';
 import { ConfirmationSheet } from '../../ui/overlays/confirmation-sheet';
 import { useCapture } from '../capture/use-capture';
+import { splitTitle } from '../shared/split-title';
 import { useIsPaid } from '../shared/use-database-query';
 import { useHasImages } from './pages/use-has-images';
 
@@ -53,7 +53,7 @@ export function DocumentMenu({
         onPress: () => capture.analyzeAgain(document.id),
       },
     {
-      label: t('document.menu.export'),
+      label: t('export.title'),
       description: isPaid ? undefined : t('document.menu.fullVersion'),
       icon: Share,
       tone: 'blue',
@@ -73,7 +73,7 @@ export function DocumentMenu({
           tone: 'neutral',
           onPress: () => onSetArchived(false),
         },
-    { label: t('document.menu.delete'), icon: Trash2, tone: 'danger', onPress: () => setOpenSheet('delete') },
+    { label: t('document.menu.delete'), icon: Trash, tone: 'danger', onPress: () => setOpenSheet('delete') },
   ];
 
   return (
@@ -81,7 +81,7 @@ export function DocumentMenu({
       <IconButton icon={Ellipsis} label={t('common.actions.more')} onPress={() => setOpenSheet('menu')} />
       {openSheet === 'menu' && (
         <ActionSheet
-          title={getText(document.title, language)}
+          title={splitTitle(document.title, language).name}
           actions={actions.filter((action) => action !== false)}
           onClose={() => setOpenSheet(null)}
         />

@@ -1,17 +1,16 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { DocumentQuery } from '../../database/queries/document-ids';
 import { DOCUMENT_BATCH_SIZE, listDocumentItems } from '../../database/queries/document-list-items';
+import { useIsLargeText } from '../../ui/theme/font-scale';
 import { SCREEN_MARGIN, SPACING } from '../../ui/theme/tokens';
 import { useDatabaseQuery } from '../shared/use-database-query';
 import { DocumentCard, type DocumentCardActions } from './items/document-card';
 
 const GRID_COLUMN_COUNT = 2;
 const CARD_GAP = 10;
-/** Larger text does not fit the grid. */
-const MAX_GRID_FONT_SCALE = 1.35;
 
 interface DocumentListProps extends DocumentCardActions {
   query: DocumentQuery;
@@ -25,10 +24,9 @@ interface DocumentListProps extends DocumentCardActions {
  */
 export function DocumentList(props: DocumentListProps) {
   const { query, documentIds } = props;
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const listRef = useRef<FlashListRef<number>>(null);
-  const columnCount =
-    query.searchTerms.length === 0 && fontScale <= MAX_GRID_FONT_SCALE ? GRID_COLUMN_COUNT : 1;
+  const columnCount = query.searchTerms.length === 0 && !isLargeText ? GRID_COLUMN_COUNT : 1;
   const rowCount = Math.ceil(documentIds.length / columnCount);
   const startIndexes = useMemo(
     () => Array.from({ length: rowCount }, (_, rowIndex) => rowIndex * columnCount),

@@ -1,11 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 
 import { DEFAULT_DOCUMENT_QUERY, listDocumentIds } from '../../database/queries/document-ids';
 import { listDocumentItems } from '../../database/queries/document-list-items';
 import { parseSearchTerms } from '../../domain/search-key';
-import { Icon } from '../../ui/icon';
+import { RadioRow } from '../../ui/controls/radio-row';
 import { IconTile } from '../../ui/icon-tile';
 import { ListCard } from '../../ui/layout/card';
 import { ListRow } from '../../ui/layout/list-row';
@@ -60,30 +59,25 @@ function DocumentOptions({ selectedId, onSelect }: DocumentOptionsProps) {
     );
   });
 
-  const getOptionProps = (documentId: string | null) => ({
-    role: 'radio' as const,
-    'aria-checked': documentId === selectedId,
-    trailing: documentId === selectedId && <Icon icon={Check} color="accent" strokeWidth={2.5} />,
-    onPress: () => onSelect(documentId),
-  });
-
   return (
     <>
       <SearchField value={searchText} onChangeText={setSearchText} />
       <ListCard role="radiogroup">
         {!isSearching && (
-          <ListRow
+          <RadioRow
             title={t('library.picker.none')}
             leading={<IconTile icon={Unlink} tone="neutral" />}
-            {...getOptionProps(null)}
+            isSelected={selectedId === null}
+            onPress={() => onSelect(null)}
           />
         )}
         {items.map((item) => (
-          <ListRow
+          <RadioRow
             key={item.id}
             {...describeListItem(item, language)}
             leading={<IconTile {...getDocumentAppearance(item)} />}
-            {...getOptionProps(item.id)}
+            isSelected={item.id === selectedId}
+            onPress={() => onSelect(item.id)}
           />
         ))}
         {isSearching && items.length === 0 && (

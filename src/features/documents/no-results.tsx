@@ -7,8 +7,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { DocumentQuery } from '../../database/queries/document-ids';
 import { Button } from '../../ui/controls/button';
-import { EMPTY_STATE_ICON_SIZE, EmptyState } from '../../ui/feedback/empty-state';
-import { IconTile } from '../../ui/icon-tile';
+import { EmptyState, EmptyStateIcon } from '../../ui/feedback/empty-state';
 import { useLocale } from '../../ui/locale-scope';
 import { SPACING } from '../../ui/theme/tokens';
 
@@ -33,7 +32,7 @@ export function NoResults({ query, onClearFilter }: { query: DocumentQuery; onCl
       contentContainerStyle={styles.content}
     >
       <EmptyState
-        illustration={<IconTile {...APPEARANCE_BY_CAUSE[cause]} size={EMPTY_STATE_ICON_SIZE} isRound />}
+        illustration={<EmptyStateIcon {...APPEARANCE_BY_CAUSE[cause]} />}
         title={t(`library.noResults.${cause}.title`)}
         message={t(`library.noResults.${cause}.message`)}
       >

@@ -26,7 +26,7 @@ export function ExportOptions({ documentIds, onShareText, onExport }: ExportOpti
   const { t, language: appLanguage } = useLocale();
   const [language, setLanguage] = useState(appLanguage);
   const [includesCardImages, setIncludesCardImages] = useState(false);
-  const cardImageDocumentIds = useDatabaseQuery(['cardImageDocumentIds'], listCardImageDocumentIds);
+  const cardImageDocumentIds = useDatabaseQuery(['card-image-document-ids'], listCardImageDocumentIds);
   const hasCardImages = cardImageDocumentIds.some((documentId) => documentIds.includes(documentId));
   const isMultiple = documentIds.length > 1;
   const exportAs = (format: ExportRequest['format']) =>

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import type { Language } from '../../domain/language';
 import { Button } from '../../ui/controls/button';
 import { useLocale } from '../../ui/locale-scope';
+import { ProgressSheet } from '../../ui/overlays/progress-sheet';
 import { Sheet } from '../../ui/overlays/sheet';
 import { shareDocumentsAsText } from '../../use-cases/export/share-documents-as-text';
 import { useServices } from '../shared/services-context';
@@ -10,7 +11,6 @@ import { useAction } from '../shared/use-action';
 import { useAppState } from '../shared/use-app-state';
 import { useSettings } from '../shared/use-database-query';
 import { ExportOptions } from './export-options';
-import { ExportProgress } from './export-progress';
 import { useExportTask } from './use-export-task';
 
 interface ExportSheetProps {
@@ -48,15 +48,19 @@ export function ExportSheet({ documentIds, onClose }: ExportSheetProps) {
           <ExportOptions documentIds={documentIds} onShareText={shareText.run} onExport={startExport} />
         </Sheet>
       );
-    case 'running':
+    case 'running': {
+      const position = Math.min(Math.floor(state.completedCount) + 1, documentCount);
       return (
-        <Sheet
+        <ProgressSheet
           title={t(state.completedCount < documentCount ? 'export.progress.title' : 'export.progress.ready')}
-        >
-          <ExportProgress completedCount={state.completedCount} documentCount={documentCount} />
-          <Button label={t('common.actions.cancel')} variant="neutral" onPress={onClose} />
-        </Sheet>
+          message={
+            documentCount > 1 ? t('export.progress.position', { position, total: documentCount }) : undefined
+          }
+          fraction={state.completedCount / documentCount}
+          onCancel={onClose}
+        />
       );
+    }
     case 'failed':
       return (
         <Sheet title={t('export.failure.title')} message={t('export.failure.message')} onClose={onClose}>

@@ -1,12 +1,11 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Language } from '../../domain/language';
 import { getDefaultCalendar } from '../../domain/settings';
 import { getTranslator } from '../../i18n/translator';
 import { Button } from '../../ui/controls/button';
-import { EMPTY_STATE_ICON_SIZE, EmptyState } from '../../ui/feedback/empty-state';
-import { IconTile } from '../../ui/icon-tile';
+import { EmptyState, EmptyStateIcon } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { LocaleScope } from '../../ui/locale-scope';
 
@@ -22,12 +21,18 @@ export function RecoveryScreen({ cause, language, onRetry }: RecoveryScreenProps
   return (
     <LocaleScope language={language} calendar={getDefaultCalendar(language)} style={StyleSheet.absoluteFill}>
       <Screen footer={<Button label={t('common.actions.retry')} onPress={onRetry} />}>
-        <EmptyState
-          illustration={<IconTile icon={LifeBuoy} tone="warning" size={EMPTY_STATE_ICON_SIZE} isRound />}
-          title={t(`launch.recovery.${cause}.title`)}
-          message={t(`launch.recovery.${cause}.message`)}
-        />
+        <ScrollView contentContainerStyle={styles.content}>
+          <EmptyState
+            illustration={<EmptyStateIcon icon={LifeBuoy} tone="warning" />}
+            title={t(`launch.recovery.${cause}.title`)}
+            message={t(`launch.recovery.${cause}.message`)}
+          />
+        </ScrollView>
       </Screen>
     </LocaleScope>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import FileSearch from 'lucide-react-native/icons/file-search';
 
 import { Button } from '../../ui/controls/button';
-import { EMPTY_STATE_ICON_SIZE, EmptyState } from '../../ui/feedback/empty-state';
-import { IconTile } from '../../ui/icon-tile';
+import { EmptyState, EmptyStateIcon } from '../../ui/feedback/empty-state';
 import { ScrollScreen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
 
@@ -14,7 +13,7 @@ export function NotFoundScreen({ subject = 'link' }: { subject?: 'link' | 'docum
       footer={<Button label={t('common.actions.goHome')} onPress={() => router.dismissTo('/')} />}
     >
       <EmptyState
-        illustration={<IconTile icon={FileSearch} tone="blue" size={EMPTY_STATE_ICON_SIZE} isRound />}
+        illustration={<EmptyStateIcon icon={FileSearch} tone="blue" />}
         title={t(`launch.notFound.${subject}.title`)}
         message={t(`launch.notFound.${subject}.message`)}
       />

@@ -1,14 +1,15 @@
+import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImageFile } from '../../services/image-store';
 import { Button } from '../../ui/controls/button';
+import { Note } from '../../ui/feedback/note';
 import { ScrollScreen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme/tokens';
 import type { ProcessingProgress } from '../../use-cases/processing/processing-progress';
 import { goBack } from '../shared/go-back';
-import { PrivacyNote } from './privacy-note';
 import { ScanningPreview } from './scanning-preview';
 import { StageList } from './stage-list';
 
@@ -39,7 +40,7 @@ export function ProcessingView({ pages, progress }: ProcessingViewProps) {
           <Text role="heading" variant="title" centered>
             {t(progress ? 'capture.processing.title' : 'capture.processing.finishedTitle')}
           </Text>
-          <PrivacyNote>{t('capture.processing.privacy')}</PrivacyNote>
+          <Note icon={Lock} message={t('capture.processing.privacy')} centered />
         </View>
       </View>
       <StageList progress={progress} pageCount={pages.length} />

@@ -48,7 +48,12 @@ export function RenewalSheet({ newerDocumentId, olderDocumentId, onClose }: Rene
   });
 
   return (
-    <Sheet title={t('capture.renewal.title')} message={t('capture.renewal.message')} onClose={onClose}>
+    <Sheet
+      title={t('capture.renewal.title')}
+      message={t('capture.renewal.message')}
+      onClose={onClose}
+      hidesCloseButton
+    >
       <ListCard>
         <ExpiryRow documentId={newerDocumentId} age="newer" />
         <ExpiryRow documentId={olderDocumentId} age="older" />

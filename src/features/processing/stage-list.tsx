@@ -17,8 +17,14 @@ const MARK_SIZE = 24;
 
 function StageRow({ label, isDone, isActive }: { label: string; isDone: boolean; isActive: boolean }) {
   const colors = useColors();
+  const { t } = useLocale();
   return (
-    <View accessible aria-busy={isActive} style={styles.row}>
+    <View
+      accessible
+      aria-busy={isActive}
+      aria-valuetext={isDone ? t('common.actions.done') : undefined}
+      style={styles.row}
+    >
       {isActive ? (
         <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} />
       ) : (

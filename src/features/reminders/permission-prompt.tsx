@@ -45,7 +45,12 @@ function PermissionSheet({ onAllow }: { onAllow: () => void }) {
   const triggerTime = toZonedTime(notification.triggerAt, now.timeZone);
 
   return (
-    <Sheet title={t('reminders.prompt.title')} message={t('reminders.prompt.message')} onClose={dismiss.run}>
+    <Sheet
+      title={t('reminders.prompt.title')}
+      message={t('reminders.prompt.message')}
+      onClose={dismiss.run}
+      hidesCloseButton
+    >
       <Text variant="caption" weight="semibold" color="textSecondary" centered>
         {t('reminders.prompt.preview', {
           date: formatShortDate(triggerTime.date, { language, calendar }, now.date),
@@ -66,7 +71,7 @@ function PermissionSheet({ onAllow }: { onAllow: () => void }) {
           onAllow();
         }}
       />
-      <Button label={t('reminders.prompt.dismiss')} variant="plain" onPress={dismiss.run} />
+      <Button label={t('reminders.prompt.dismiss')} variant="neutral" onPress={dismiss.run} />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { localizeDigits } from '../../i18n/format-number';
 import { LargeHeader } from '../../ui/layout/headers';
 import { ScrollScreen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
@@ -12,7 +13,7 @@ import { PrivacySection } from './privacy-section';
 
 export function SettingsScreen() {
   const { device } = useServices();
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   return (
     <ScrollScreen header={<LargeHeader title={t('common.tabs.settings')} />}>
       <LanguageSection />
@@ -22,7 +23,10 @@ export function SettingsScreen() {
       <PlanSection />
       <PrivacySection />
       <Text variant="caption" color="textSecondary" centered>
-        {t('settings.version', { appName: t('common.appName'), version: device.appVersion })}
+        {t('settings.version', {
+          appName: t('common.appName'),
+          version: localizeDigits(device.appVersion, language),
+        })}
       </Text>
     </ScrollScreen>
   );

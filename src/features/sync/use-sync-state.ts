@@ -4,7 +4,7 @@ import { useServices } from '../shared/services-context';
 import { useDatabaseQuery, useSettings } from '../shared/use-database-query';
 
 export function useSyncState(): SyncState {
-  return useDatabaseQuery(['syncState'], getSyncState);
+  return useDatabaseQuery(['sync-state'], getSyncState);
 }
 
 export function useIsSyncOn(): boolean {

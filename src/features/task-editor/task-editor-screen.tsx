@@ -1,4 +1,4 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { findLiveRecord } from '../../database/queries/records';
@@ -39,7 +39,6 @@ function TaskEditor({ task, isNew }: { task: Task; isNew: boolean }) {
   const { prompt, leaveWithoutPrompt } = useDiscardPrompt(isDirty);
   return (
     <>
-      <Stack.Screen options={{ animation: 'slide_from_bottom' }} />
       <TaskForm
         task={task}
         isNew={isNew}

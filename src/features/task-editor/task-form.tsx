@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
@@ -18,6 +17,7 @@ import { ScrollScreen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
 import { addTaskToCalendar } from '../../use-cases/tasks/add-task-to-calendar';
 import { saveTask } from '../../use-cases/tasks/save-task';
+import { openDocument } from '../documents/open-document';
 import { useServices } from '../shared/services-context';
 import { useAction } from '../shared/use-action';
 import { useTaskActions } from '../tasks/use-task-actions';
@@ -37,10 +37,6 @@ interface TaskFormProps {
   onCancel: () => void;
   /** Called after the task is saved, completed or deleted. */
   onFinish: () => void;
-}
-
-function openDocument(id: string): void {
-  router.navigate({ pathname: '/document/[id]', params: { id } });
 }
 
 export function TaskForm({ task, isNew, onDirtyChange, onCancel, onFinish }: TaskFormProps) {
@@ -70,13 +66,7 @@ export function TaskForm({ task, isNew, onDirtyChange, onCancel, onFinish }: Tas
       header={<FormHeader title={title} onCancel={onCancel} onSave={() => submitForm(save.run)} />}
     >
       <ListCard>
-        <TaskTextField
-          control={control}
-          name="title"
-          autoFocus={isNew}
-          submitBehavior="blurAndSubmit"
-          returnKeyType="done"
-        />
+        <TaskTextField control={control} name="title" autoFocus={isNew} wrapsText />
         <TaskTextField control={control} name="note" multiline />
         <DocumentField control={control} document={document} onOpenDocument={openDocument} />
       </ListCard>

@@ -3,8 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { findLiveRecord } from '../../database/queries/records';
 import { EMPTY_TASK } from '../../domain/records';
-import { EMPTY_STATE_ICON_SIZE, EmptyState } from '../../ui/feedback/empty-state';
-import { IconTile } from '../../ui/icon-tile';
+import { EmptyState, EmptyStateIcon } from '../../ui/feedback/empty-state';
 import { Screen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
 import { DiscardSheet } from '../shared/discard-prompt';
@@ -55,7 +54,7 @@ export function useTaskEditorPane(): TaskEditorPane {
       ) : (
         <Screen>
           <EmptyState
-            illustration={<IconTile icon={ListChecks} tone="neutral" size={EMPTY_STATE_ICON_SIZE} isRound />}
+            illustration={<EmptyStateIcon icon={ListChecks} tone="neutral" />}
             title={t('tasks.noSelection.title')}
             message={t('tasks.noSelection.message')}
           />

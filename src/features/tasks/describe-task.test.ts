@@ -51,5 +51,5 @@ it('gives the amount of a bill in place of its person', () => {
     currency: 'AED',
   };
 
-  expect(describeTask(bill, ENGLISH, NOW).details).toBe('Electricity bill · AED 642.50');
+  expect(describeTask(bill, ENGLISH, NOW).details).toBe('Electricity bill · AED\u00a0642.50');
 });

@@ -11,6 +11,8 @@ import type { Tone } from '../../ui/theme/tokens';
 
 /** Above this, the badge of a late task omits the number of days. */
 const MAX_LATE_DAY_COUNT = 99;
+/** Keeps an amount on the line of its currency. */
+const NO_BREAK_SPACE = '\u00a0';
 
 interface TaskBadge {
   label: string;
@@ -48,7 +50,10 @@ export function describeTask(task: TaskListItem, locale: Locale, now: ZonedTime)
   const { language } = locale;
   const t = getTranslator(language);
   const { kind, owner } = nameDocument(task.documentTitle, task.personName, language);
-  const fact = task.amountMinor === null ? owner : formatAmount(task.amountMinor, task.currency, language);
+  const fact =
+    task.amountMinor === null
+      ? owner
+      : formatAmount(task.amountMinor, task.currency, language).replace(' ', NO_BREAK_SPACE);
   const repeatLabel = task.isRepeating ? t('tasks.row.repeats') : null;
   const formatDetails = (...parts: (string | null)[]) => joinDetails([...parts, repeatLabel], language);
 

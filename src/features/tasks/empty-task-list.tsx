@@ -10,8 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TaskFilter } from '../../domain/task-state';
 import { Button } from '../../ui/controls/button';
-import { EMPTY_STATE_ICON_SIZE, EmptyState } from '../../ui/feedback/empty-state';
-import { IconTile } from '../../ui/icon-tile';
+import { EmptyState, EmptyStateIcon } from '../../ui/feedback/empty-state';
 import { useLocale } from '../../ui/locale-scope';
 import type { Tone } from '../../ui/theme/tokens';
 
@@ -30,7 +29,7 @@ export function EmptyTaskList({ filter, onAdd }: { filter: TaskFilter; onAdd: ()
   return (
     <View style={styles.container}>
       <EmptyState
-        illustration={<IconTile icon={icon} tone={tone} size={EMPTY_STATE_ICON_SIZE} isRound />}
+        illustration={<EmptyStateIcon icon={icon} tone={tone} />}
         title={t('tasks.empty.title')}
         message={t(`tasks.empty.${filter}`)}
       >

@@ -1,9 +1,7 @@
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import { createContext, type ReactNode, use, useCallback, useState } from 'react';
 
-import { Button } from '../../ui/controls/button';
 import { useLocale } from '../../ui/locale-scope';
-import { Sheet } from '../../ui/overlays/sheet';
+import { ConfirmationSheet } from '../../ui/overlays/confirmation-sheet';
 import { useCapture } from '../capture/use-capture';
 
 /** Opens the offer. `onDismiss` runs when the user declines it. */
@@ -38,10 +36,14 @@ export function RenewalOfferHost({ children }: { children: ReactNode }) {
     <RenewalOfferContext value={offerRenewal}>
       {children}
       {offer && (
-        <Sheet title={t('tasks.renewal.title')} message={t('tasks.renewal.message')} onClose={dismissOffer}>
-          <Button label={t('tasks.renewal.scan')} icon={ScanLine} onPress={acceptOffer} />
-          <Button label={t('tasks.renewal.dismiss')} variant="plain" onPress={dismissOffer} />
-        </Sheet>
+        <ConfirmationSheet
+          title={t('tasks.renewal.title')}
+          message={t('tasks.renewal.message')}
+          confirmLabel={t('tasks.renewal.scan')}
+          cancelLabel={t('tasks.renewal.dismiss')}
+          onConfirm={acceptOffer}
+          onCancel={dismissOffer}
+        />
       )}
     </RenewalOfferContext>
   );

@@ -1,9 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useQuery } from '@tanstack/react-query';
 import { type RefObject, useDeferredValue, useLayoutEffect } from 'react';
-import { AccessibilityInfo, LayoutAnimation } from 'react-native';
+import { LayoutAnimation } from 'react-native';
 
 import { MOTION_DURATION_MS } from '../../ui/theme/tokens';
+import { useIsMotionReduced } from '../shared/use-is-motion-reduced';
 
 /**
  * Animates the rows of `listRef` when `items` change, unless Reduce Motion is on. It returns the changed `items` one
@@ -13,12 +13,9 @@ export function useAnimatedItems<Items, Entry>(
   items: Items,
   listRef: RefObject<FlashListRef<Entry> | null>,
 ): Items {
-  const { data: isMotionReduced } = useQuery({
-    queryKey: ['reduce-motion'],
-    queryFn: () => AccessibilityInfo.isReduceMotionEnabled(),
-  });
+  const isMotionReduced = useIsMotionReduced();
   const shownItems = useDeferredValue(items);
-  const isAnimationDue = shownItems !== items && isMotionReduced === false;
+  const isAnimationDue = shownItems !== items && !isMotionReduced;
 
   useLayoutEffect(() => {
     if (!isAnimationDue) return;

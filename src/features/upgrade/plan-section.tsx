@@ -58,7 +58,7 @@ export function PlanSection() {
 
 function FreePlanSummary() {
   const { t } = useLocale();
-  const documentCount = useDatabaseQuery(['planDocumentCount'], countDocuments);
+  const documentCount = useDatabaseQuery(['plan-document-count'], countDocuments);
   const usage =
     documentCount > FREE_DOCUMENT_LIMIT
       ? t('upgrade.settings.overLimit')

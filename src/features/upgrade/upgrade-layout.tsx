@@ -10,6 +10,7 @@ import { NavigationHeader } from '../../ui/layout/headers';
 import { ScrollScreen } from '../../ui/layout/screen';
 import { useLocale } from '../../ui/locale-scope';
 import { Text } from '../../ui/text';
+import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/font-scale';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '../../ui/theme/tokens';
 import { useColors } from '../../ui/theme/use-colors';
 import { goBack } from '../shared/go-back';
@@ -43,7 +44,7 @@ export function UpgradeLayout({ icon, title, message, footer, children }: Upgrad
         <Animated.View entering={ZoomIn.duration(MOTION_DURATION_MS)} style={[styles.emblem, emblemStyle]}>
           <Icon icon={icon} size={EMBLEM_SIZE / 2} color="onAccent" />
         </Animated.View>
-        <Text role="heading" variant="screenTitle" centered>
+        <Text role="heading" variant="screenTitle" centered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {title}
         </Text>
         <Text color="textSecondary" centered>

@@ -6,5 +6,5 @@ import { useServices } from '../shared/services-context';
 /** Returns undefined until the system has answered. */
 export function useAnalyzerAvailability(): AnalyzerAvailability | undefined {
   const { analyzer } = useServices();
-  return useQuery({ queryKey: ['analyzerAvailability'], queryFn: () => analyzer.getAvailability() }).data;
+  return useQuery({ queryKey: ['analyzer-availability'], queryFn: () => analyzer.getAvailability() }).data;
 }

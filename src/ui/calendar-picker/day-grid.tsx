@@ -7,6 +7,7 @@ import { localizeDigits } from '../../i18n/format-number';
 import { Touchable } from '../controls/touchable';
 import { useLocale } from '../locale-scope';
 import { Text } from '../text';
+import { MAX_COMPACT_FONT_SCALE } from '../theme/font-scale';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
 import { type CalendarMonth, listWeeks } from './month-layout';
@@ -19,8 +20,6 @@ const WEEK_LAYOUTS: Record<Language, { firstWeekdayIndex: number; initials: stri
 };
 
 const DAY_SIZE = 38;
-/** Seven columns have a fixed width, so their text scales less than body text. */
-const MAX_DAY_FONT_SCALE = 1.3;
 
 interface DayGridProps {
   month: CalendarMonth;
@@ -42,7 +41,7 @@ export function DayGrid({ month, value, today, onSelect }: DayGridProps) {
             variant="caption"
             color="textSecondary"
             centered
-            maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.weekday}
           >
             {initial}
@@ -95,7 +94,7 @@ function DayButton({ text, label, isSelected, isToday, onPress }: DayButtonProps
         <Text
           weight={isSelected || isToday ? 'bold' : 'regular'}
           color={isSelected ? 'onAccent' : unselectedColor}
-          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {text}
         </Text>

@@ -2,11 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../controls/touchable';
 import { Text } from '../text';
+import { MAX_COMPACT_FONT_SCALE } from '../theme/font-scale';
 import { MIN_TARGET_SIZE, RADIUS } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
-
-/** The columns have a fixed width, so their text scales less than body text. */
-const MAX_OPTION_FONT_SCALE = 1.3;
 
 interface OptionGridProps {
   /** Read by screen readers. */
@@ -41,7 +39,7 @@ export function OptionGrid({ label, options, value, columnCount, onSelect }: Opt
               weight={isSelected ? 'bold' : 'medium'}
               color={isSelected ? 'onAccent' : 'text'}
               centered
-              maxFontSizeMultiplier={MAX_OPTION_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {option.label}
             </Text>

@@ -29,7 +29,7 @@ export function Chip({ label, isSelected, onPress, icon, style }: ChipProps) {
       onPress={() => onPress()}
       style={[styles.chip, { backgroundColor: isSelected ? colors.accent : colors.surface }, style]}
     >
-      <Text variant="label" color={foreground}>
+      <Text variant="label" color={foreground} centered style={styles.label}>
         {label}
       </Text>
       {icon && <Icon icon={icon} size={16} color={foreground} />}
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADIUS.pill,
   },
+  label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
   rowContent: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: VERTICAL_HIT_SLOP },
 });

@@ -5,6 +5,8 @@ import { OptionSheet, type SheetOption } from '../overlays/option-sheet';
 
 interface OptionRowProps<Value> {
   title: string;
+  /** Defaults to the label of the selected option. */
+  subtitle?: string;
   /** Shown above the options. */
   message?: string;
   leading?: ReactNode;
@@ -15,6 +17,7 @@ interface OptionRowProps<Value> {
 
 /** A row that shows the selected option and opens a sheet with all of them. */
 export function OptionRow<Value extends string | number | null>({
+  subtitle,
   leading,
   ...sheetProps
 }: OptionRowProps<Value>) {
@@ -24,7 +27,7 @@ export function OptionRow<Value extends string | number | null>({
     <>
       <ListRow
         title={sheetProps.title}
-        subtitle={selectedOption?.label}
+        subtitle={subtitle ?? selectedOption?.label}
         leading={leading}
         onPress={() => setIsOpen(true)}
       />

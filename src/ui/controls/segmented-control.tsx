@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../text';
+import { useIsLargeText } from '../theme/font-scale';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
 import { Touchable } from './touchable';
@@ -22,12 +23,13 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
-  const selectedStyle = { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` };
+  const isStacked = useIsLargeText() && options.length > 2;
+  const selectedStyle = { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.shadow}` };
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.surfaceVariant }]}
+      style={[styles.track, isStacked && styles.stackedTrack, { backgroundColor: colors.surfaceVariant }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -38,7 +40,11 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[
+              styles.segment,
+              isStacked ? styles.stackedSegment : styles.inlineSegment,
+              isSelected && selectedStyle,
+            ]}
           >
             <Text
               variant="label"
@@ -62,8 +68,10 @@ const styles = StyleSheet.create({
     padding: TRACK_PADDING,
     borderRadius: RADIUS.tile,
   },
+  stackedTrack: { flexDirection: 'column' },
+  inlineSegment: { flex: 1 },
+  stackedSegment: { minHeight: MIN_TARGET_SIZE },
   segment: {
-    flex: 1,
     justifyContent: 'center',
     padding: SPACING.xs,
     borderRadius: RADIUS.tile - TRACK_PADDING,

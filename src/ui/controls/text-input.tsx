@@ -6,20 +6,33 @@ import {
 } from 'react-native';
 
 import { useLocale } from '../locale-scope';
-import { MAX_FONT_SCALE } from '../text';
+import { MAX_FONT_SCALE } from '../theme/font-scale';
 import { getFontStyle } from '../theme/get-font-style';
 import type { TextVariant } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
+
+const WRAPPING_PROPS = { multiline: true, submitBehavior: 'blurAndSubmit', returnKeyType: 'done' } as const;
+/** They can still be pasted. */
+const LINE_BREAKS = /[\r\n]+/g;
 
 export interface TextInputProps extends NativeTextInputProps {
   /** Read by screen readers. */
   label: string;
   value: string;
   variant?: TextVariant;
+  /** For a value without line breaks: long text wraps, and the return key closes the keyboard. */
+  wrapsText?: boolean;
   ref?: Ref<NativeTextInput>;
 }
 
-export function TextInput({ label, variant = 'value', style, ...inputProps }: TextInputProps) {
+export function TextInput({
+  label,
+  variant = 'value',
+  wrapsText,
+  onChangeText,
+  style,
+  ...inputProps
+}: TextInputProps) {
   const colors = useColors();
   const { direction } = useLocale();
   // No line height: iOS misplaces the text of an input that has one.
@@ -36,7 +49,9 @@ export function TextInput({ label, variant = 'value', style, ...inputProps }: Te
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      {...(wrapsText && WRAPPING_PROPS)}
       {...inputProps}
+      onChangeText={(text) => onChangeText?.(wrapsText ? text.replace(LINE_BREAKS, ' ') : text)}
       style={[styles.input, { fontFamily, fontSize, textAlign, color: colors.text }, style]}
     />
   );

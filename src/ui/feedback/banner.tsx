@@ -22,7 +22,7 @@ export function Banner({ icon, tone, title, message, action }: BannerProps) {
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={foreground} size={22} />
       <View style={styles.content}>
-        <Text aria-live="polite" variant="rowTitle" color={foreground}>
+        <Text aria-live="polite" variant="rowTitle" color={tone === 'neutral' ? 'text' : foreground}>
           {title}
         </Text>
         {message !== undefined && (

@@ -1,13 +1,15 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconTile } from '../icon-tile';
 import { Text } from '../text';
-import { SPACING } from '../theme/tokens';
+import { SPACING, type Tone } from '../theme/tokens';
 
-export const EMPTY_STATE_ICON_SIZE = 88;
+const ICON_SIZE = 88;
 
 interface EmptyStateProps {
-  /** A drawing, or a round IconTile of `EMPTY_STATE_ICON_SIZE`. */
+  /** A drawing, or an EmptyStateIcon. */
   illustration: ReactNode;
   title: string;
   message: string;
@@ -31,6 +33,10 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
       {children}
     </View>
   );
+}
+
+export function EmptyStateIcon({ icon, tone }: { icon: LucideIcon; tone: Tone }) {
+  return <IconTile icon={icon} tone={tone} size={ICON_SIZE} isRound />;
 }
 
 const styles = StyleSheet.create({

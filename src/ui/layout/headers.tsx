@@ -7,10 +7,8 @@ import { IconButton } from '../controls/icon-button';
 import { Touchable } from '../controls/touchable';
 import { useLocale } from '../locale-scope';
 import { Text } from '../text';
-import { MIN_TARGET_SIZE, SCREEN_MARGIN, SPACING } from '../theme/tokens';
-
-/** Titles are already large, so they scale less than body text. */
-const MAX_TITLE_FONT_SCALE = 1.3;
+import { MIN_TARGET_SIZE, SPACING } from '../theme/tokens';
+import { HeaderBar } from './header-bar';
 
 /** The header of a tab. `children` are its trailing buttons. */
 export function LargeHeader({
@@ -23,19 +21,19 @@ export function LargeHeader({
   children?: ReactNode;
 }) {
   return (
-    <View style={styles.header}>
+    <HeaderBar>
       <View style={styles.title}>
         {overline !== undefined && (
           <Text variant="caption" color="textSecondary">
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+        <Text role="heading" variant="screenTitle">
           {title}
         </Text>
       </View>
       {children}
-    </View>
+    </HeaderBar>
   );
 }
 
@@ -51,19 +49,19 @@ export function NavigationHeader({
 }) {
   const { t } = useLocale();
   return (
-    <View style={styles.header}>
+    <HeaderBar>
       {onBack && (
         <IconButton icon={ChevronLeft} label={t('common.actions.back')} onPress={onBack} isDirectional />
       )}
       <View style={styles.title}>
         {title !== undefined && (
-          <Text role="heading" variant="section" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          <Text role="heading" variant="section">
             {title}
           </Text>
         )}
       </View>
       {children}
-    </View>
+    </HeaderBar>
   );
 }
 
@@ -76,12 +74,10 @@ interface FormHeaderProps {
 export function FormHeader({ title, onCancel, onSave }: FormHeaderProps) {
   const { t } = useLocale();
   return (
-    <View style={styles.header}>
+    <HeaderBar>
       {onCancel && (
         <Touchable onPress={() => onCancel()} style={styles.cancel}>
-          <Text color="textSecondary" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
-            {t('common.actions.cancel')}
-          </Text>
+          <Text color="textSecondary">{t('common.actions.cancel')}</Text>
         </Touchable>
       )}
       <Text
@@ -89,25 +85,16 @@ export function FormHeader({ title, onCancel, onSave }: FormHeaderProps) {
         variant="value"
         weight="semibold"
         centered={onCancel !== undefined}
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={styles.title}
       >
         {title}
       </Text>
       <Button label={t('common.actions.save')} onPress={onSave} isCompact />
-    </View>
+    </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
-  },
   title: { flex: 1, paddingHorizontal: SPACING.xs },
   cancel: {
     minWidth: 64,

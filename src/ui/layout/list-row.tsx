@@ -5,6 +5,7 @@ import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { Touchable } from '../controls/touchable';
 import { Icon } from '../icon';
 import { Text } from '../text';
+import { useIsLargeText } from '../theme/font-scale';
 import { type ColorName, SPACING } from '../theme/tokens';
 
 export interface ListRowProps extends AccessibilityProps {
@@ -12,6 +13,7 @@ export interface ListRowProps extends AccessibilityProps {
   titleColor?: ColorName;
   subtitle?: string;
   subtitleColor?: ColorName;
+  /** A decoration, which gives its room to large text. */
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. */
   trailing?: ReactNode;
@@ -30,10 +32,11 @@ export function ListRow({
   disabled,
   ...accessibilityProps
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const hasChevron = onPress !== undefined && trailing === undefined;
   const content = (
     <>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.text}>
         <Text variant="rowTitle" color={titleColor}>
           {title}

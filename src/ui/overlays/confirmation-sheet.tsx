@@ -23,7 +23,7 @@ export function ConfirmationSheet({
 }: ConfirmationSheetProps) {
   const { t } = useLocale();
   return (
-    <Sheet title={title} message={message} onClose={onCancel}>
+    <Sheet title={title} message={message} onClose={onCancel} hidesCloseButton>
       <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={onConfirm} />
       <Button label={cancelLabel ?? t('common.actions.cancel')} variant="neutral" onPress={onCancel} />
     </Sheet>

@@ -1,9 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
-import { Icon } from '../icon';
+import { RadioRow } from '../controls/radio-row';
 import { ListCard } from '../layout/card';
-import { ListRow } from '../layout/list-row';
 import { Sheet } from './sheet';
 
 export interface SheetOption<Value> {
@@ -33,14 +31,12 @@ export function OptionSheet<Value extends string | number | null>({
     <Sheet {...sheetProps}>
       <ListCard role="radiogroup">
         {options.map((option) => (
-          <ListRow
+          <RadioRow
             key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
+            isSelected={option.value === value}
             title={option.label}
             subtitle={option.description}
             leading={option.leading}
-            trailing={option.value === value && <Icon icon={Check} color="accent" strokeWidth={2.5} />}
             onPress={() => {
               sheetProps.onClose();
               onSelect(option.value);

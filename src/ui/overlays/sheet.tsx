@@ -1,53 +1,44 @@
-import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/icon-button';
 import { useIsSplitLayout } from '../layout/split-view';
 import { useLocale } from '../locale-scope';
 import { Text } from '../text';
+import { MAX_COMPACT_FONT_SCALE } from '../theme/font-scale';
 import { MIN_TARGET_SIZE, MOTION_DURATION_MS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
-import { Portal } from './portal';
+import { Overlay } from './overlay';
 
 interface SheetProps {
   title: string;
   message?: string;
   /** Called for the close button, the backdrop and the Android back button. Omit it to make the sheet blocking. */
   onClose?: () => void;
+  /** True when the content has its own button that calls `onClose`. */
+  hidesCloseButton?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet, centred on a tablet. It is open while it is mounted and its screen has focus. */
 export function Sheet(props: SheetProps) {
-  const isFocused = useIsFocused();
-  useEffect(() => Keyboard.dismiss(), []);
   return (
-    isFocused && (
-      <Portal>
-        <SheetOverlay {...props} />
-      </Portal>
-    )
+    <Overlay onClose={props.onClose}>
+      <SheetPanel {...props} />
+    </Overlay>
   );
 }
 
-function SheetOverlay({ title, message, onClose, children }: SheetProps) {
+function SheetPanel({ title, message, onClose, hidesCloseButton, children }: SheetProps) {
   const colors = useColors();
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const isCentered = useIsSplitLayout();
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose?.();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   const panelStyle = {
     backgroundColor: colors.background,
@@ -56,7 +47,7 @@ function SheetOverlay({ title, message, onClose, children }: SheetProps) {
     marginBottom: Math.max(insets.bottom, SPACING.sm),
   };
   return (
-    <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={StyleSheet.absoluteFill}>
+    <>
       <Pressable
         aria-hidden
         onPress={() => onClose?.()}
@@ -64,17 +55,22 @@ function SheetOverlay({ title, message, onClose, children }: SheetProps) {
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, isCentered && styles.centeredFrame]}>
         <Animated.View
-          role="dialog"
-          aria-modal
           entering={FadeInDown.duration(MOTION_DURATION_MS)}
-          onAccessibilityEscape={onClose}
+
           style={[styles.panel, panelStyle]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="section" style={styles.title}>
+            <Text
+              role="heading"
+              variant="section"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
-            {onClose && <IconButton icon={X} label={t('common.actions.close')} onPress={onClose} />}
+            {onClose && !hidesCloseButton && (
+              <IconButton icon={X} label={t('common.actions.close')} onPress={onClose} />
+            )}
           </View>
           <ScrollView
             alwaysBounceVertical={false}
@@ -90,7 +86,7 @@ function SheetOverlay({ title, message, onClose, children }: SheetProps) {
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
-    </Animated.View>
+    </>
   );
 }
 

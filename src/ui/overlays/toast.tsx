@@ -1,5 +1,6 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,7 +29,7 @@ export function useShowToast(): (toast: ToastContent) => void {
 
 export function ToastHost({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastContent | null>(null);
-  const insets = useSafeAreaInsets();
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
 
   useEffect(() => {
     if (!toast) return;
@@ -40,9 +41,9 @@ export function ToastHost({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={setToast}>
       {children}
-      <View style={[styles.frame, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <KeyboardStickyView offset={{ opened: bottom - SPACING.md }} style={[styles.frame, { bottom }]}>
         {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
-      </View>
+      </KeyboardStickyView>
     </ToastContext>
   );
 }

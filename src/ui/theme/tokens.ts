@@ -2,6 +2,8 @@ const LIGHT_COLORS = {
   background: '#F6F4EF',
   surface: '#FFFFFF',
   surfaceVariant: '#ECE9E1',
+  /** Stands out on `surfaceVariant`. */
+  surfaceRaised: '#FFFFFF',
   border: '#E4E0D6',
   text: '#16211F',
   textSecondary: '#5A6663',
@@ -27,6 +29,7 @@ const DARK_COLORS: Colors = {
   background: '#0E1413',
   surface: '#19211F',
   surfaceVariant: '#242E2C',
+  surfaceRaised: '#3D4B48',
   border: '#2B3634',
   text: '#EEF3F1',
   textSecondary: '#9DABA7',

@@ -2,10 +2,9 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../../ui/controls/button';
-import { EMPTY_STATE_ICON_SIZE, EmptyState } from '../../../ui/feedback/empty-state';
-import { IconTile } from '../../../ui/icon-tile';
+import { EmptyState, EmptyStateIcon } from '../../../ui/feedback/empty-state';
+import { DarkScreen } from '../../../ui/layout/dark-screen';
 import { useLocale } from '../../../ui/locale-scope';
-import { DarkScreen } from '../dark-screen';
 import type { CaptureFlow } from '../use-capture-flow';
 
 interface CameraProblemProps {
@@ -26,7 +25,7 @@ export function CameraProblem({ flow, problem, action }: CameraProblemProps) {
     <DarkScreen title={t('capture.choices.scan')} onClose={flow.closeCamera} footer={footer}>
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState
-          illustration={<IconTile icon={CameraOff} tone="accent" size={EMPTY_STATE_ICON_SIZE} isRound />}
+          illustration={<EmptyStateIcon icon={CameraOff} tone="accent" />}
           title={t(`capture.camera.${problem}.title`)}
           message={t(`capture.camera.${problem}.message`)}
         />

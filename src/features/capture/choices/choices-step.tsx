@@ -3,12 +3,14 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import Import from 'lucide-react-native/icons/import';
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import Lock from 'lucide-react-native/icons/lock';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/controls/button';
 import { IconButton } from '../../../ui/controls/icon-button';
+import { Note } from '../../../ui/feedback/note';
 import { IconTile } from '../../../ui/icon-tile';
 import { Card } from '../../../ui/layout/card';
 import { LargeHeader } from '../../../ui/layout/headers';
@@ -18,7 +20,6 @@ import { useLocale } from '../../../ui/locale-scope';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { useColors } from '../../../ui/theme/use-colors';
-import { PrivacyNote } from '../../processing/privacy-note';
 import { goBack } from '../../shared/go-back';
 import type { CaptureFlow } from '../use-capture-flow';
 import { ScanIllustration } from './scan-illustration';
@@ -76,7 +77,7 @@ export function ChoicesStep({ flow, isAddingPages }: { flow: CaptureFlow; isAddi
           />
         </Card>
       )}
-      <PrivacyNote>{t('capture.choices.privacy')}</PrivacyNote>
+      <Note icon={Lock} message={t('capture.choices.privacy')} centered />
     </ScrollScreen>
   );
 }

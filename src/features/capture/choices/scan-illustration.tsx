@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
 
 import { COLORS, SPACING } from '../../../ui/theme/tokens';
@@ -8,12 +9,13 @@ import { GuideFrame } from '../camera/guide-frame';
 const PAPER_COLORS = COLORS.light;
 const TEXT_LINE_WIDTHS = [72, 58, 66, 48, 70, 54, 62];
 const MIN_HEIGHT = 56;
+const MAX_HEIGHT = 240;
 /** What the three choices need to be visible without scrolling. */
 const RESERVED_HEIGHT = 500;
 
 /** A page inside the viewfinder's guide frame. */
 export function ScanIllustration() {
-  const height = Math.max(MIN_HEIGHT, (useWindowDimensions().height - RESERVED_HEIGHT) / 2);
+  const height = clamp((useWindowDimensions().height - RESERVED_HEIGHT) / 2, MIN_HEIGHT, MAX_HEIGHT);
   return (
     <View aria-hidden>
       <Svg width={(height * 100) / 130} height={height} viewBox="0 0 100 130" style={styles.page}>

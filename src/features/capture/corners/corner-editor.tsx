@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Corners, isWholeImage, moveCorner, WHOLE_IMAGE } from '../../../domain/capture/corners';
 import { Button } from '../../../ui/controls/button';
+import { DarkScreen } from '../../../ui/layout/dark-screen';
 import { useLocale } from '../../../ui/locale-scope';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme/tokens';
 import type { CapturedPage } from '../../../use-cases/capture/captured-page';
-import { DarkScreen } from '../dark-screen';
 import { OutlineCanvas } from './outline-canvas';
 
 interface CornerEditorProps {

@@ -44,7 +44,7 @@ export function PageCrop({ field, pages, reveal }: PageCropProps) {
   if (!page || !hasImage || !boundingBox?.height) {
     return (
       printedText !== null && (
-        <View style={[styles.quote, { backgroundColor: colors.surface }]}>
+        <View style={[styles.quote, { borderColor: colors.warning }]}>
           <Text centered>{isolateText(printedText)}</Text>
         </View>
       )
@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.light.surface,
   },
   outline: { borderWidth: 2, borderRadius: SPACING.sm, borderColor: COLORS.light.warning },
-  quote: { padding: SPACING.md, borderRadius: RADIUS.tile },
+  quote: { padding: SPACING.md, borderWidth: 1, borderStyle: 'dashed', borderRadius: RADIUS.tile },
 });

@@ -6,6 +6,7 @@ import type { PageOverview } from '../../../database/queries/document-overview';
 import { Icon } from '../../../ui/icon';
 import { useLocale } from '../../../ui/locale-scope';
 import { Text } from '../../../ui/text';
+import { MAX_COMPACT_FONT_SCALE } from '../../../ui/theme/font-scale';
 import { MOTION_DURATION_MS, SPACING } from '../../../ui/theme/tokens';
 import { useServices } from '../../shared/services-context';
 import { useHasImages } from './use-has-images';
@@ -29,7 +30,7 @@ export function PagePicture({ page, variant, contentFit = 'cover' }: PagePicture
     return (
       <View style={styles.notice}>
         <Icon icon={CloudDownload} size={28} color="textSecondary" />
-        <Text variant="caption" color="textSecondary" centered>
+        <Text variant="caption" color="textSecondary" centered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {t('document.pages.downloading')}
         </Text>
       </View>

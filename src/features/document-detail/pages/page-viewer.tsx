@@ -1,18 +1,13 @@
-import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 
 import type { PageOverview } from '../../../database/queries/document-overview';
 import { IconButton } from '../../../ui/controls/icon-button';
-import { NavigationHeader } from '../../../ui/layout/headers';
-import { Screen } from '../../../ui/layout/screen';
+import { DarkScreen } from '../../../ui/layout/dark-screen';
 import { useLocale } from '../../../ui/locale-scope';
-import { Portal } from '../../../ui/overlays/portal';
-import { MOTION_DURATION_MS, SPACING } from '../../../ui/theme/tokens';
+import { Overlay } from '../../../ui/overlays/overlay';
+import { SPACING } from '../../../ui/theme/tokens';
 import { ZoomablePage } from './zoomable-page';
 
 interface PageViewerProps {
@@ -24,38 +19,22 @@ interface PageViewerProps {
 
 /** Shows one page over the whole window while its screen has focus. */
 export function PageViewer(props: PageViewerProps) {
-  const isFocused = useIsFocused();
-  useEffect(() => Keyboard.dismiss(), []);
-  if (!isFocused) return null;
   return (
-    <Portal>
-      <ViewerOverlay {...props} />
-    </Portal>
+    <Overlay onClose={props.onClose}>
+      <ViewerScreen {...props} />
+    </Overlay>
   );
 }
 
-function ViewerOverlay({ pages, index, onIndexChange, onClose }: PageViewerProps) {
+function ViewerScreen({ pages, index, onIndexChange, onClose }: PageViewerProps) {
   const { t, direction } = useLocale();
   const page = pages[index];
   const forwardSwipe = direction === 'ltr' ? 'left' : 'right';
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
 
   function turnPage(offset: number): void {
     if (pages[index + offset]) onIndexChange(index + offset);
   }
 
-  const header = (
-    <NavigationHeader title={t('document.pages.position', { number: index + 1, total: pages.length })}>
-      <IconButton icon={X} label={t('common.actions.close')} onPress={onClose} />
-    </NavigationHeader>
-  );
   const footer = pages.length > 1 && (
     <View style={styles.pager}>
       <IconButton
@@ -75,23 +54,19 @@ function ViewerOverlay({ pages, index, onIndexChange, onClose }: PageViewerProps
     </View>
   );
   return (
-    <Animated.View
-      role="dialog"
-      aria-modal
-      entering={FadeIn.duration(MOTION_DURATION_MS)}
-      onAccessibilityEscape={onClose}
-      style={StyleSheet.absoluteFill}
+    <DarkScreen
+      title={t('document.pages.position', { number: index + 1, total: pages.length })}
+      onClose={onClose}
+      footer={footer}
     >
-      <Screen header={header} footer={footer}>
-        {page && (
-          <ZoomablePage
-            key={page.id}
-            page={page}
-            onSwipe={(swipe) => (swipe === 'down' ? onClose() : turnPage(swipe === forwardSwipe ? 1 : -1))}
-          />
-        )}
-      </Screen>
-    </Animated.View>
+      {page && (
+        <ZoomablePage
+          key={page.id}
+          page={page}
+          onSwipe={(swipe) => (swipe === 'down' ? onClose() : turnPage(swipe === forwardSwipe ? 1 : -1))}
+        />
+      )}
+    </DarkScreen>
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../ui/icon';
 import { useLocale } from '../../../ui/locale-scope';
 import { Text } from '../../../ui/text';
+import { MAX_COMPACT_FONT_SCALE } from '../../../ui/theme/font-scale';
 import { COLORS, RADIUS, SPACING } from '../../../ui/theme/tokens';
 import { useColors } from '../../../ui/theme/use-colors';
 
@@ -15,7 +16,13 @@ export function RevealHint() {
     <View style={[StyleSheet.absoluteFill, styles.frame]}>
       <View style={styles.pill}>
         <Icon icon={Eye} size={18} color={foreground} />
-        <Text variant="label" weight="semibold" color={foreground} style={styles.label}>
+        <Text
+          variant="label"
+          weight="semibold"
+          color={foreground}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.label}
+        >
           {t('document.pages.reveal')}
         </Text>
       </View>

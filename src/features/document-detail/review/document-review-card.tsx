@@ -11,10 +11,7 @@ export function DocumentReviewCard({ document, onConfirm }: { document: Document
   const { analyzeAgain } = useCapture();
   const reasons = document.reviewReasons.map((reason) => t(`document.review.documentReasons.${reason}`));
   return (
-    <ReviewCard
-      title={t('document.review.documentTitle')}
-      reasons={reasons.length > 0 ? reasons : [t('document.review.compareWithPage')]}
-    >
+    <ReviewCard title={t('document.review.documentTitle')} reasons={reasons}>
       <ReviewButtons>
         {document.reviewReasons.includes('processing_interrupted') ? (
           <Button label={t('document.menu.analyzeAgain')} onPress={() => analyzeAgain(document.id)} />

@@ -47,8 +47,6 @@ export function ReviewSection({ overview, reveal }: { overview: DocumentOverview
   const flaggedFields = listFlaggedFields(overview);
   const index = selectedIndex < flaggedFields.length ? selectedIndex : 0;
   const field = flaggedFields[index];
-  const needsConfirmation =
-    document.reviewReasons.length > 0 || (document.status === 'needs_review' && !field);
 
   return (
     <>
@@ -69,7 +67,7 @@ export function ReviewSection({ overview, reveal }: { overview: DocumentOverview
           onConfirm={(reading) => confirm.run(() => confirmField(services, field.id, reading))}
         />
       )}
-      {needsConfirmation && (
+      {document.reviewReasons.length > 0 && (
         <DocumentReviewCard
           document={document}
           onConfirm={() => confirm.run(() => confirmDocument(services, document.id))}

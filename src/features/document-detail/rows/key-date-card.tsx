@@ -41,21 +41,26 @@ export function KeyDateCard({ overview: { document, fields, tasks }, field, onCo
   const fraction =
     isPending || field.key === 'expiry_date' ? getElapsedFraction(fields, field.dateValue, today) : null;
 
+  // A receipt has no time left, and its badge would only repeat the date.
+  const isReceiptDate = document.category === 'receipt' && field.key === 'payment_date';
+
   return (
     <Card>
       <FieldRow field={field} isProminent onCopy={onCopy} />
-      <View style={styles.timeLeft}>
-        {fraction !== null && (
-          <View style={styles.bar}>
-            <ProgressBar
-              fraction={fraction}
-              label={locale.t('document.timeElapsed')}
-              color={badge.tone === 'danger' ? 'danger' : 'accent'}
-            />
-          </View>
-        )}
-        <Badge {...badge} label={label} />
-      </View>
+      {!isReceiptDate && (
+        <View style={styles.timeLeft}>
+          {fraction !== null && (
+            <View style={styles.bar}>
+              <ProgressBar
+                fraction={fraction}
+                label={locale.t('document.timeElapsed')}
+                color={badge.tone === 'danger' ? 'danger' : 'accent'}
+              />
+            </View>
+          )}
+          <Badge {...badge} label={label} />
+        </View>
+      )}
     </Card>
   );
 }

@@ -1,16 +1,17 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 
 import { CATEGORIES, type Category } from '../../../domain/document';
-import { Icon } from '../../../ui/icon';
+import { SelectField } from '../../../ui/controls/select-field';
 import { IconTile } from '../../../ui/icon-tile';
 import { useLocale } from '../../../ui/locale-scope';
-import { Text } from '../../../ui/text';
-import { SPACING } from '../../../ui/theme/tokens';
+import { OptionSheet } from '../../../ui/overlays/option-sheet';
 import { getDocumentAppearance } from '../../shared/document-appearance';
-import { OptionButton } from './option-button';
 
 const OPTION_ICON_SIZE = 32;
+
+function CategoryTile({ category }: { category: Category }) {
+  return <IconTile {...getDocumentAppearance({ category, subtype: null })} size={OPTION_ICON_SIZE} />;
+}
 
 export function CategoryInput({
   value,
@@ -20,38 +21,30 @@ export function CategoryInput({
   onChange: (category: Category) => void;
 }) {
   const { t } = useLocale();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t('document.form.category');
   const options = CATEGORIES.map((category) => ({
     value: category,
     label: t(`common.categories.${category}`),
-    leading: <IconTile {...getDocumentAppearance({ category, subtype: null })} size={OPTION_ICON_SIZE} />,
+    leading: <CategoryTile category={category} />,
   }));
   return (
-    <OptionButton
-      title={t('document.form.category')}
-      options={options}
-      value={value}
-      onSelect={onChange}
-      style={styles.row}
-    >
-      <View style={styles.text}>
-        <Text variant="caption" color="textSecondary">
-          {t('document.form.category')}
-        </Text>
-        <Text variant="value">{t(`common.categories.${value}`)}</Text>
-      </View>
-      <IconTile {...getDocumentAppearance({ category: value, subtype: null })} size={OPTION_ICON_SIZE} />
-      <Icon icon={ChevronDown} color="textSecondary" />
-    </OptionButton>
+    <>
+      <SelectField
+        label={label}
+        value={t(`common.categories.${value}`)}
+        trailing={<CategoryTile category={value} />}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={label}
+          options={options}
+          value={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  text: { flex: 1 },
-});

@@ -7,8 +7,8 @@ import { TextField } from '../../../ui/controls/text-field';
 import { useLocale } from '../../../ui/locale-scope';
 import type { DocumentFormValues } from '../../../use-cases/documents/form/document-form-schema';
 import { useDatabaseQuery } from '../../shared/use-database-query';
-import { InputFrame } from './input-frame';
 import { Suggestions } from './suggestions';
+import { translateError } from './translate-error';
 
 /** Returns the names that complete `typedName`, or all the others once it is a known name. */
 function suggestNames(knownNames: string[], typedName: string): string[] {
@@ -29,19 +29,19 @@ export function PersonInput() {
     wasFocused || fieldState.isDirty || value === '' ? suggestNames(knownNames, value) : [];
   return (
     <>
-      <InputFrame error={fieldState.error}>
-        <TextField
-          ref={ref}
-          label={t('document.form.person')}
-          placeholder={t('document.form.personPlaceholder')}
-          value={value}
-          autoCapitalize="words"
-          autoCorrect={false}
-          onChangeText={onChange}
-          onFocus={() => setWasFocused(true)}
-          onBlur={onBlur}
-        />
-      </InputFrame>
+      <TextField
+        ref={ref}
+        label={t('document.form.person')}
+        placeholder={t('document.form.personPlaceholder')}
+        value={value}
+        wrapsText
+        autoCapitalize="words"
+        autoCorrect={false}
+        onChangeText={onChange}
+        onFocus={() => setWasFocused(true)}
+        onBlur={onBlur}
+        error={translateError(fieldState.error, t)}
+      />
       <Suggestions
         options={suggestedNames.map((name) => ({ label: name, text: name }))}
         onSelect={onChange}

@@ -1,21 +1,17 @@
-import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
-import { TextField } from '../../../ui/controls/text-field';
-import type { TextInputProps } from '../../../ui/controls/text-input';
+import { TextField, type TextFieldProps } from '../../../ui/controls/text-field';
 import { useLocale } from '../../../ui/locale-scope';
 import type { DocumentFormValues } from '../../../use-cases/documents/form/document-form-schema';
-import { getMaskingHint } from './get-masking-hint';
-import { InputFrame, type InputHint } from './input-frame';
+import { getMaskingHint } from '../../shared/get-masking-hint';
+import { translateError } from './translate-error';
 
 type ReadingsPath = 'title' | 'summary' | `rows.${number}.${'label' | 'value'}`;
 
-interface ReadingsInputProps extends Omit<TextInputProps, 'value'> {
+interface ReadingsInputProps extends Omit<TextFieldProps, 'value'> {
   name: ReadingsPath;
   /** The form value of the reading once its text is deleted. */
   emptyValue?: '' | null;
-  hint?: InputHint | null;
-  trailing?: ReactNode;
 }
 
 /** Edits the reading of the enclosing LocaleScope. */
@@ -25,7 +21,7 @@ export function ReadingsInput(props: ReadingsInputProps) {
   return <ReadingInput key={language} {...props} />;
 }
 
-function ReadingInput({ name, emptyValue = '', hint, trailing, ...inputProps }: ReadingsInputProps) {
+function ReadingInput({ name, emptyValue = '', hint, ...inputProps }: ReadingsInputProps) {
   const { t, language } = useLocale();
   const { control } = useFormContext<DocumentFormValues>();
   const {
@@ -34,14 +30,14 @@ function ReadingInput({ name, emptyValue = '', hint, trailing, ...inputProps }: 
   } = useController({ control, name: `${name}.${language}`, rules: { deps: name } });
   const text = value ?? '';
   return (
-    <InputFrame error={fieldState.error} hint={getMaskingHint(text, t) ?? hint} trailing={trailing}>
-      <TextField
-        {...inputProps}
-        ref={ref}
-        value={text}
-        onChangeText={(typedText) => onChange(typedText || emptyValue)}
-        onBlur={onBlur}
-      />
-    </InputFrame>
+    <TextField
+      {...inputProps}
+      ref={ref}
+      value={text}
+      onChangeText={(typedText) => onChange(typedText || emptyValue)}
+      onBlur={onBlur}
+      error={translateError(fieldState.error, t)}
+      hint={getMaskingHint(text, t) ?? hint}
+    />
   );
 }

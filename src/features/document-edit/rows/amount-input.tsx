@@ -4,11 +4,10 @@ import { useController, useFormContext } from 'react-hook-form';
 
 import { formatAmount } from '../../../i18n/format-amount';
 import { SwitchRow } from '../../../ui/controls/switch-row';
-import { TextField } from '../../../ui/controls/text-field';
+import { type InputHint, TextField } from '../../../ui/controls/text-field';
 import { useLocale } from '../../../ui/locale-scope';
 import type { DocumentFormValues } from '../../../use-cases/documents/form/document-form-schema';
 import { parseTypedAmount } from '../../../use-cases/documents/form/parse-typed-amount';
-import { InputFrame, type InputHint } from '../inputs/input-frame';
 import { CurrencyButton } from './currency-button';
 import type { RowInputProps } from './row-input-props';
 import { NUMBER_INPUT_STYLE, useRowText } from './use-row-text';
@@ -17,7 +16,7 @@ import { NUMBER_INPUT_STYLE, useRowText } from './use-row-text';
 export function AmountInput(props: RowInputProps) {
   const { t, language } = useLocale();
   const { control, trigger } = useFormContext<DocumentFormValues>();
-  const { text, error, inputProps } = useRowText(props);
+  const { text, inputProps } = useRowText(props);
   const rowPath = `rows.${props.index}` as const;
   const { value: currency, onChange: setCurrency } = useController({
     control,
@@ -50,14 +49,14 @@ export function AmountInput(props: RowInputProps) {
   );
   return (
     <>
-      <InputFrame error={error} hint={getHint()} trailing={trailing}>
-        <TextField
-          {...inputProps}
-          placeholder={t('document.form.notSet')}
-          inputMode="decimal"
-          style={NUMBER_INPUT_STYLE}
-        />
-      </InputFrame>
+      <TextField
+        {...inputProps}
+        placeholder={t('document.form.notSet')}
+        inputMode="decimal"
+        style={NUMBER_INPUT_STYLE}
+        hint={getHint()}
+        trailing={trailing}
+      />
       {hasCreditSwitch && (
         <SwitchRow
           title={t('document.form.credit')}

@@ -11,11 +11,10 @@ import { formatEquivalentDates } from '../../../i18n/format-equivalent-dates';
 import { joinDetails } from '../../../i18n/join-details';
 import { getTranslator } from '../../../i18n/translator';
 import { IconButton } from '../../../ui/controls/icon-button';
-import { TextField } from '../../../ui/controls/text-field';
+import { type InputHint, TextField } from '../../../ui/controls/text-field';
 import { useLocale } from '../../../ui/locale-scope';
 import { parseTypedDate, type TypedDate } from '../../../use-cases/documents/form/parse-typed-date';
 import { useNow } from '../../shared/use-database-query';
-import { InputFrame, type InputHint } from '../inputs/input-frame';
 import { Suggestions } from '../inputs/suggestions';
 import { DatePickerSheet } from './date-picker-sheet';
 import type { RowInputProps } from './row-input-props';
@@ -44,7 +43,7 @@ export function DateInput({ fieldKey, hijriCalendar, ...props }: DateInputProps)
   const locale = useLocale();
   const { t, language } = locale;
   const today = useNow().date;
-  const { text, setText, error, inputProps } = useRowText(props);
+  const { text, setText, inputProps } = useRowText(props);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const result = parseTypedDate({ text, key: fieldKey, hijriCalendar }, today);
@@ -66,17 +65,15 @@ export function DateInput({ fieldKey, hijriCalendar, ...props }: DateInputProps)
   );
   return (
     <>
-      <InputFrame
-        error={error}
+      <TextField
+        {...inputProps}
+        placeholder={t('document.form.datePlaceholder')}
+        wrapsText
+        keyboardType="numbers-and-punctuation"
+
         hint={props.isChanged && typedDate ? getDateHint(typedDate, locale) : null}
         trailing={trailing}
-      >
-        <TextField
-          {...inputProps}
-          placeholder={t('document.form.datePlaceholder')}
-          keyboardType="numbers-and-punctuation"
-        />
-      </InputFrame>
+      />
       <Suggestions
         options={alternatives.map((date) => ({
           label: t('document.form.otherReading', { date }),

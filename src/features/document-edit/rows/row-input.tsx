@@ -16,6 +16,7 @@ export function RowInput({
   const { t } = useLocale();
   const { index, label, autoFocus, removeButton } = props;
   const valueProps = {
+    wrapsText: true,
     name: `rows.${index}.value`,
     placeholder: t('document.form.notSet'),
     autoFocus,
@@ -37,6 +38,7 @@ export function RowInput({
           <ReadingsInput
             name={`rows.${index}.label`}
             label={t('document.form.customLabel')}
+            wrapsText
             placeholder={t('document.form.customLabelPlaceholder')}
             trailing={removeButton}
           />

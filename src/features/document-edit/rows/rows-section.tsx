@@ -1,13 +1,12 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { UseFieldArrayReturn } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { DocumentOverview } from '../../../database/queries/document-overview';
-import { Icon } from '../../../ui/icon';
+import { Note } from '../../../ui/feedback/note';
 import { ListCard } from '../../../ui/layout/card';
 import { Section } from '../../../ui/layout/section';
 import { LocaleScope, useLocale } from '../../../ui/locale-scope';
-import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme/tokens';
 import {
   createEmptyRow,
@@ -64,12 +63,7 @@ export function RowsSection({
             })}
           </ListCard>
         </LocaleScope>
-        <View style={styles.footnote}>
-          <Icon icon={Lock} size={15} color="textSecondary" />
-          <Text variant="caption" color="textSecondary" style={styles.footnoteText}>
-            {t('document.form.verbatim')}
-          </Text>
-        </View>
+        <Note icon={Lock} message={t('document.form.verbatim')} style={styles.footnote} />
       </Section>
       <AddRowButtons
         category={documentKind.category}
@@ -82,12 +76,5 @@ export function RowsSection({
 }
 
 const styles = StyleSheet.create({
-  footnote: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-  },
-  footnoteText: { flex: 1 },
+  footnote: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -1,7 +1,9 @@
 import { useController } from 'react-hook-form';
 import type { TextStyle } from 'react-native';
 
+import { useLocale } from '../../../ui/locale-scope';
 import type { DocumentFormValues } from '../../../use-cases/documents/form/document-form-schema';
+import { translateError } from '../inputs/translate-error';
 import type { RowInputProps } from './row-input-props';
 
 /** Keeps the groups of a number in their typed order inside a right-to-left form. */
@@ -9,6 +11,7 @@ export const NUMBER_INPUT_STYLE: TextStyle = { direction: 'ltr', writingDirectio
 
 /** Binds a TextField to the row's single text, which all readings share. */
 export function useRowText({ index, label, autoFocus }: RowInputProps) {
+  const { t } = useLocale();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -17,7 +20,15 @@ export function useRowText({ index, label, autoFocus }: RowInputProps) {
   return {
     text: value,
     setText,
-    error: fieldState.error,
-    inputProps: { ref, label, value, autoFocus, autoCorrect: false, onChangeText: setText, onBlur },
+    inputProps: {
+      ref,
+      label,
+      value,
+      error: translateError(fieldState.error, t),
+      autoFocus,
+      autoCorrect: false,
+      onChangeText: setText,
+      onBlur,
+    },
   };
 }

@@ -5,11 +5,10 @@ import type { DocumentListItem } from '../../../database/queries/document-list-i
 import type { Language } from '../../../domain/language';
 import type { Locale } from '../../../domain/settings';
 import type { IsoDate } from '../../../domain/time';
-import { getText } from '../../../domain/trilingual';
 import { formatAmount } from '../../../i18n/format-amount';
-import { splitDetails } from '../../../i18n/join-details';
 import { getTranslator } from '../../../i18n/translator';
 import type { BadgeProps } from '../../../ui/feedback/badge';
+import { splitTitle } from '../../shared/split-title';
 import { getTimeLeftBadge } from '../../shared/time-left-badge';
 
 /** Returns the title without the holder or issuer that a generated one names, and the one fact to show under it. */
@@ -17,15 +16,12 @@ export function describeListItem(
   item: DocumentListItem,
   language: Language,
 ): { title: string; subtitle: string } {
-  const fullTitle = getText(item.title, language);
-  const [title = fullTitle, ...titleDetails] = item.title.userEdited[language]
-    ? [fullTitle]
-    : splitDetails(fullTitle, language);
+  const { name: title, details } = splitTitle(item.title, language);
   if (item.amountMinor !== null && (item.category === 'bill' || item.category === 'receipt')) {
     return { title, subtitle: formatAmount(item.amountMinor, item.currency, language) };
   }
   // The last detail is the most specific: a bank card's title ends with its masked number.
-  const detail = titleDetails.at(-1) ?? item.personName;
+  const detail = details.at(-1) ?? item.personName;
   return { title, subtitle: detail ?? getTranslator(language)(`common.categories.${item.category}`) };
 }
 

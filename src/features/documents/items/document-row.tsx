@@ -2,17 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '../../../ui/icon-tile';
+import { RowSummary } from '../../../ui/layout/row-summary';
 import { useLocale } from '../../../ui/locale-scope';
-import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { getDocumentAppearance } from '../../shared/document-appearance';
 import { CheckMark } from './check-mark';
 import { describeListItem } from './describe-list-item';
 import { DocumentBadge } from './document-badge';
 import { type DocumentItemProps, DocumentTouchable } from './document-touchable';
-
-/** The badge wraps onto its own line before the text gets narrower than this. */
-const MIN_TEXT_WIDTH = 104;
 
 /** `children` are shown below the title and the badge. */
 export function DocumentRow({
@@ -28,17 +25,7 @@ export function DocumentRow({
       {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
       <IconTile {...getDocumentAppearance(item)} />
       <View style={styles.content}>
-        <View style={styles.summary}>
-          <View style={styles.text}>
-            <Text variant="rowTitle" numberOfLines={2}>
-              {title}
-            </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          </View>
-          <DocumentBadge item={item} />
-        </View>
+        <RowSummary title={title} details={subtitle} badge={<DocumentBadge item={item} />} />
         {children}
       </View>
     </DocumentTouchable>
@@ -54,12 +41,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   content: { flex: 1, gap: SPACING.xs },
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
-  },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
 });

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 
-import { MAX_FONT_SCALE } from '../../../ui/text';
+import { MAX_FONT_SCALE } from '../../../ui/theme/font-scale';
 import { getFontStyle } from '../../../ui/theme/get-font-style';
 import { useColors } from '../../../ui/theme/use-colors';
 import type { ExcerptWord } from './create-excerpt';

@@ -1,20 +1,17 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { Touchable } from '../../../ui/controls/touchable';
-import { Icon } from '../../../ui/icon';
+import { ToolbarButton } from '../../../ui/controls/toolbar-button';
+import { Card } from '../../../ui/layout/card';
 import { useLocale } from '../../../ui/locale-scope';
 import { ConfirmationSheet } from '../../../ui/overlays/confirmation-sheet';
 import { useShowToast } from '../../../ui/overlays/toast';
-import { Text } from '../../../ui/text';
-import { type ColorName, MOTION_DURATION_MS, SPACING } from '../../../ui/theme/tokens';
-import { useColors } from '../../../ui/theme/use-colors';
+import { MOTION_DURATION_MS, SCREEN_MARGIN, SPACING } from '../../../ui/theme/tokens';
 import { deleteDocuments } from '../../../use-cases/selection/delete-documents';
 import { setDocumentsArchived } from '../../../use-cases/selection/set-documents-archived';
 import { useExportFlow } from '../../export/use-export-flow';
@@ -24,7 +21,6 @@ import type { Selection } from './use-selection';
 
 export function SelectionToolbar({ selection, isInArchive }: { selection: Selection; isInArchive: boolean }) {
   const services = useServices();
-  const colors = useColors();
   const { t } = useLocale();
   const showToast = useShowToast();
   const exportFlow = useExportFlow();
@@ -53,10 +49,7 @@ export function SelectionToolbar({ selection, isInArchive }: { selection: Select
 
   return (
     <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>
-      <View
-        role="toolbar"
-        style={[styles.toolbar, { backgroundColor: colors.surface, borderColor: colors.border }]}
-      >
+      <Card role="toolbar" style={styles.toolbar}>
         <ToolbarButton
           icon={isInArchive ? ArchiveRestore : Archive}
           label={t(isInArchive ? 'library.selection.unarchive' : 'library.selection.archive')}
@@ -76,7 +69,7 @@ export function SelectionToolbar({ selection, isInArchive }: { selection: Select
           disabled={isEmpty}
           onPress={() => setIsConfirmingDelete(true)}
         />
-      </View>
+      </Card>
       {exportFlow.overlay}
       {isConfirmingDelete && (
         <ConfirmationSheet
@@ -92,34 +85,6 @@ export function SelectionToolbar({ selection, isInArchive }: { selection: Select
   );
 }
 
-interface ToolbarButtonProps {
-  icon: LucideIcon;
-  label: string;
-  color?: ColorName;
-  disabled: boolean;
-  onPress: () => void;
-}
-
-function ToolbarButton({ icon, label, color = 'accent', disabled, onPress }: ToolbarButtonProps) {
-  return (
-    <Touchable disabled={disabled} onPress={() => onPress()} style={styles.button}>
-      <Icon icon={icon} color={color} size={18} />
-      <Text variant="label" weight="semibold" color={color} centered>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', borderTopWidth: 1 },
-  button: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: SPACING.sm,
-    paddingVertical: SPACING.lg,
-  },
+  toolbar: { flexDirection: 'row', marginHorizontal: SCREEN_MARGIN, marginVertical: SPACING.sm },
 });

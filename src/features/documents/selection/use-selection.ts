@@ -1,7 +1,8 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
+import { useBackButton } from '../../../ui/use-back-button';
 import { assertPaidPlan } from '../../../use-cases/plan/plan-limits';
 import { useServices } from '../../shared/services-context';
 import { useAction } from '../../shared/use-action';
@@ -32,16 +33,8 @@ export function useSelection(listedIds: readonly string[]): Selection {
     setCheckedIds(new Set([...(checkedIds ?? []), ...documentIds]));
   });
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setCheckedIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive]),
-  );
+  const isFocused = useIsFocused();
+  useBackButton(() => setCheckedIds(null), isActive && isFocused);
 
   function toggleDocument(documentId: string): void {
     const nextIds = new Set(checkedIds);

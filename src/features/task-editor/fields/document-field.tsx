@@ -1,4 +1,3 @@
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import { useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
@@ -9,10 +8,8 @@ import type { TaskInput } from '../../../domain/task-input';
 import { joinDetails } from '../../../i18n/join-details';
 import { nameDocument } from '../../../i18n/name-document';
 import { IconButton } from '../../../ui/controls/icon-button';
-import { Touchable } from '../../../ui/controls/touchable';
-import { Icon } from '../../../ui/icon';
+import { SelectField } from '../../../ui/controls/select-field';
 import { useLocale } from '../../../ui/locale-scope';
-import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { DocumentPickerSheet } from '../../documents/document-picker-sheet';
 
@@ -31,21 +28,14 @@ export function DocumentField({ control, document, onOpenDocument }: DocumentFie
 
   return (
     <View style={styles.row}>
-      <Touchable onPress={() => setIsPickerOpen(true)} style={styles.picker}>
-        <View style={styles.text}>
-          <Text variant="caption" color="textSecondary">
-            {t('tasks.editor.document')}
-          </Text>
-          {name ? (
-            <Text variant="value">{joinDetails([name.kind, name.owner], language)}</Text>
-          ) : (
-            <Text variant="value" weight="regular" color="textSecondary">
-              {t('tasks.editor.noDocument')}
-            </Text>
-          )}
-        </View>
-        <Icon icon={ChevronsUpDown} size={18} color="textSecondary" />
-      </Touchable>
+      <View style={styles.picker}>
+        <SelectField
+          label={t('tasks.editor.document')}
+          value={name ? joinDetails([name.kind, name.owner], language) : t('tasks.editor.noDocument')}
+          isPlaceholder={!name}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </View>
       {document && (
         <View style={styles.openButton}>
           <IconButton
@@ -69,14 +59,6 @@ export function DocumentField({ control, document, onOpenDocument }: DocumentFie
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  picker: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  text: { flex: 1 },
+  picker: { flex: 1 },
   openButton: { marginStart: -SPACING.md, marginEnd: SPACING.xs },
 });

@@ -15,7 +15,6 @@ import { ListCard } from '../../../ui/layout/card';
 import { ListRow } from '../../../ui/layout/list-row';
 import { useLocale } from '../../../ui/locale-scope';
 import { Sheet } from '../../../ui/overlays/sheet';
-import { Text } from '../../../ui/text';
 import { useNow } from '../../shared/use-database-query';
 import { formatDuration, formatOffset } from './format-offset';
 
@@ -45,17 +44,13 @@ export function EarlyRemindersRow({ control }: { control: Control<TaskInput> }) 
         role="checkbox"
         aria-checked={isSelected}
         title={formatOffset(offsetMin, t)}
-        leading={
+        subtitle={date < today ? t('tasks.editor.reminderPassed') : formatShortDate(date, locale, today)}
+        trailing={
           <Icon
             icon={isSelected ? SquareCheck : Square}
             size={24}
             color={isSelected ? 'accent' : 'textSecondary'}
           />
-        }
-        trailing={
-          <Text variant="caption" color="textSecondary">
-            {date < today ? t('tasks.editor.reminderPassed') : formatShortDate(date, locale, today)}
-          </Text>
         }
         onPress={() =>
           setOffsetsMin(

@@ -9,10 +9,10 @@ import { normalizeOffsets, type TaskInput } from '../../../domain/task-input';
 import { countDaysBetween, MINUTES_PER_DAY, toZonedTime } from '../../../domain/time';
 import { formatShortDate, formatTime, formatWeekday } from '../../../i18n/format-date';
 import { Chip } from '../../../ui/controls/chip';
-import { Icon } from '../../../ui/icon';
+import { Note } from '../../../ui/feedback/note';
 import { Section } from '../../../ui/layout/section';
 import { useLocale } from '../../../ui/locale-scope';
-import { Text } from '../../../ui/text';
+import { useIsLargeText } from '../../../ui/theme/font-scale';
 import { SPACING } from '../../../ui/theme/tokens';
 import { DeliveryWarning } from '../../reminders/delivery-warning';
 import { useNow } from '../../shared/use-database-query';
@@ -33,6 +33,7 @@ export function ReminderSection({ control, editedTask, isArchived }: ReminderSec
   const locale = useLocale();
   const { t, language } = locale;
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const { value: selectedOffsetMin, onChange: setOffsetMin } = useController({
     control,
     name: 'remindOffsetMin',
@@ -46,7 +47,6 @@ export function ReminderSection({ control, editedTask, isArchived }: ReminderSec
 
   const reminderTimestamp = isArchived ? null : findNextReminderTime(editedTask, now);
   const reminderTime = reminderTimestamp === null ? null : toZonedTime(reminderTimestamp, now.timeZone);
-  const statusColor = reminderTime ? 'textSecondary' : 'warning';
 
   function formatStatus(): string {
     if (editedTask.completedAt !== null) return t('tasks.editor.noReminder.completed');
@@ -68,16 +68,16 @@ export function ReminderSection({ control, editedTask, isArchived }: ReminderSec
               label={offsetMin === 0 ? zeroOffsetLabel : formatOffset(offsetMin, t)}
               isSelected={offsetMin === selectedOffsetMin}
               onPress={() => setOffsetMin(offsetMin)}
-              style={styles.chip}
+              style={[styles.chip, { flexBasis: isLargeText ? '100%' : '40%' }]}
             />
           ))}
         </View>
-        <View style={styles.status}>
-          <Icon icon={reminderTime ? Bell : BellOff} size={16} color={statusColor} />
-          <Text aria-live="polite" variant="caption" color={statusColor} style={styles.statusText}>
-            {formatStatus()}
-          </Text>
-        </View>
+        <Note
+          icon={reminderTime ? Bell : BellOff}
+          color={reminderTime ? 'textSecondary' : 'warning'}
+          message={formatStatus()}
+          style={styles.status}
+        />
       </Section>
       {reminderTime && (
         <DeliveryWarning
@@ -91,13 +91,6 @@ export function ReminderSection({ control, editedTask, isArchived }: ReminderSec
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  chip: { flexGrow: 1, flexBasis: '40%', justifyContent: 'center' },
-  status: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.xs,
-    paddingTop: SPACING.md,
-  },
-  statusText: { flex: 1 },
+  chip: { flexGrow: 1, justifyContent: 'center' },
+  status: { padding: SPACING.xs, paddingTop: SPACING.md },
 });

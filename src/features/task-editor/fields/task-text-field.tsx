@@ -1,12 +1,12 @@
 import { type Control, Controller } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
 
 import { MAX_TITLE_LENGTH } from '../../../domain/document';
 import { MAX_NOTE_LENGTH, TASK_INPUT_ERRORS, type TaskInput } from '../../../domain/task-input';
-import { TextField } from '../../../ui/controls/text-field';
+import { TextField, type TextFieldProps } from '../../../ui/controls/text-field';
 import { useLocale } from '../../../ui/locale-scope';
+import { getMaskingHint } from '../../shared/get-masking-hint';
 
-interface TaskTextFieldProps extends TextInputProps {
+interface TaskTextFieldProps extends Omit<TextFieldProps, 'label' | 'value'> {
   control: Control<TaskInput>;
   name: 'title' | 'note';
 }
@@ -34,6 +34,7 @@ export function TaskTextField({ control, name, ...inputProps }: TaskTextFieldPro
           placeholder={t(`tasks.editor.${name}Placeholder`)}
           value={field.value}
           error={translateError(fieldState.error?.message)}
+          hint={getMaskingHint(field.value, t)}
           onChangeText={field.onChange}
           onBlur={field.onBlur}
         />

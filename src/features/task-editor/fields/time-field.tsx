@@ -8,12 +8,10 @@ import { formatTime } from '../../../i18n/format-date';
 import { Touchable } from '../../../ui/controls/touchable';
 import { useLocale } from '../../../ui/locale-scope';
 import { Text } from '../../../ui/text';
+import { MAX_COMPACT_FONT_SCALE } from '../../../ui/theme/font-scale';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../ui/theme/tokens';
 import { useColors } from '../../../ui/theme/use-colors';
 import { TimeSheet } from './time-sheet';
-
-/** The button shares its row with the date, so it scales less than body text. */
-const MAX_TIME_FONT_SCALE = 1.3;
 
 export function TimeField({ control }: { control: Control<TaskInput> }) {
   const colors = useColors();
@@ -29,7 +27,7 @@ export function TimeField({ control }: { control: Control<TaskInput> }) {
         onPress={() => setIsOpen(true)}
         style={[styles.button, { backgroundColor: colors.surfaceVariant }]}
       >
-        <Text variant="label" weight="semibold" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
+        <Text variant="label" weight="semibold" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {label}
         </Text>
       </Touchable>

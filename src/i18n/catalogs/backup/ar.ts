@@ -7,7 +7,7 @@ export const ar: ArabicCatalog<typeof en> = {
   noBackup: 'لم تُنشئ أي نسخة بعد',
   passphrase: {
     label: 'عبارة المرور',
-    placeholder: '{{minimum}} أحرف على الأقل',
+    placeholder: 'لا تقل عن {{minimum}} أحرف',
     repeatLabel: 'تأكيد عبارة المرور',
     repeatPlaceholder: 'اكتبها مرة أخرى',
     restorePlaceholder: 'التي اخترتها لهذه النسخة',

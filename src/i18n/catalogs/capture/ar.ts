@@ -28,7 +28,7 @@ export const ar: ArabicCatalog<typeof en> = {
     reviewPages: 'مراجعة الصفحات',
     denied: {
       title: 'اسمح باستخدام الكاميرا',
-      message: 'يحتاج المسح إلى الكاميرا لتصوير مستندك. فعّل إذن الكاميرا من الإعدادات.',
+      message: 'يحتاج التطبيق إلى الكاميرا لتصوير مستندك. فعّل إذن الكاميرا من الإعدادات.',
     },
     unavailable: {
       title: 'تعذّر تشغيل الكاميرا',
@@ -63,7 +63,7 @@ export const ar: ArabicCatalog<typeof en> = {
     addToDocument: 'إضافة إلى المستند',
     removal: {
       title: 'إزالة الصفحة {{number}}؟',
-      message: 'لاستعادتها ستحتاج إلى مسحها أو استيرادها من جديد.',
+      message: 'لاستعادتها ستحتاج إلى تصويرها أو استيرادها من جديد.',
       confirm: 'إزالة الصفحة',
     },
   },

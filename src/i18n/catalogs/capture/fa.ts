@@ -27,7 +27,7 @@ export const fa: PersianCatalog<typeof en> = {
     choosePhotos: 'انتخاب عکس',
     reviewPages: 'مرور صفحه‌ها',
     denied: {
-      title: 'به دوربین اجازه دهید',
+      title: 'اجازهٔ دسترسی به دوربین',
       message: 'برای عکس گرفتن از مدرک به دوربین نیاز است. دسترسی دوربین را در تنظیمات روشن کنید.',
     },
     unavailable: {

@@ -30,7 +30,7 @@ export const ar: ArabicCatalog<typeof en> = {
     bank_card: 'بطاقة بنكية',
     insurance: 'تأمين',
     contract: 'عقد',
-    letter: 'خطاب',
+    letter: 'رسالة',
     other: 'أخرى',
   },
   discardEdits: {
@@ -39,6 +39,8 @@ export const ar: ArabicCatalog<typeof en> = {
     confirm: 'تجاهل التعديلات',
     cancel: 'متابعة التعديل',
   },
+  cardWillBeMasked:
+    'تُحفظ هنا آخر أربعة أرقام من البطاقة فقط، دون رمز الأمان. حقل «رقم البطاقة» في المستند يحفظ الرقم كاملًا.',
   actionFailed: 'تعذّر إتمام العملية، ولم يُفقد شيء. حاول مرة أخرى.',
   pageCount_zero: 'لا صفحات',
   pageCount_one: 'صفحة واحدة',

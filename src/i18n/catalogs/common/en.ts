@@ -36,6 +36,8 @@ export const en = {
     confirm: 'Discard changes',
     cancel: 'Keep editing',
   },
+  cardWillBeMasked:
+    'Only a card’s last four digits are saved here, and never its security code. A document’s “Card number” row keeps the whole number.',
   actionFailed: 'That did not work, and nothing was lost. Please try again.',
   pageCount_one: '{{count}} page',
   pageCount_other: '{{count}} pages',

@@ -39,6 +39,8 @@ export const fa: PersianCatalog<typeof en> = {
     confirm: 'کنار گذاشتن تغییرات',
     cancel: 'ادامهٔ ویرایش',
   },
+  cardWillBeMasked:
+    'اینجا فقط چهار رقم آخر کارت ذخیره می‌شود، بدون کد امنیتی. ردیف «شماره کارت» در مدرک، شمارهٔ کامل را نگه می‌دارد.',
   actionFailed: 'انجام نشد، اما چیزی از دست نرفته است. دوباره تلاش کنید.',
   pageCount_one: '{{count}} صفحه',
   pageCount_other: '{{count}} صفحه',

@@ -11,7 +11,7 @@ export const fa: PersianCatalog<typeof en> = {
   paidOn: 'پرداخت {{date}}',
   done: 'انجام‌شده',
   expired: 'منقضی شده',
-  expiresToday: 'انقضا امروز',
+  expiresToday: 'آخرین روز اعتبار',
   checkDate: 'تاریخ را بررسی کنید',
   daysLeft_one: '{{count}} روز مانده',
   daysLeft_other: '{{count}} روز مانده',

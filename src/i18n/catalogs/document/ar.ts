@@ -24,7 +24,6 @@ export const ar: ArabicCatalog<typeof en> = {
   },
   timeElapsed: 'المدة المنقضية',
   menu: {
-    export: 'تصدير أو مشاركة',
     fullVersion: 'النسخة الكاملة',
     analyzeAgain: 'إعادة التحليل',
     analyzeAgainHint: 'تبقى تصحيحاتك كما هي',
@@ -69,7 +68,6 @@ export const ar: ArabicCatalog<typeof en> = {
     documentTitle: 'راجع هذا المستند',
     confirmDocument: 'صحيح كما هو',
     editDocument: 'تعديل التفاصيل',
-    compareWithPage: 'قارن التفاصيل أدناه بما في الصفحة.',
     documentReasons: {
       no_text: 'تعذّرت قراءة أي نص. الصفحات محفوظة، ويمكنك كتابة التفاصيل.',
       processing_failed: 'تعذّرت قراءة المستند. الصفحات محفوظة، ويمكنك كتابة التفاصيل.',
@@ -104,7 +102,6 @@ export const ar: ArabicCatalog<typeof en> = {
     credit: 'رصيد دائن',
     creditHint: 'لا يوجد مبلغ مستحق',
     cardChecksum: 'رقم التحقق غير مطابق. قارن الرقم بالبطاقة.',
-    cardWillBeMasked: 'تُحفظ هنا آخر أربعة أرقام من البطاقة فقط. أضف حقل «رقم البطاقة» لحفظ الرقم كاملًا.',
     addRow: 'إضافة حقل',
     addCustomRow: 'إضافة حقل مخصص',
     removeRow: 'إزالة {{label}}',

@@ -21,7 +21,6 @@ export const en = {
   },
   timeElapsed: 'Time elapsed',
   menu: {
-    export: 'Export or share',
     fullVersion: 'Full version',
     analyzeAgain: 'Analyse again',
     analyzeAgainHint: 'Your corrections are kept',
@@ -66,7 +65,6 @@ export const en = {
     documentTitle: 'Check this document',
     confirmDocument: 'It is fine as it is',
     editDocument: 'Edit details',
-    compareWithPage: 'Compare the details below with the page.',
     documentReasons: {
       no_text: 'No text could be read. The pages are saved, and you can type the details.',
       processing_failed: 'It could not be read. The pages are saved, and you can type the details.',
@@ -101,8 +99,6 @@ export const en = {
     credit: 'Credit balance',
     creditHint: 'There is nothing to pay',
     cardChecksum: 'Its check digit does not match. Compare it with the card.',
-    cardWillBeMasked:
-      'Only the last four digits of a card number are saved here. Add a “Card number” row to keep all of it.',
     addRow: 'Add a row',
     addCustomRow: 'Add a custom row',
     removeRow: 'Remove {{label}}',

@@ -9,7 +9,7 @@ export const fa: PersianCatalog<typeof en> = {
   unconfirmed: 'تأییدنشده',
   untranslated: 'ترجمه‌نشده',
   pages: {
-    reveal: 'برای نمایش بزنید',
+    reveal: 'نمایش تصویر',
     position: 'صفحهٔ {{number}} از {{total}}',
     previous: 'صفحهٔ قبل',
     next: 'صفحهٔ بعد',
@@ -24,7 +24,6 @@ export const fa: PersianCatalog<typeof en> = {
   },
   timeElapsed: 'زمان سپری‌شده',
   menu: {
-    export: 'خروجی یا هم‌رسانی',
     fullVersion: 'نسخهٔ کامل',
     analyzeAgain: 'تحلیل دوباره',
     analyzeAgainHint: 'اصلاح‌های شما حفظ می‌شود',
@@ -69,7 +68,6 @@ export const fa: PersianCatalog<typeof en> = {
     documentTitle: 'این مدرک را بررسی کنید',
     confirmDocument: 'همین‌طور درست است',
     editDocument: 'ویرایش جزئیات',
-    compareWithPage: 'جزئیات زیر را با صفحه مقایسه کنید.',
     documentReasons: {
       no_text: 'متنی خوانده نشد. صفحه‌ها ذخیره شده‌اند و می‌توانید جزئیات را بنویسید.',
       processing_failed: 'مدرک خوانده نشد. صفحه‌ها ذخیره شده‌اند و می‌توانید جزئیات را بنویسید.',
@@ -104,8 +102,6 @@ export const fa: PersianCatalog<typeof en> = {
     credit: 'ماندهٔ بستانکار',
     creditHint: 'چیزی برای پرداخت نیست',
     cardChecksum: 'رقم کنترلی جور درنمی‌آید. شماره را با کارت مقایسه کنید.',
-    cardWillBeMasked:
-      'اینجا فقط چهار رقم آخر کارت ذخیره می‌شود. برای نگه‌داشتن شمارهٔ کامل، ردیف «شماره کارت» را اضافه کنید.',
     addRow: 'افزودن ردیف',
     addCustomRow: 'افزودن ردیف دلخواه',
     removeRow: 'حذف {{label}}',

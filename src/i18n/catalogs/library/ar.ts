@@ -30,7 +30,7 @@ export const ar: ArabicCatalog<typeof en> = {
   empty: {
     title: 'لا توجد مستندات بعد',
     message: 'أضف فاتورة أو هوية أو جواز سفر ليصلك تذكير قبل الموعد. تُقرأ مستنداتك على هذا الجهاز فقط.',
-    scan: 'مسح ضوئي',
+    scan: 'مسح بالكاميرا',
     import: 'استيراد',
     enterManually: 'إدخال يدوي',
   },
@@ -76,7 +76,7 @@ export const ar: ArabicCatalog<typeof en> = {
     deleteTitle_few: 'حذف {{count}} مستندات؟',
     deleteTitle_many: 'حذف {{count}} مستندًا؟',
     deleteTitle_other: 'حذف {{count}} مستند؟',
-    confirmDelete: 'حذف نهائيًا',
+    confirmDelete: 'حذف نهائي',
     deleteMessage: 'ستُحذف أيضًا الصفحات والتفاصيل والمهام والتذكيرات. لا يمكن التراجع عن ذلك.',
   },
   picker: { title: 'ربط بمستند', none: 'بلا مستند', searchHint: 'ابحث للوصول إلى بقية مستنداتك.' },

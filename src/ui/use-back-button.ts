@@ -1,17 +1,15 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Gives the Android back button to a step within a screen. The step that mounted last receives it. */
-export function useBackButton(onPress: () => void): void {
-  const isFocused = useIsFocused();
+/** Handles the Android back button while `isEnabled`. The handler that was enabled last receives the press. */
+export function useBackButton(onPress: () => void, isEnabled = true): void {
   const handlePress = useEffectEvent(onPress);
   useEffect(() => {
-    if (!isFocused) return;
+    if (!isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handlePress();
       return true;
     });
     return () => subscription.remove();
-  }, [isFocused]);
+  }, [isEnabled]);
 }

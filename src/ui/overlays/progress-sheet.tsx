@@ -1,23 +1,26 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../ui/controls/button';
-import { ProgressBar } from '../../ui/feedback/progress-bar';
-import { useLocale } from '../../ui/locale-scope';
-import { Sheet } from '../../ui/overlays/sheet';
-import { SPACING } from '../../ui/theme/tokens';
+import { Button } from '../controls/button';
+import { ProgressBar } from '../feedback/progress-bar';
+import { useLocale } from '../locale-scope';
+import { SPACING } from '../theme/tokens';
+import { Sheet } from './sheet';
 
-interface BackupProgressSheetProps {
+interface ProgressSheetProps {
   title: string;
+  message?: string;
+  /** From 0 to 1. */
   fraction: number;
   onCancel: () => void;
 }
 
-export function BackupProgressSheet({ title, fraction, onCancel }: BackupProgressSheetProps) {
+/** Blocks the screen during a long operation. After Cancel, the button is busy until the sheet unmounts. */
+export function ProgressSheet({ title, message, fraction, onCancel }: ProgressSheetProps) {
   const { t } = useLocale();
   const [isCancelling, setIsCancelling] = useState(false);
   return (
-    <Sheet title={title} message={t('backup.keepOpen')}>
+    <Sheet title={title} message={message}>
       <View style={styles.progress}>
         <ProgressBar fraction={fraction} label={title} />
       </View>

@@ -4,13 +4,14 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../ui/controls/icon-button';
-import { Screen } from '../../ui/layout/screen';
-import { useLocale } from '../../ui/locale-scope';
-import { Text } from '../../ui/text';
-import { MIN_TARGET_SIZE, SCREEN_MARGIN, SPACING } from '../../ui/theme/tokens';
-import { ColorSchemeContext } from '../../ui/theme/use-colors';
-import { useBackButton } from './use-back-button';
+import { IconButton } from '../controls/icon-button';
+import { useLocale } from '../locale-scope';
+import { Text } from '../text';
+import { MIN_TARGET_SIZE } from '../theme/tokens';
+import { ColorSchemeContext } from '../theme/use-colors';
+import { useBackButton } from '../use-back-button';
+import { HeaderBar } from './header-bar';
+import { Screen } from './screen';
 
 interface DarkScreenProps {
   title: string;
@@ -21,20 +22,20 @@ interface DarkScreenProps {
   children: ReactNode;
 }
 
-/** The frame of the viewfinder and the corner editor. It is dark in both themes, so that the photo stands out. */
+/** A screen that is dark in both themes, so that a photo stands out. */
 export function DarkScreen({ title, onClose, headerAction, footer, children }: DarkScreenProps) {
   const { t } = useLocale();
   const isFocused = useIsFocused();
-  useBackButton(onClose);
+  useBackButton(onClose, isFocused);
 
   const header = (
-    <View style={styles.header}>
+    <HeaderBar>
       <IconButton icon={X} label={t('common.actions.close')} onPress={onClose} />
       <Text role="heading" aria-live="polite" variant="value" weight="semibold" centered style={styles.title}>
         {title}
       </Text>
       <View style={styles.action}>{headerAction}</View>
-    </View>
+    </HeaderBar>
   );
   return (
     <ColorSchemeContext value="dark">
@@ -47,13 +48,6 @@ export function DarkScreen({ title, onClose, headerAction, footer, children }: D
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: SPACING.md,
-  },
   title: { flex: 1 },
   action: { width: MIN_TARGET_SIZE },
 });
