@@ -19,7 +19,7 @@ import type { TextRecognizer } from '../../src/services/recognition/text-recogni
 /** Every line goes to the English model. Android also runs up to three instances of it. */
 const ENGLISH_WORKER_COUNT = 3;
 
-export interface TesseractJsRecognizer extends TextRecognizer {
+interface TesseractJsRecognizer extends TextRecognizer {
   close(): Promise<void>;
 }
 

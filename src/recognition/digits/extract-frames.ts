@@ -13,7 +13,7 @@ const MIN_SOURCE_HEIGHT = 12;
 /** Paper noise below this darkness becomes a negative input, which the model skips. */
 const NOISE_DARKNESS = 0.2;
 
-export interface FrameSequence {
+interface FrameSequence {
   frames: Float64Array[];
   /** The width of one frame in pixels of the source image. */
   frameWidth: number;

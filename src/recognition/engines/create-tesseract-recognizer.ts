@@ -17,7 +17,7 @@ export interface TesseractWord extends Box {
 }
 
 /** Runs Tesseract and returns the words of each line. */
-export type RunTesseract = (
+type RunTesseract = (
   image: GrayImage,
   modelName: string,
   pageSegmentationMode: number,

@@ -10,7 +10,7 @@ import { clamp, sortBy } from '../statistics';
 import type { Word } from './word';
 
 /** A way to present a line to the engine. Different ways make different mistakes. */
-export interface Presentation {
+interface Presentation {
   layout: ImageLayout;
   widthScale: number;
 }
@@ -26,7 +26,7 @@ const LINE_MARGIN = 0.3;
 /** The engine's word boxes fall short of the glyphs by up to this many line heights. */
 const MAX_BOX_ERROR = 0.35;
 
-export type LineImage = Pick<Segment, 'image' | 'widthCorrection'>;
+type LineImage = Pick<Segment, 'image' | 'widthCorrection'>;
 
 /** Returns the words in `span` of `line`, from left to right. */
 export type ReadWords = (

@@ -2,7 +2,7 @@ import type { Language } from '../../domain/language';
 import type { RecognizedLine } from '../../domain/recognized-line';
 import type { GrayImage } from './gray-image';
 
-export type DigitScript = 'ascii' | 'arabic';
+type DigitScript = 'ascii' | 'arabic';
 
 /**
  * What an image shows: a whole page, or one line of text. `raw_line` skips the engine's own search for the
