@@ -1,5 +1,5 @@
 /** Keeps the groups of a number or code in left-to-right order inside right-to-left text. For display only. */
-export function isolateLeftToRight(text: string): string {
+function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 

@@ -17,7 +17,7 @@ function createConnection(sqlite) {
     statements.add(statement);
     let lastError = null;
 
-    function execute(parameters, readRow) {
+    function executeStatement(parameters, readRow) {
       const rows = [];
       statement.bind(parameters);
       try {
@@ -30,8 +30,8 @@ function createConnection(sqlite) {
     }
 
     return {
-      executeSync: (parameters) => execute(parameters, () => statement.getAsObject()),
-      executeForRawResultSync: (parameters) => execute(parameters, () => statement.get()),
+      executeSync: (parameters) => executeStatement(parameters, () => statement.getAsObject()),
+      executeForRawResultSync: (parameters) => executeStatement(parameters, () => statement.get()),
       finalizeSync() {
         statement.free();
         statements.delete(statement);

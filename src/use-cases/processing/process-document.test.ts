@@ -39,7 +39,7 @@ function turnPagesSideways() {
 /** Processes the document, and runs `interrupt` with the abort controller when `stage` starts. */
 function processWithInterruption(documentId, stage, interrupt, options = {}) {
   const controller = new AbortController();
-  const onProgress = (progress) => (progress.stage === stage ? interrupt(controller) : undefined);
+  const onProgress = (progress) => (progress.stage === stage ? interruptProcessing(controller) : undefined);
   return processDocument(services, documentId, { ...options, signal: controller.signal, onProgress });
 }
 
@@ -264,7 +264,7 @@ describe('processing a saved document', () => {
     ['adds a page to it', () => insertPage(services, documentId, { order: 1 })],
   ])('writes nothing after another device %s', async (_description, applyRemoteChange) => {
     let expectedState;
-    async function interrupt() {
+    async function interruptProcessing() {
       await applyRemoteChange();
       expectedState = readStoredState(services);
     }
