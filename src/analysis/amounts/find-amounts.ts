@@ -37,9 +37,9 @@ const NUMBER = new RegExp(
 /** A separator with a space or a second separator that recognition added: `, `, `,.` */
 const NOISY_SEPARATOR = /[ ,٬]?([.,٫٬،]) ?/g;
 
-/** `aed `, `-rm `, `dhs. -`, `(`, `cr `; the hyphen of `:-` is punctuation */
+/** `aed `, `-rm `, `dhs. -`, `(`, `cr `; the hyphen of `:-` is punctuation, and `sdn bhd` a legal form */
 const PREFIX = new RegExp(
-  String.raw`(?:(?<![\d:${LETTERS}-])([-−–(]|cr ))?(?:(?<![${LETTERS}])(${CURRENCY_UNIT_PATTERN})[.:]? {0,2}([-−–(])?)?$`,
+  String.raw`(?:(?<![\d:${LETTERS}-])([-−–(]|cr ))?(?:(?<![${LETTERS}]|sdn\.? )(${CURRENCY_UNIT_PATTERN})[.:]? {0,2}([-−–(])?)?$`,
 );
 /** ` aed`, ` ميليون تومان`, `/- dhs`, `-`, ` cr` */
 const SUFFIX = new RegExp(

@@ -14,6 +14,7 @@ it.each([
   ['bill', 'invoice', 'Tax Invoice\nBill To\nTotal 10.00'],
   ['receipt', null, 'Tax Invoice\n05/01/2027 18:42\nTotal 10.00\nCash 10.00'],
   ['passport', null, 'گذرنامه'],
+  ['passport', null, 'Country Code | Passport No.\nGiven Names'],
   ['id_card', 'uae_id', 'United Arab Emirates\nIdentity Card\nNationality: Kuwait'],
   ['id_card', 'saudi_id', 'المملكة العربية السعودية\nالهوية الوطنية'],
   ['id_card', 'saudi_iqama', 'المملكة العربية السعودية\nهوية مقيم'],

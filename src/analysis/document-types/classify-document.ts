@@ -30,6 +30,8 @@ const SCORES = {
   country: 1,
 };
 const MIN_CATEGORY_SCORE = 3;
+/** Other documents print a passport number too, with a label in up to two languages. */
+const CITED_PASSPORT_SCORE = 2 * SCORES.cue;
 const MAX_COUNTED_CUES = 7;
 const TOP_LINE_COUNT = 8;
 const MAX_EXTRA_HEADING_WORDS = 3;
@@ -120,9 +122,9 @@ function chooseCategory(document: ParsedDocument, titles: Scores, cues: Scores):
   const getScore = (type: DocumentType) => {
     const generalType = getDocumentType(type.category);
     const titleScore = Math.max(titles.get(type) ?? 0, titles.get(generalType) ?? 0);
-    // Other documents cite a passport, so its cues alone do not make one.
-    if (type.category === 'passport' && titleScore === 0 && !document.mrz) return 0;
     const cueScore = (cues.get(generalType) ?? 0) + (type === generalType ? 0 : (cues.get(type) ?? 0));
+    const isOnlyCited = titleScore === 0 && cueScore <= CITED_PASSPORT_SCORE && !document.mrz;
+    if (type.category === 'passport' && isOnlyCited) return 0;
     return titleScore + cueScore + (structure[type.category] ?? 0);
   };
   return findBestType(DOCUMENT_TYPES, getScore, MIN_CATEGORY_SCORE)?.category ?? 'other';

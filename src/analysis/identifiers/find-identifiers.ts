@@ -8,12 +8,14 @@ const IDENTIFIER = /\d+(?: ?- ?\d+| \d+)+(?![\w/-]|[.:,]\d)|[a-z\d]+(?:(?:[/_-]|
 const MIN_IDENTIFIER_LENGTH = 3;
 /** More digits in a row than a house number, a year or a price has. */
 export const LONG_CODE = /\d{6}/;
+/** `11.50` */
+const PRICE_CELL = /^\d+\.\d{2,3}$/;
 /** What precedes the `644` of `49,644,000` */
 const PREVIOUS_PRICE_GROUP = /^\d[,٬،]$/;
 
 /** Returns the numbers and codes in `foldedText`. */
 export function findIdentifiers(foldedText: string): TextRange[] {
-  if (!/\d/.test(foldedText)) return [];
+  if (!/\d/.test(foldedText) || PRICE_CELL.test(foldedText)) return [];
   return findMatches(foldedText, IDENTIFIER)
     .filter(
       ({ 0: text, index }) =>

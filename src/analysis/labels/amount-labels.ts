@@ -65,7 +65,7 @@ export const AMOUNT_LABELS = {
     {annual|insurance|policy|} premium {amount|}, {takaful|} contribution, {cost|costs|price} of {insurance|cover}, amount charged
     {قيمة|مبلغ|} {القسط|قسط التأمين}, القسط {التأميني|السنوي}, {مبلغ|قيمة} الاشتراك
     {تكلفة|سعر} {الوثيقة|التأمين}, قيمة الوثيقة
-    {مبلغ|} حق بیمه, {هزینه|بهای} {بیمه|بیمه نامه}`,
+    {مبلغ|} حق بیمه, {هزینه|بهای} {بیمه|بیمه نامه}, مبلغ بیمه نامه`,
   rent: `
     {annual|yearly|total} {rent|rental} {amount|value|}, annual amount, {rent|rental|lease} {amount|value}
     {قيمة|} {الإيجار|الأجرة} {السنوي|السنوية}, {قيمة|بدل|مبلغ|إجمالي} الإيجار, القيمة الإيجارية
