@@ -132,6 +132,7 @@ export const ar: ArabicCatalog<typeof en> = {
     labelRequired: 'اكتب اسمًا لهذا الحقل.',
     valueRequired: 'أدخل قيمة أو أزل هذا الحقل.',
     cardNumberInvalid: 'يتكون رقم البطاقة من 12 إلى 19 رقمًا.',
+    securityCodeNotStored: 'حفاظًا على أمان بطاقتك، لا يُحفظ رمز الأمان. أزل هذا الحقل.',
     dateUnreadable: 'أدخل اليوم والشهر والسنة، مثل 25/03/2027 أو 25 مارس 2027.',
     dateImpossible: 'هذا التاريخ غير موجود. راجع اليوم والشهر والسنة.',
     amountUnreadable: 'أدخل رقمًا، مثل 1250.50.',

@@ -129,6 +129,7 @@ export const en = {
     labelRequired: 'Give this row a name.',
     valueRequired: 'Enter a value, or remove this row.',
     cardNumberInvalid: 'A card number has 12 to 19 digits.',
+    securityCodeNotStored: 'To keep your card safe, its security code is never saved. Remove this row.',
     dateUnreadable: 'Enter the day, month and year, such as 25/03/2027 or 25 March 2027.',
     dateImpossible: 'This date does not exist. Check the day, month and year.',
     amountUnreadable: 'Enter a number, such as 1250.50.',

@@ -132,6 +132,7 @@ export const fa: PersianCatalog<typeof en> = {
     labelRequired: 'برای این ردیف نامی بنویسید.',
     valueRequired: 'مقداری وارد کنید یا این ردیف را حذف کنید.',
     cardNumberInvalid: 'شمارهٔ کارت ۱۲ تا ۱۹ رقم دارد.',
+    securityCodeNotStored: 'برای امنیت کارتتان، کد امنیتی آن ذخیره نمی‌شود. این ردیف را حذف کنید.',
     dateUnreadable: 'روز، ماه و سال را وارد کنید؛ مثلاً ۱۴۰۶/۰۱/۰۵ یا ۵ فروردین ۱۴۰۶.',
     dateImpossible: 'چنین تاریخی وجود ندارد. روز، ماه و سال را بررسی کنید.',
     amountUnreadable: 'یک عدد وارد کنید؛ مثلاً ۱۲۵۰۰۰۰.',

@@ -32,6 +32,10 @@ describe('the document form', () => {
     ['rows.0.text: cardNumberInvalid', { rows: [buildRow('card_number', { text: '4111' })] }],
     ['rows.0.label.en: labelRequired', { rows: [{ ...EMPTY_CUSTOM_ROW, value: inEnglish('42') }] }],
     ['rows.0.value.en: valueRequired', { rows: [{ ...EMPTY_CUSTOM_ROW, label: inEnglish('Meter') }] }],
+    [
+      'rows.0.value.en: securityCodeNotStored',
+      { rows: [{ ...EMPTY_CUSTOM_ROW, label: inEnglish('CVV2'), value: inEnglish('737') }] },
+    ],
   ])('reports %s', (expectedIssue, values) => {
     expect(listIssues(values)).toContain(expectedIssue);
   });

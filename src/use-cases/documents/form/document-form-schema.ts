@@ -13,6 +13,7 @@ import { hasText } from './readings';
 
 export const MAX_TEXT_LENGTH = 1000;
 const CARD_NUMBER = /^(?:\d[\s.-]*){12,19}$/;
+const SECURITY_CODE_LABEL = /\bcv[vc]2?\b/i;
 
 /** The message of each issue is one of these codes. */
 export const DOCUMENT_FORM_ERRORS = [
@@ -22,6 +23,7 @@ export const DOCUMENT_FORM_ERRORS = [
   'labelRequired',
   'valueRequired',
   'cardNumberInvalid',
+  'securityCodeNotStored',
   'dateUnreadable',
   'dateImpossible',
   'amountUnreadable',
@@ -81,9 +83,11 @@ const freeTextRowSchema = rowSchema.extend({
 const customRowSchema = freeTextRowSchema
   .extend({ kind: z.literal('custom'), label: createReadingsSchema(lineSchema) })
   .superRefine(({ label, value }, context) => {
+    const isSecurityCode = LANGUAGES.some((language) => SECURITY_CODE_LABEL.test(label[language] ?? ''));
     for (const language of LANGUAGES) {
       if (hasText(value) && !hasText(label)) addError(context, ['label', language], 'labelRequired');
-      if (hasText(label) && !hasText(value)) addError(context, ['value', language], 'valueRequired');
+      if (isSecurityCode) addError(context, ['value', language], 'securityCodeNotStored');
+      else if (hasText(label) && !hasText(value)) addError(context, ['value', language], 'valueRequired');
     }
   });
 
