@@ -1,4 +1,18 @@
+import { readFileSync } from 'node:fs';
+
+import { COLORS } from '../../src/ui/theme/tokens';
 import { defineState } from './define-state';
+
+// The system draws the splash screen, so this page only shows its image on both backgrounds.
+defineState('launch-splash', {
+  url: '/',
+  reach: (page) =>
+    page.setContent(`
+      <body style="margin: 0; height: 100vh; display: grid; place-items: center; color-scheme: light dark;
+        background: light-dark(${COLORS.light.background}, ${COLORS.dark.background})">
+        <img width="112" src="data:image/png;base64,${readFileSync('assets/images/splash.png', 'base64')}">
+      </body>`),
+});
 
 defineState('launch-database-error', {
   url: '/',

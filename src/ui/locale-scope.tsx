@@ -6,7 +6,7 @@ import type { Locale } from '../domain/settings';
 import { getTranslator, type Translate } from '../i18n/translator';
 import { DirectionView } from './layout/direction-view';
 
-export interface LocaleContextValue extends Locale {
+interface LocaleContextValue extends Locale {
   direction: Direction;
   t: Translate;
 }

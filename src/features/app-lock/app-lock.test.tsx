@@ -35,7 +35,7 @@ it('locks again when the app enters the background', async () => {
   const services = await createLockedServices('authenticated');
   await renderApp(services, '/settings');
 
-  act(() => services.lifecycle.setState('background'));
+  await act(async () => services.lifecycle.setState('background'));
 
   expect(screen.getByText(LOCK_TITLE)).toBeVisible();
 });
@@ -45,7 +45,7 @@ it('leaves the app when the back button is pressed on the lock screen', async ()
   const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
   const services = await createLockedServices('authenticated');
   await renderApp(services, '/settings');
-  act(() => services.lifecycle.setState('background'));
+  await act(async () => services.lifecycle.setState('background'));
 
   await pressBackButton();
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { TaskCounts } from '../../database/queries/task-lists';
 import { formatNumber } from '../../i18n/format-number';
@@ -21,12 +21,13 @@ const COUNT_CARDS = [
 ] as const;
 
 const ICON_SIZE = 30;
-/** With larger text, three cards do not fit side by side. */
-const MAX_COLUMN_FONT_SCALE = 1.2;
+/** The window width that three cards side by side need at the default text size. */
+const MIN_COLUMNS_WIDTH = 320;
 
 export function TaskCountCards({ counts }: { counts: TaskCounts }) {
   const { t, language } = useLocale();
-  const isStacked = useFontScale() > MAX_COLUMN_FONT_SCALE;
+  const fontScale = useFontScale();
+  const isStacked = useWindowDimensions().width < MIN_COLUMNS_WIDTH * fontScale;
   return (
     <View style={[styles.cards, !isStacked && styles.columns]}>
       {COUNT_CARDS.map(({ filter, icon, tone }) => (

@@ -8,7 +8,7 @@ import {
 } from '../../domain/calendars';
 import { addDays, type Calendar, type IsoDate } from '../../domain/time';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
 
 /** `month` starts at 1. */
@@ -18,7 +18,7 @@ export interface CalendarMonth {
   month: number;
 }
 
-export interface DayCell {
+interface DayCell {
   day: number;
   date: IsoDate;
 }

@@ -20,11 +20,12 @@ export interface TextFieldProps extends TextInputProps {
 /** A form row for a Card: the label, the input beneath it, and the error or hint beneath that. */
 export function TextField({ error, hint, trailing, onFocus, onBlur, style, ...inputProps }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const focusColor = error === undefined ? 'accent' : 'danger';
   return (
     <View style={styles.field}>
       <View style={styles.row}>
         <View style={styles.text}>
-          <Text aria-hidden variant="caption" color={isFocused ? 'accent' : 'textSecondary'}>
+          <Text aria-hidden variant="caption" color={isFocused ? focusColor : 'textSecondary'}>
             {inputProps.label}
           </Text>
           <TextInput

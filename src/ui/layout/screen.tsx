@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_COMPACT_FONT_SCALE, MaxFontScaleContext } from '../theme/font-scale';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
 
@@ -32,7 +33,11 @@ export function Screen({ header, footer, children }: ScreenProps) {
     <View style={[styles.fill, safeAreaStyle, { backgroundColor: colors.background }]}>
       {header}
       <View style={styles.fill}>{children}</View>
-      {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+      {footer ? (
+        <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+          <View style={[styles.column, styles.footer]}>{footer}</View>
+        </MaxFontScaleContext>
+      ) : null}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { Vazirmatn_700Bold } from '@expo-google-fonts/vazirmatn/700Bold';
 
 import type { FontWeight } from './tokens';
 
-export type Typeface = 'Inter' | 'Vazirmatn';
+type Typeface = 'Inter' | 'Vazirmatn';
 
 /** The font files by family name. Each weight is a family of its own, which Android requires of loaded fonts. */
 export const FONT_ASSETS: Record<`${Typeface}-${FontWeight}`, number> = {

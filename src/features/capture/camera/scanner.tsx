@@ -12,7 +12,6 @@ import { Button } from '../../../ui/controls/button';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { DarkScreen } from '../../../ui/layout/dark-screen';
 import { useLocale } from '../../../ui/locale-scope';
-import { MAX_COMPACT_FONT_SCALE, MaxFontScaleContext } from '../../../ui/theme/font-scale';
 import { SPACING } from '../../../ui/theme/tokens';
 import { useServices } from '../../shared/services-context';
 import type { CaptureFlow } from '../use-capture-flow';
@@ -56,7 +55,7 @@ export function Scanner({ flow, hasAccess, onError }: ScannerProps) {
     />
   );
   const footer = (
-    <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+    <>
       {canFinish && <PageStrip pages={flow.pages} onPress={flow.closeCamera} />}
       <View style={styles.controls}>
         <View style={styles.side}>
@@ -69,7 +68,7 @@ export function Scanner({ flow, hasAccess, onError }: ScannerProps) {
           {canFinish && <Button label={t('common.actions.done')} isCompact onPress={flow.finish} />}
         </View>
       </View>
-    </MaxFontScaleContext>
+    </>
   );
 
   return (

@@ -6,6 +6,7 @@ import { IconButton } from '../../../ui/controls/icon-button';
 import { TextInput } from '../../../ui/controls/text-input';
 import { Icon } from '../../../ui/icon';
 import { useLocale } from '../../../ui/locale-scope';
+import { MAX_COMPACT_FONT_SCALE } from '../../../ui/theme/font-scale';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../ui/theme/tokens';
 import { useColors } from '../../../ui/theme/use-colors';
 
@@ -29,6 +30,7 @@ export function SearchField({ value, onChangeText, style }: SearchFieldProps) {
         label={t('library.search.label')}
         placeholder={t('library.search.placeholder')}
         variant="body"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_SEARCH_LENGTH}
