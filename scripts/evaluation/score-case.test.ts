@@ -1,6 +1,6 @@
 import { scoreCase } from './score-case';
 
-function score(expected, output, input = { pages: [] }) {
+function scoreOutput(expected, output, input = { pages: [] }) {
   return scoreCase(
     { id: 'a', expected, ...input },
     { status: 'ready', fields: {}, flaggedKeys: [], ...output },
@@ -13,14 +13,16 @@ it.each([
   ['names without punctuation and letter variants', 'holder_name', 'علی. کاظمی', 'علي كاظمي'],
   ['with any member of a list', 'reference', ['1', '2'], '2'],
 ])('compares %s', (_rule, key, expectedValue, actualValue) => {
-  expect(score({ fields: { [key]: expectedValue } }, { fields: { [key]: actualValue } }).misses).toEqual([]);
+  expect(
+    scoreOutput({ fields: { [key]: expectedValue } }, { fields: { [key]: actualValue } }).misses,
+  ).toEqual([]);
 });
 
 it.each([
   ['images', { images: [] }, 0],
   ['lines', { pages: [] }, 1],
 ])('counts the misses of another digit script in %s', (_input, input, missCount) => {
-  const { misses } = score({ fields: { reference: '۴۲' } }, { fields: { reference: '42' } }, input);
+  const { misses } = scoreOutput({ fields: { reference: '۴۲' } }, { fields: { reference: '42' } }, input);
 
   expect(misses).toHaveLength(missCount);
 });
@@ -42,13 +44,13 @@ it.each([
     true,
   ],
 ])('classifies %s', (_outcome, output, undetectedErrorRate, falsePositiveRate) => {
-  const { observations } = score({ fields: { due_date: '2027-01-02' } }, output);
+  const { observations } = scoreOutput({ fields: { due_date: '2027-01-02' } }, output);
 
   expect(Object.fromEntries(observations)).toMatchObject({ undetectedErrorRate, falsePositiveRate });
 });
 
 it('finds a grouped card number that was not redacted', () => {
-  expect(score({ redactedValues: ['42424242'] }, { rawText: '4242 4242' }).misses).toEqual([
+  expect(scoreOutput({ redactedValues: ['42424242'] }, { rawText: '4242 4242' }).misses).toEqual([
     'a: 42424242: not redacted',
   ]);
 });

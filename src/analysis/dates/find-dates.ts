@@ -53,7 +53,7 @@ function createNumericShape(groups: string[]): DateShape {
   return { type: 'numeric', groups: groups.filter((group) => /\d/.test(group)) };
 }
 
-function compile(source: string): RegExp {
+function compilePattern(source: string): RegExp {
   return new RegExp(source, 'g');
 }
 
@@ -61,39 +61,39 @@ function compile(source: string): RegExp {
 const NAMED_PATTERNS: DatePattern[] = [
   {
     // 2027-jan-25
-    pattern: compile(String.raw`(?<![\d/.-])(\d{4})[ ./-]${MONTH}[ ./-](\d{1,2})(?!\d|,? \d{4})`),
+    pattern: compilePattern(String.raw`(?<![\d/.-])(\d{4})[ ./-]${MONTH}[ ./-](\d{1,2})(?!\d|,? \d{4})`),
     getShape: ([year, month, day = '']) => createNamedShape(day, month, year),
   },
   {
     // 25th of january, 2027; 25-jan-27; 5 بهمن ماه 1405
-    pattern: compile(`${DAY}${GAP}${OF}${BILINGUAL_MONTH}${GAP}${YEAR}`),
+    pattern: compilePattern(`${DAY}${GAP}${OF}${BILINGUAL_MONTH}${GAP}${YEAR}`),
     getShape: ([day = '', month, year]) => createNamedShape(day, month, year),
   },
   {
     // jan. 25, 2027
-    pattern: compile(`${MONTH}${GAP}${DAY}(?!\\d)${GAP}${YEAR}`),
+    pattern: compilePattern(`${MONTH}${GAP}${DAY}(?!\\d)${GAP}${YEAR}`),
     getShape: ([month, day = '', year]) => createNamedShape(day, month, year),
   },
   {
     // بيست و سوم دي 1405
-    pattern: compile(`(?<![${LETTERS}])(${DAY_WORD_PATTERN}) ${OF}${MONTH}${GAP}${YEAR}`),
+    pattern: compilePattern(`(?<![${LETTERS}])(${DAY_WORD_PATTERN}) ${OF}${MONTH}${GAP}${YEAR}`),
     getShape: ([day = '', month, year]) => createNamedShape(day, month, year),
   },
   {
     // january 2027
-    pattern: compile(String.raw`${MONTH}${GAP}(\d{4})(?!\d)`),
+    pattern: compilePattern(String.raw`${MONTH}${GAP}(\d{4})(?!\d)`),
     getShape: ([month, year]) => createNamedShape(null, month, year),
     needsLabel: true,
   },
   {
     // 25 january
-    pattern: compile(`${DAY}[ -]?${OF}${MONTH}`),
+    pattern: compilePattern(`${DAY}[ -]?${OF}${MONTH}`),
     getShape: ([day = '', month]) => createNamedShape(day, month),
     needsLabel: true,
   },
   {
     // january 25
-    pattern: compile(`${MONTH} ${DAY}(?!\\d)`),
+    pattern: compilePattern(`${MONTH} ${DAY}(?!\\d)`),
     getShape: ([month, day = '']) => createNamedShape(day, month),
     needsLabel: true,
   },
@@ -116,7 +116,7 @@ const NUMERIC_PATTERNS: DatePattern[] = [
 
 const MISSPELT_MONTH_PATTERN: DatePattern = {
   // 25 januarv 2027
-  pattern: compile(String.raw`${DAY}[ -]([${LETTERS}][${LETTERS} ]{2,10})[ -]((?:14|20)\d\d)(?!\d)`),
+  pattern: compilePattern(String.raw`${DAY}[ -]([${LETTERS}][${LETTERS} ]{2,10})[ -]((?:14|20)\d\d)(?!\d)`),
   getShape: ([day = '', word = '', year = '']) => {
     const month = findMisspeltMonth(word);
     return month && { type: 'named', year, day: Number(day), ...month, isMisspelt: true };

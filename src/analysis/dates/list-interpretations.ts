@@ -20,7 +20,12 @@ export interface Interpretation {
 const MIN_GREGORIAN_YEAR = 1900;
 const HIJRI_CALENDARS = ['solar_hijri', 'umm_al_qura'] as const;
 
-function interpret(calendar: Calendar, year: string, month: string, day: string | null): Interpretation {
+function createInterpretation(
+  calendar: Calendar,
+  year: string,
+  month: string,
+  day: string | null,
+): Interpretation {
   return { calendar, year, month: Number(month), day: day === null ? null : Number(day) };
 }
 
@@ -29,11 +34,11 @@ function withDoubt(interpretation: Interpretation, doubt: FieldReviewReason): In
 }
 
 function listCalendars(year: string, month: string, day: string | null, hijriCalendar: Calendar | null) {
-  if (Number(year) >= MIN_GREGORIAN_YEAR) return [interpret('gregorian', year, month, day)];
-  const interpretations = HIJRI_CALENDARS.map((calendar) => interpret(calendar, year, month, day));
+  if (Number(year) >= MIN_GREGORIAN_YEAR) return [createInterpretation('gregorian', year, month, day)];
+  const interpretations = HIJRI_CALENDARS.map((calendar) => createInterpretation(calendar, year, month, day));
   if (hijriCalendar === null) return interpretations;
   return [
-    interpret(hijriCalendar, year, month, day),
+    createInterpretation(hijriCalendar, year, month, day),
     ...interpretations
       .filter(({ calendar }) => calendar !== hijriCalendar)
       .map((interpretation) => withDoubt(interpretation, 'ambiguous_calendar')),
@@ -44,8 +49,8 @@ function listCalendars(year: string, month: string, day: string | null, hijriCal
 function listGregorianOrders(first: string, second: string, year: string, conventions: DateConventions) {
   const [day, month] = conventions.order === 'day_first' ? [first, second] : [second, first];
   return [
-    interpret('gregorian', year, month, day),
-    { ...interpret('gregorian', year, day, month), isFallback: conventions.isOrderCertain },
+    createInterpretation('gregorian', year, month, day),
+    { ...createInterpretation('gregorian', year, day, month), isFallback: conventions.isOrderCertain },
   ];
 }
 
@@ -54,18 +59,21 @@ function listShortDates(first: string, second: string, third: string, convention
   const gregorianOrders = listGregorianOrders(first, second, third, conventions);
   if (conventions.hijriCalendar === 'solar_hijri') {
     return [
-      interpret('solar_hijri', first, second, third),
-      withDoubt(interpret('solar_hijri', third, second, first), 'ambiguous_date_order'),
+      createInterpretation('solar_hijri', first, second, third),
+      withDoubt(createInterpretation('solar_hijri', third, second, first), 'ambiguous_date_order'),
       ...gregorianOrders.map((interpretation) => withDoubt(interpretation, 'ambiguous_calendar')),
     ];
   }
   const lunarOrders =
     conventions.hijriCalendar === 'umm_al_qura'
-      ? [interpret('umm_al_qura', first, second, third), interpret('umm_al_qura', third, second, first)]
+      ? [
+          createInterpretation('umm_al_qura', first, second, third),
+          createInterpretation('umm_al_qura', third, second, first),
+        ]
       : [];
   return [
     ...gregorianOrders,
-    withDoubt(interpret('gregorian', first, second, third), 'ambiguous_date_order'),
+    withDoubt(createInterpretation('gregorian', first, second, third), 'ambiguous_date_order'),
     ...lunarOrders.map((interpretation) => withDoubt(interpretation, 'ambiguous_calendar')),
   ];
 }
@@ -74,11 +82,11 @@ function listShortDates(first: string, second: string, third: string, convention
 function listMonthEnds(first: string, second: string, { hijriCalendar }: DateConventions) {
   if (first.length === 4) return listCalendars(first, second, null, hijriCalendar);
   if (second.length === 4) return listCalendars(second, first, null, hijriCalendar);
-  const gregorian = interpret('gregorian', second, first, null);
+  const gregorian = createInterpretation('gregorian', second, first, null);
   if (hijriCalendar !== 'solar_hijri') return [gregorian];
   return [
-    interpret('solar_hijri', first, second, null),
-    interpret('solar_hijri', second, first, null),
+    createInterpretation('solar_hijri', first, second, null),
+    createInterpretation('solar_hijri', second, first, null),
     withDoubt(gregorian, 'ambiguous_calendar'),
   ];
 }
