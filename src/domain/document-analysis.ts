@@ -1,9 +1,9 @@
 import type { Category, DocumentReviewReason } from './document';
 import type { ExtractedField } from './extracted-field';
+import type { RecognizedPage } from './recognized-line';
 import type { StoredRecord } from './stored-record';
 import type { IsoDate } from './time';
 import type { LocalizedText } from './trilingual';
-import type { RecognizedPage } from './recognized-line';
 
 export const PROCESSING_STAGES = ['recognize', 'classify', 'extract', 'translate', 'suggest_tasks'] as const;
 export type ProcessingStage = (typeof PROCESSING_STAGES)[number];

@@ -102,7 +102,8 @@ export function listDocumentIds(
   }
   if (limit !== undefined) statement.limit(limit);
   // Unmapped rows, because drizzle's mapping costs as much as the query for thousands of ids.
-  return statement.values().map(([id]) => id as string);
+  const rows = statement.values();
+  return rows.map(([id]) => id as string);
 }
 
 export function countDocumentsByScope(

@@ -37,7 +37,7 @@ function turnPagesSideways() {
 }
 
 /** Processes the document, and runs `interrupt` with the abort controller when `stage` starts. */
-function processWithInterruption(documentId, stage, interrupt, options = {}) {
+function processWithInterruption(documentId, stage, interruptProcessing, options = {}) {
   const controller = new AbortController();
   const onProgress = (progress) => (progress.stage === stage ? interruptProcessing(controller) : undefined);
   return processDocument(services, documentId, { ...options, signal: controller.signal, onProgress });
@@ -269,7 +269,7 @@ describe('processing a saved document', () => {
       expectedState = readStoredState(services);
     }
 
-    await processWithInterruption(documentId, 'translate', interrupt, { addedImages });
+    await processWithInterruption(documentId, 'translate', interruptProcessing, { addedImages });
 
     expect(readStoredState(services)).toEqual(expectedState);
   });
