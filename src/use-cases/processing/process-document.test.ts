@@ -36,7 +36,7 @@ function turnPagesSideways() {
     (await recognizeLines(image)).map((line) => ({ ...line, angleDegrees: 90 }));
 }
 
-/** Processes the document, and runs `interrupt` with the abort controller when `stage` starts. */
+/** Processes the document, and runs `interruptProcessing` with the abort controller when `stage` starts. */
 function processWithInterruption(documentId, stage, interruptProcessing, options = {}) {
   const controller = new AbortController();
   const onProgress = (progress) => (progress.stage === stage ? interruptProcessing(controller) : undefined);
