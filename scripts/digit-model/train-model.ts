@@ -1,5 +1,6 @@
-import * as tf from '@tensorflow/tfjs';
 import '@tensorflow/tfjs-backend-wasm';
+
+import * as tf from '@tensorflow/tfjs';
 
 import type { ConvolutionLayer } from '../../src/recognition/digits/convolution';
 import { FRAME_SIZE } from '../../src/recognition/digits/extract-frames';
@@ -23,7 +24,7 @@ const NEW_SAMPLES_PER_STEP = 4;
 const POOL_SIZE = 12_000;
 const MAX_LEARNING_RATE = 0.003;
 const WARM_UP_STEP_COUNT = 200;
-/** Penalizes active units. `convolve` skips inactive ones, so this shortens inference. */
+/** Penalizes active units. `convolveFrames` skips inactive ones, so this shortens inference. */
 const ACTIVATION_PENALTY = 2e-4;
 const MIN_PROBABILITY = 1e-6;
 const STEPS_PER_REPORT = 1000;

@@ -1,7 +1,7 @@
 import type { BoundingBox } from '../domain/recognized-line';
 import type { Size } from '../services/recognition/gray-image';
 import type { ImageTransform } from '../services/recognition/image-decoder';
-import { clamp } from './statistics';
+import { clampValue } from './statistics';
 
 export interface PageFile extends Size {
   uri: string;
@@ -52,8 +52,8 @@ export function toUprightBox(box: BoundingBox, size: Size, view: PageView): Boun
   const width = Math.min((box.width * deskewed.width) / upright.width, 1);
   const height = Math.min((box.height * deskewed.height) / upright.height, 1);
   return {
-    x: clamp(centerX - width / 2, 0, 1 - width),
-    y: clamp(centerY - height / 2, 0, 1 - height),
+    x: clampValue(centerX - width / 2, 0, 1 - width),
+    y: clampValue(centerY - height / 2, 0, 1 - height),
     width,
     height,
   };

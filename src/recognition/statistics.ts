@@ -13,7 +13,7 @@ export function getQuantile(values: readonly number[], fraction: number): number
   return Float64Array.from(values).sort()[Math.round((values.length - 1) * fraction)] ?? 0;
 }
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 

@@ -1,6 +1,6 @@
 import type { GrayImage } from '../../services/recognition/gray-image';
 import type { Span } from '../image/box';
-import { applySoftmax, type ConvolutionLayer, convolve } from './convolution';
+import { applySoftmax, type ConvolutionLayer, convolveFrames } from './convolution';
 import storedLayers from './digit-model.json';
 import { extractFrames, FRAME_SIZE } from './extract-frames';
 import { BLANK, FRAME_CLASSES, WEIGHT_STEP } from './frame-classes';
@@ -29,7 +29,7 @@ function loadDigitModel(): ConvolutionLayer[] {
 export function classifyFrames(image: GrayImage, layers = loadDigitModel()): ClassifiedFrame[] {
   const { frames, frameWidth } = extractFrames(image);
   const margin = Array.from({ length: MARGIN_FRAME_COUNT }, () => new Float64Array(FRAME_SIZE));
-  const outputs = layers.reduce(convolve, [...margin, ...frames, ...margin]);
+  const outputs = layers.reduce(convolveFrames, [...margin, ...frames, ...margin]);
   return outputs.slice(MARGIN_FRAME_COUNT, -MARGIN_FRAME_COUNT).map((logits, index) => {
     const probabilities = applySoftmax(logits);
     const probability = Math.max(...probabilities);

@@ -26,7 +26,7 @@ function addWeightedInputs(
 }
 
 /** Applies a ReLU and then `layer` to `frames`. */
-export function convolve(frames: Float64Array[], layer: ConvolutionLayer): Float64Array[] {
+export function convolveFrames(frames: Float64Array[], layer: ConvolutionLayer): Float64Array[] {
   return frames.map((_, frameIndex) => {
     const outputs = layer.biases.slice();
     layer.frameOffsets.forEach((frameOffset, offsetIndex) => {

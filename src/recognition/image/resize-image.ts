@@ -1,5 +1,5 @@
 import { type GrayImage, type Size, WHITE } from '../../services/recognition/gray-image';
-import { clamp } from '../statistics';
+import { clampValue } from '../statistics';
 import type { Box } from './box';
 
 /** Averages each row of `image` over `length` equal intervals from `start` to `end`, and transposes the result. */
@@ -42,7 +42,7 @@ export function stretchImage(image: GrayImage, widthScale: number): GrayImage {
   const width = Math.ceil(sourceWidth * widthScale);
   const pixels = new Uint8Array(width * height);
   for (let x = 0; x < width; x++) {
-    const sourceX = clamp(((x + 0.5) * sourceWidth) / width - 0.5, 0, sourceWidth - 1);
+    const sourceX = clampValue(((x + 0.5) * sourceWidth) / width - 0.5, 0, sourceWidth - 1);
     const leftX = Math.floor(sourceX);
     const rightWeight = sourceX - leftX;
     for (let y = 0; y < height; y++) {

@@ -2,7 +2,7 @@ import { type GrayImage, WHITE } from '../../services/recognition/gray-image';
 import { invertImage } from '../image/edit-image';
 import type { PageView } from '../page-view';
 import { decodeView, type RecognitionJob } from '../recognition-job';
-import { clamp, getQuantile } from '../statistics';
+import { clampValue, getQuantile } from '../statistics';
 import type { TextStyle } from './find-glyphs';
 import { measureTextGeometry, type TextGeometry } from './measure-text-geometry';
 
@@ -62,7 +62,7 @@ export async function surveyPage(job: RecognitionJob): Promise<PageSurvey | null
   const { style, skewDegrees } = geometry;
   if (style.height === 0) return null;
   const readingSide = (PREVIEW_SIDE * READING_TEXT_HEIGHT) / style.height;
-  const zoom = clamp(readingSide, MIN_READING_SIDE, MAX_READING_SIDE) / PREVIEW_SIDE;
+  const zoom = clampValue(readingSide, MIN_READING_SIDE, MAX_READING_SIDE) / PREVIEW_SIDE;
   return {
     view: { rotationDegrees, skewDegrees, scale: scale * zoom },
     style: { ...style, height: style.height * zoom },

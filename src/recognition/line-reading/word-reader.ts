@@ -6,7 +6,7 @@ import { cropColumns, padImage } from '../image/edit-image';
 import { stretchImage } from '../image/resize-image';
 import type { Segment } from '../layout/draw-segment';
 import type { RecognitionJob } from '../recognition-job';
-import { clamp, sortBy } from '../statistics';
+import { clampValue, sortBy } from '../statistics';
 import type { Word } from './word';
 
 /** A way to present a line to the engine. Different ways make different mistakes. */
@@ -61,7 +61,7 @@ export function createWordReader({ textRecognizer, checkpoint }: RecognitionJob)
     );
     const paddingX = layout === 'line' ? paddingY : Math.round(image.height * RAW_LINE_MARGIN_X);
     const input = padImage(stretchImage(cropColumns(image, span), widthScale), paddingX, paddingY);
-    const toSourceX = (x: number) => span.left + clamp((x - paddingX) / widthScale, 0, getWidth(span));
+    const toSourceX = (x: number) => span.left + clampValue((x - paddingX) / widthScale, 0, getWidth(span));
     const lines = await textRecognizer.recognizeLines(input, language, layout);
     await checkpoint();
     const words = lines
