@@ -12,6 +12,7 @@ import { useLocale } from '../../../ui/locale-scope';
 import { ConfirmationSheet } from '../../../ui/overlays/confirmation-sheet';
 import { useShowToast } from '../../../ui/overlays/toast';
 import { MOTION_DURATION_MS, SCREEN_MARGIN, SPACING } from '../../../ui/theme/tokens';
+import { useColors } from '../../../ui/theme/use-colors';
 import { deleteDocuments } from '../../../use-cases/selection/delete-documents';
 import { setDocumentsArchived } from '../../../use-cases/selection/set-documents-archived';
 import { useExportFlow } from '../../export/use-export-flow';
@@ -21,6 +22,7 @@ import type { Selection } from './use-selection';
 
 export function SelectionToolbar({ selection, isInArchive }: { selection: Selection; isInArchive: boolean }) {
   const services = useServices();
+  const colors = useColors();
   const { t } = useLocale();
   const showToast = useShowToast();
   const exportFlow = useExportFlow();
@@ -49,7 +51,7 @@ export function SelectionToolbar({ selection, isInArchive }: { selection: Select
 
   return (
     <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>
-      <Card role="toolbar" style={styles.toolbar}>
+      <Card role="toolbar" style={[styles.toolbar, { backgroundColor: colors.accentTint }]}>
         <ToolbarButton
           icon={isInArchive ? ArchiveRestore : Archive}
           label={t(isInArchive ? 'library.selection.unarchive' : 'library.selection.archive')}
