@@ -10,14 +10,13 @@ import {
 
 import {
   createTesseractRecognizer,
-  TESSERACT_MODEL_NAMES,
   type TesseractWord,
 } from '../../src/recognition/engines/create-tesseract-recognizer';
 import { type GrayImage, WHITE } from '../../src/services/recognition/gray-image';
 import type { TextRecognizer } from '../../src/services/recognition/text-recognizer';
 
-/** Every line goes to the English model. Android also runs up to three instances of it. */
-const ENGLISH_WORKER_COUNT = 3;
+/** Android also runs up to three instances of each model. */
+const WORKERS_PER_MODEL = 3;
 
 interface TesseractJsRecognizer extends TextRecognizer {
   close(): Promise<void>;
@@ -59,8 +58,7 @@ async function startScheduler(modelName: string, options: Partial<WorkerOptions>
     });
     scheduler.addWorker(worker);
   };
-  const workerCount = modelName === TESSERACT_MODEL_NAMES.en ? ENGLISH_WORKER_COUNT : 1;
-  await Promise.all(Array.from({ length: workerCount }, addWorker));
+  await Promise.all(Array.from({ length: WORKERS_PER_MODEL }, addWorker));
   return scheduler;
 }
 

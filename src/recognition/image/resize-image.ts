@@ -5,7 +5,7 @@ import type { Box } from './box';
 /** Averages each row of `image` over `length` equal intervals from `start` to `end`, and transposes the result. */
 function resampleRows(image: GrayImage, start: number, end: number, length: number): GrayImage {
   const { width, height, pixels } = image;
-  const output = new Uint8Array(length * height);
+  const output = new Uint8Array(length * height).fill(WHITE);
   const step = (end - start) / length;
   // An interval of at least one pixel turns the average into linear interpolation when enlarging.
   const intervalLength = Math.max(step, 1);
@@ -17,13 +17,16 @@ function resampleRows(image: GrayImage, start: number, end: number, length: numb
     for (let x = firstX; x < Math.min(to, width); x++) {
       weights.push((Math.min(to, x + 1) - Math.max(from, x)) / intervalLength);
     }
-    const outsideSum = WHITE * weights.reduce((remainder, weight) => remainder - weight, 1);
+    const weightCount = weights.length;
     for (let y = 0; y < height; y++) {
-      let sum = outsideSum;
-      for (let offset = 0; offset < weights.length; offset++) {
-        sum += (weights[offset] ?? 0) * (pixels[y * width + firstX + offset] ?? 0);
+      const firstIndex = y * width + firstX;
+      // Summing darkness skips the white pixels, which are the majority.
+      let darkness = 0;
+      for (let offset = 0; offset < weightCount; offset++) {
+        const pixel = pixels[firstIndex + offset] ?? WHITE;
+        if (pixel !== WHITE) darkness += (weights[offset] ?? 0) * (WHITE - pixel);
       }
-      output[index * height + y] = sum + 0.5;
+      if (darkness > 0) output[index * height + y] = WHITE - darkness + 0.5;
     }
   }
   return { width: height, height: length, pixels: output };
@@ -40,15 +43,16 @@ export function stretchImage(image: GrayImage, widthScale: number): GrayImage {
   if (widthScale === 1) return image;
   const { width: sourceWidth, height, pixels: source } = image;
   const width = Math.ceil(sourceWidth * widthScale);
-  const pixels = new Uint8Array(width * height);
+  const pixelCount = width * height;
+  const pixels = new Uint8Array(pixelCount);
   for (let x = 0; x < width; x++) {
     const sourceX = clampValue(((x + 0.5) * sourceWidth) / width - 0.5, 0, sourceWidth - 1);
     const leftX = Math.floor(sourceX);
     const rightWeight = sourceX - leftX;
-    for (let y = 0; y < height; y++) {
-      const left = source[y * sourceWidth + leftX] ?? WHITE;
-      const right = source[y * sourceWidth + leftX + 1] ?? WHITE;
-      pixels[y * width + x] = left + rightWeight * (right - left) + 0.5;
+    for (let index = x, sourceIndex = leftX; index < pixelCount; index += width, sourceIndex += sourceWidth) {
+      const left = source[sourceIndex] ?? WHITE;
+      const right = source[sourceIndex + 1] ?? WHITE;
+      pixels[index] = left === right ? left : left + rightWeight * (right - left) + 0.5;
     }
   }
   return { width, height, pixels };

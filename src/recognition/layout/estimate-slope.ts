@@ -15,15 +15,16 @@ export function estimateSlope(components: Component[], maxSlope: number, minGain
   const box = uniteBoxes(components);
   const allRuns = components.flatMap((component) => component.runs);
   const runStep = Math.ceil(allRuns.length / MAX_RUN_COUNT);
+  const margin = Math.ceil(maxSlope * getWidth(box));
+  const centerX = getCenterX(box);
   const points = allRuns
     .filter((_, index) => index % runStep === 0)
-    .map((run) => ({ x: getCenterX(run) - getCenterX(box), y: run.y - box.top, mass: getWidth(run) }));
-  const margin = Math.ceil(maxSlope * getWidth(box));
+    .map((run) => ({ x: getCenterX(run) - centerX, y: margin + run.y - box.top, mass: getWidth(run) }));
 
   function measureConcentration(slope: number): number {
     const rowMasses = new Int32Array(getHeight(box) + 2 * margin);
     points.forEach(({ x, y, mass }) => {
-      const row = Math.round(margin + y - slope * x);
+      const row = Math.round(y - slope * x);
       rowMasses[row] = (rowMasses[row] ?? 0) + mass;
     });
     return rowMasses.reduce((sum, mass) => sum + mass * mass, 0);

@@ -1,4 +1,5 @@
 import { type GrayImage, WHITE } from '../../services/recognition/gray-image';
+import type { Checkpoint } from '../checkpoint';
 import { getCenterX, getCenterY, getHeight } from '../image/box';
 import { type Component, findComponents } from '../image/find-components';
 import { findInkRuns } from '../image/find-ink-runs';
@@ -27,9 +28,12 @@ export interface TextStyle {
 }
 
 /** Returns the dark shapes of `image`. */
-export function findGlyphs(image: GrayImage): Glyph[] {
+export async function findGlyphs(image: GrayImage, checkpoint: Checkpoint): Promise<Glyph[]> {
   const brightness = measureBrightness(image);
-  return findComponents(findInkRuns(image, brightness))
+  await checkpoint();
+  const runs = findInkRuns(image, brightness);
+  await checkpoint();
+  return findComponents(runs)
     .filter((component) => component.area >= MIN_GLYPH_AREA)
     .map((component) => {
       const inkLevel = component.runs.reduce(

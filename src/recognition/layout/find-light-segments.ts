@@ -1,4 +1,5 @@
 import type { GrayImage } from '../../services/recognition/gray-image';
+import type { Checkpoint } from '../checkpoint';
 import { type Box, containsBox, getImageBox, getWidth, growBox, moveBox } from '../image/box';
 import { cropImage, invertImage } from '../image/edit-image';
 import { sumBy } from '../statistics';
@@ -36,10 +37,15 @@ function isLightText(image: GrayImage, line: GlyphGroup, style: TextStyle): bool
 }
 
 /** Returns the light text on a dark `panel` of `page`, where bills often print the amount and the due date. */
-export function findLightSegments(page: GrayImage, panel: Box, style: TextStyle): Segment[] {
+export async function findLightSegments(
+  page: GrayImage,
+  panel: Box,
+  style: TextStyle,
+  checkpoint: Checkpoint,
+): Promise<Segment[]> {
   const image = invertImage(cropImage(page, panel));
   const interior = growBox(getImageBox(image), -1);
-  const glyphs = findGlyphs(image).filter((glyph) => containsBox(interior, glyph));
+  const glyphs = (await findGlyphs(image, checkpoint)).filter((glyph) => containsBox(interior, glyph));
   return groupGlyphs(removeGraphics(glyphs, style.height), style)
     .filter((line) => isLightText(image, line, style))
     .map((line) => drawSegment(image, line))

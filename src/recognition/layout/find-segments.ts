@@ -24,15 +24,14 @@ export async function findSegments(
 ): Promise<Segment[]> {
   const image = await decodeView(job, view);
   const page = hasLightText ? invertImage(image) : image;
-  const glyphs = findGlyphs(page);
+  const glyphs = await findGlyphs(page, job.checkpoint);
   await job.checkpoint();
 
   const segments: Segment[] = [];
   for (const panel of findPanels(page, glyphs, style)) {
     await job.checkpoint();
-    segments.push(
-      ...findLightSegments(page, panel, style).filter(({ box }) => !liesOnSegment(box, segments)),
-    );
+    const lightSegments = await findLightSegments(page, panel, style, job.checkpoint);
+    segments.push(...lightSegments.filter(({ box }) => !liesOnSegment(box, segments)));
   }
   await job.checkpoint();
 

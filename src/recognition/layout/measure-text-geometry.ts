@@ -36,7 +36,7 @@ function transposeBox(glyph: Glyph): Glyph {
 
 /** Measures the dark text of `image`. */
 export async function measureTextGeometry(image: GrayImage, checkpoint: Checkpoint): Promise<TextGeometry> {
-  const glyphs = findGlyphs(image);
+  const glyphs = await findGlyphs(image, checkpoint);
   await checkpoint();
   const letters = listWordLetters(glyphs);
   const verticalLetterCount = listWordLetters(glyphs.map(transposeBox)).length;

@@ -38,6 +38,11 @@ function getLatinScore(englishWords: Word[], span: Span): number {
   return Math.max(0, ...rivals.map(scoreLatinWord));
 }
 
+/** Reads `spans` concurrently, and returns their words in the order of `spans`. */
+async function readSpans(spans: Span[], readSpan: (span: Span) => Promise<Word[]>): Promise<Word[]> {
+  return (await Promise.all(spans.map(readSpan))).flat();
+}
+
 async function readArabicWords(
   readWords: ReadWords,
   reading: EnglishReading,
@@ -72,19 +77,21 @@ async function readDoubtfulSpan(
     (number) => number.meanProbability >= getLatinScore(reading.words, number),
   );
 
-  const words: Word[] = [];
-  for (const textSpan of findUncoveredSpans(segment, numbers, span)) {
-    words.push(...(await readArabicWords(readWords, reading, textSpan, page)));
-  }
-  for (const latinSpan of findUncoveredSpans(segment, [...numbers, ...words], span)) {
-    words.push(...(await readLatinWords(readWords, segment, latinSpan)));
-  }
+  const arabicWords = await readSpans(findUncoveredSpans(segment, numbers, span), (textSpan) =>
+    readArabicWords(readWords, reading, textSpan, page),
+  );
+  const latinWords = await readSpans(
+    findUncoveredSpans(segment, [...numbers, ...arabicWords], span),
+    (latinSpan) => readLatinWords(readWords, segment, latinSpan),
+  );
+  const words = [...arabicWords, ...latinWords];
 
   const unreadSpans = findUncoveredSpans(segment, [...numbers, ...words.filter(isPlausibleWord)], span);
-  for (const number of numbers) {
-    words.push(await verifyArabicNumber(readWords, number, { segment, page, engineWords, unreadSpans }));
-  }
-  return words;
+  const context = { segment, page, engineWords, unreadSpans };
+  const numberWords = await Promise.all(
+    numbers.map((number) => verifyArabicNumber(readWords, number, context)),
+  );
+  return [...words, ...numberWords];
 }
 
 /** Replaces the doubtful parts of `reading` with the Arabic or Persian words and numbers printed there. */
@@ -93,8 +100,9 @@ export async function readArabicScript(
   reading: EnglishReading,
   page: PageLanguage,
 ): Promise<Word[]> {
-  const words = reading.words.filter((word) => !isCoveredBy(reading.doubtfulSpans, word));
-  for (const span of reading.doubtfulSpans)
-    words.push(...(await readDoubtfulSpan(readWords, reading, span, page)));
-  return sortBy(words, getCenterX);
+  const latinWords = reading.words.filter((word) => !isCoveredBy(reading.doubtfulSpans, word));
+  const otherWords = await readSpans(reading.doubtfulSpans, (span) =>
+    readDoubtfulSpan(readWords, reading, span, page),
+  );
+  return sortBy([...latinWords, ...otherWords], getCenterX);
 }

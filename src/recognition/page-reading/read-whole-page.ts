@@ -35,7 +35,7 @@ async function verifyDigits(
   const verifiedLines: RecognizedLine[] = [];
   for (const line of lines) {
     await job.checkpoint();
-    verifiedLines.push(verifyLineDigits(image, line));
+    verifiedLines.push(await verifyLineDigits(image, line, job.checkpoint));
     job.reportProgress(
       PROGRESS_AFTER_SECOND_PASS + ((1 - PROGRESS_AFTER_SECOND_PASS) * verifiedLines.length) / lines.length,
     );

@@ -4,6 +4,7 @@ import { toAsciiDigits } from '../../domain/digits';
 import type { RecognizedLine } from '../../domain/recognized-line';
 import type { GrayImage } from '../../services/recognition/gray-image';
 import { ANY_DIGIT, ARABIC_DIGIT, hasArabicScript } from '../character-classes';
+import type { Checkpoint } from '../checkpoint';
 import { haveSameDigits, localizeDigits } from '../digits/compare-readings';
 import type { DecodedNumber } from '../digits/decode-numbers';
 import { readNumbers } from '../digits/read-numbers';
@@ -27,11 +28,11 @@ const MIN_CONVINCING_CONFIDENCE = 0.6;
 const MIN_CONVINCING_LENGTH = 3;
 
 /** Runs the digit model on the text whose centre lies in `box`. */
-function readNumbersInBox(page: GrayImage, box: Box): DecodedNumber[] {
+async function readNumbersInBox(page: GrayImage, box: Box, checkpoint: Checkpoint): Promise<DecodedNumber[]> {
   const margin = Math.ceil(CROP_MARGIN * getHeight(box));
   const image = cropImage(page, growBox(box, margin));
   // A shape that crosses the whole crop is a table's rule.
-  const glyphs = findGlyphs(image).filter((glyph) => getHeight(glyph) < image.height);
+  const glyphs = (await findGlyphs(image, checkpoint)).filter((glyph) => getHeight(glyph) < image.height);
   const style = estimateTextStyle(glyphs);
   return groupGlyphs(removeGraphics(glyphs, style.height), style)
     .filter((group) => getCenterY(group) > margin && getCenterY(group) < image.height - margin)
@@ -54,11 +55,17 @@ function findClosestNumber(engineText: string, numbers: DecodedNumber[]): Decode
  * Compares each number of `line` with the digit model's reading of `page`, and marks the line when one is not
  * confirmed. An engine without Persian cannot read ۴, ۵ and ۶, so the model's reading replaces such a number.
  */
-export function verifyLineDigits(page: GrayImage, line: RecognizedLine): RecognizedLine {
+export async function verifyLineDigits(
+  page: GrayImage,
+  line: RecognizedLine,
+  checkpoint: Checkpoint,
+): Promise<RecognizedLine> {
   const isLatinLine = LATIN_WORD.test(line.text) && !hasArabicScript(line.text);
   if (isLatinLine || !ANY_DIGIT.test(line.text)) return line;
 
-  const unmatchedNumbers = new Set(readNumbersInBox(page, toPixelBox(line.boundingBox, page)));
+  const unmatchedNumbers = new Set(
+    await readNumbersInBox(page, toPixelBox(line.boundingBox, page), checkpoint),
+  );
   let hasUnverifiedDigits = false;
   const text = line.text.replace(NUMBER, (engineText) => {
     const number = findClosestNumber(engineText, [...unmatchedNumbers]);
