@@ -30,13 +30,22 @@ void i18next.init({
   })),
 });
 
+function formatMessage(language: Language, key: MessageKey, values: Record<string, string | number>): string {
+  const replacements = Object.entries(values).map(
+    ([name, value]) => [name, typeof value === 'number' ? formatNumber(value, language) : value] as const,
+  );
+  const count = typeof values.count === 'number' ? values.count : undefined;
+  return i18next.t(key, { lng: language, count, replace: Object.fromEntries(replacements) });
+}
+
 function createTranslator(language: Language): Translate {
-  return (key, values = {}) => {
-    const replacements = Object.entries(values).map(
-      ([name, value]) => [name, typeof value === 'number' ? formatNumber(value, language) : value] as const,
-    );
-    const count = typeof values.count === 'number' ? values.count : undefined;
-    return i18next.t(key, { lng: language, count, replace: Object.fromEntries(replacements) });
+  // Messages without values are cached, because each list row and widget row looks up the same few.
+  const constantMessages = new Map<MessageKey, string>();
+  return (key, values) => {
+    if (values) return formatMessage(language, key, values);
+    const message = constantMessages.get(key) ?? formatMessage(language, key, {});
+    constantMessages.set(key, message);
+    return message;
   };
 }
 

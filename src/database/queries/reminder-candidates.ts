@@ -1,7 +1,7 @@
 import { and, asc, sql } from 'drizzle-orm';
 
 import type { TaskSchedule } from '../../domain/task';
-import { MS_PER_DAY, MS_PER_MINUTE, type Timestamp, type ZonedTime } from '../../domain/time';
+import { addDays, MS_PER_DAY, MS_PER_MINUTE, type Timestamp, type ZonedTime } from '../../domain/time';
 import { cacheStatement } from '../cache-statement';
 import type { Database } from '../database';
 import { tasks } from '../schema/tasks';
@@ -30,6 +30,8 @@ const SCHEDULE_COLUMNS = {
 const getCandidateStatement = cacheStatement((database) => {
   const windowStart = sql.placeholder('windowStart');
   const isSnoozed = sql`${tasks.snoozedUntil} > ${windowStart}`;
+  const canRemind = sql`(${tasks.dueDate} >= ${sql.placeholder('windowStartDate')}
+    or ${tasks.dueAt} > ${windowStart} or ${tasks.repeatRule} is not null or ${isSnoozed})`;
   const earlyOffsets = tasks.earlyReminderOffsetsMin;
   // An offset that has passed no longer counts, unless a later occurrence uses it again.
   const isOffsetRelevant = sql`${tasks.repeatRule} is not null
@@ -42,12 +44,7 @@ const getCandidateStatement = cacheStatement((database) => {
   return database
     .select({ task: SCHEDULE_COLUMNS, lowerBound })
     .from(tasks)
-    .where(
-      and(
-        IS_OPEN_TASK,
-        sql`(${ESTIMATED_DEADLINE} > ${windowStart} or ${tasks.repeatRule} is not null or ${isSnoozed})`,
-      ),
-    )
+    .where(and(canRemind, IS_OPEN_TASK))
     .orderBy(asc(lowerBound))
     .limit(sql.placeholder('limit'))
     .prepare();
@@ -62,6 +59,7 @@ export function listReminderCandidates(
   return getCandidateStatement(database).all({
     ...getTimeParameters(now),
     windowStart: now.timestamp - MS_PER_DAY,
+    windowStartDate: addDays(now.date, -1),
     limit,
   });
 }

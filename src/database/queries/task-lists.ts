@@ -106,7 +106,8 @@ function cacheListStatement(condition: SQL, order: (SQL | SQLiteColumn)[]) {
 }
 
 function cacheOpenListStatement(condition: SQL) {
-  return cacheListStatement(sql`${IS_OPEN_TASK} and ${condition}`, [
+  // `condition` comes first, because it is cheaper than the archive lookup.
+  return cacheListStatement(sql`${condition} and ${IS_OPEN_TASK}`, [
     sql`${ESTIMATED_DEADLINE} nulls last`,
     tasks.createdAt,
     tasks.id,
