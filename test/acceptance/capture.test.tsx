@@ -1,74 +1,44 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 
 import { findField } from '../../src/analysis/document-facts';
 import { CaptureError } from '../../src/domain/capture/capture-problem';
 import { WHOLE_IMAGE } from '../../src/domain/capture/corners';
-import { getDocumentContents } from '../../src/use-cases/processing/get-document-contents';
-import { failWrites } from '../capture/fail-writes';
-import { buildBillLines, buildIdFrontLines, buildIdLines } from '../capture/sample-pages';
 import {
-  EMPTY_STORED_STATE,
-  listDocumentRows,
-  readPageImages,
-  readStoredState,
-} from '../capture/stored-state';
+  getPathname,
+  importPhoto,
+  listOpenPageNames,
+  openApp,
+  pressButtons,
+  readOpenDocument,
+} from '../capture/capture-steps';
+import { buildBillLines, buildIdFrontLines } from '../capture/sample-pages';
+import { EMPTY_STORED_STATE, listDocumentRows, readStoredState } from '../capture/stored-state';
 import { createTestServices } from '../create-test-services';
 import { buildDamagedFile, buildPdf, buildPhoto } from '../fakes/capture/fake-image';
-import { importDocument } from '../import-document';
 import { insertDocument } from '../insert-records';
-import { advanceTimers, openTab, pressControl, renderApp } from '../render-app';
+import { openTab, pressControl } from '../render-app';
 
 const UPPER_HALF = { ...WHOLE_IMAGE, bottomRight: { x: 1, y: 0.5 }, bottomLeft: { x: 0, y: 0.5 } };
 
 let services;
-let app;
 
 beforeEach(async () => {
   services = await createTestServices();
 });
 
-/** Each screen of the flow starts its work in an effect, which runs only after the timers of the one before. */
-async function settleScreens() {
-  for (let screenCount = 0; screenCount < 3; screenCount++) await advanceTimers();
-}
-
-async function openApp(url = '/') {
-  app = await renderApp(services, url);
-  await settleScreens();
-}
-
-async function pressButtons(...names) {
-  for (const name of names) {
-    await pressControl(name);
-    await settleScreens();
-  }
-}
-
-async function importPhoto(lines) {
-  services.photoPicker.enqueueFiles(buildPhoto());
-  services.textRecognizer.enqueuePage(lines);
-  await openApp();
-  await pressButtons('Add document', 'Photos');
-}
-
 const takePage = () => pressButtons('Take photo', 'Keep page');
 
 async function scanPage(lines) {
   services.textRecognizer.enqueuePage(lines);
-  await openApp();
+  await openApp(services);
   await pressButtons('Scan', 'Take photo', 'Keep page', 'Done');
 }
-
-const getOpenDocumentId = () => app.getPathname().split('/')[2];
-const readOpenDocument = () => getDocumentContents(services.database, getOpenDocumentId());
-const listOpenPageNames = () => readPageImages(services, getOpenDocumentId()).map(({ name }) => name);
 
 describe('importing', () => {
   it('main job: one press on Import turns a photo of a bill into a document with a reminder', async () => {
     services.photoPicker.enqueueFiles(buildPhoto());
     services.textRecognizer.enqueuePage(buildBillLines());
-    await openApp();
+    await openApp(services);
 
     await pressButtons('Import');
 
@@ -80,8 +50,8 @@ describe('importing', () => {
   });
 
   it('check 3: switching to Arabic shows the stored translation without a new analysis', async () => {
-    await importPhoto(buildBillLines());
-    const { document } = readOpenDocument();
+    await importPhoto(services, buildBillLines());
+    const { document } = readOpenDocument(services);
     const recognizeLines = jest.spyOn(services.textRecognizer, 'recognizeLines');
 
     await pressButtons('Back');
@@ -94,38 +64,38 @@ describe('importing', () => {
     expect(screen.getByTestId('app-root')).toHaveStyle({ direction: 'rtl' });
     expect(screen.getByText(/فاتورة.*25 يناير 2027/)).toBeVisible();
     expect(screen.getByText('رقم الحساب')).toBeVisible();
-    expect(app.getPathname()).toBe(`/document/${document.id}`);
+    expect(getPathname()).toBe(`/document/${document.id}`);
     expect(recognizeLines).not.toHaveBeenCalled();
   });
 
   it('leaves no temporary file', async () => {
-    await importPhoto(buildBillLines());
+    await importPhoto(services, buildBillLines());
 
     expect(services.temporaryFiles.listUris()).toEqual([]);
   });
 
   it('processes a photo of a page on a table once its corners are confirmed', async () => {
     services.imageEditor.detectCorners = async () => UPPER_HALF;
-    await importPhoto(buildBillLines());
+    await importPhoto(services, buildBillLines());
 
     await pressButtons('Keep page');
 
-    expect(readOpenDocument().pages).toMatchObject([{ width: 1200, height: 800 }]);
+    expect(readOpenDocument(services).pages).toMatchObject([{ width: 1200, height: 800 }]);
   });
 
   it('saves every page of a PDF', async () => {
     services.fileDialogs.pickedBytes = buildPdf({ pageCount: 2 }).bytes;
-    await openApp('/capture');
+    await openApp(services, '/capture');
 
     await pressButtons('PDF');
 
-    expect(listOpenPageNames()).toEqual(['PDF page 1', 'PDF page 2']);
+    expect(listOpenPageNames(services)).toEqual(['PDF page 1', 'PDF page 2']);
   });
 
   it('explains an image that cannot be opened and keeps the other page', async () => {
     services.photoPicker.enqueueFiles(buildPhoto(), buildDamagedFile('image/jpeg'));
 
-    await openApp('/capture?start=photos');
+    await openApp(services, '/capture?start=photos');
 
     expect(screen.getByText('This image cannot be opened')).toBeVisible();
     expect(screen.getByText('Your 1 page is kept')).toBeVisible();
@@ -133,7 +103,7 @@ describe('importing', () => {
 
   it('saves the same pages after space is freed on a full disk', async () => {
     services.photoPicker.enqueueFiles(buildPhoto({ name: 'front' }), buildPhoto({ name: 'back' }));
-    await openApp('/capture?start=photos');
+    await openApp(services, '/capture?start=photos');
     services.fileSystem.limitWrites(1);
     await pressButtons('Read document');
     expect(screen.getByText('Your device is out of space')).toBeVisible();
@@ -141,12 +111,12 @@ describe('importing', () => {
     services.fileSystem.limitWrites(Infinity);
     await pressButtons('OK', 'Read document');
 
-    expect(listOpenPageNames()).toEqual(['front', 'back']);
+    expect(listOpenPageNames(services)).toEqual(['front', 'back']);
   });
 
   it('links to the system settings when photo access is denied', async () => {
     services.photoPicker.pickPhotos = () => Promise.reject(new CaptureError('photo_access_denied'));
-    await openApp('/capture?start=photos');
+    await openApp(services, '/capture?start=photos');
 
     await pressButtons('Open settings');
 
@@ -157,9 +127,9 @@ describe('importing', () => {
     services.sharedFiles.enqueueFiles(buildPdf({ pageCount: 1 }));
     services.textRecognizer.enqueuePage(buildBillLines());
 
-    await openApp('/capture/shared');
+    await openApp(services, '/capture/shared');
 
-    expect(readOpenDocument().document).toMatchObject({ category: 'bill', source: 'import' });
+    expect(readOpenDocument(services).document).toMatchObject({ category: 'bill', source: 'import' });
   });
 });
 
@@ -169,30 +139,30 @@ describe('at the free limit', () => {
   });
 
   it('check 1: "+" opens Upgrade and creates no fourth document', async () => {
-    await openApp();
+    await openApp(services);
 
     await pressButtons('Add document');
 
-    expect(app.getPathnameWithParams()).toBe('/upgrade?reason=document_limit');
+    expect(screen.getPathnameWithParams()).toBe('/upgrade?reason=document_limit');
     expect(listDocumentRows(services)).toHaveLength(3);
   });
 
   it('continues to Capture after the purchase', async () => {
-    await openApp();
+    await openApp(services);
 
     await pressButtons('Add document', /Buy for/, 'Continue');
 
-    expect(app.getPathname()).toBe('/capture');
+    expect(getPathname()).toBe('/capture');
   });
 
   it('holds a shared file until the purchase', async () => {
     services.sharedFiles.enqueueFiles(buildPhoto({ name: 'shared' }));
-    await openApp('/capture/shared');
+    await openApp(services, '/capture/shared');
     expect(listDocumentRows(services)).toHaveLength(3);
 
     await pressButtons(/Buy for/, 'Continue');
 
-    expect(listOpenPageNames()).toEqual(['shared']);
+    expect(listOpenPageNames(services)).toEqual(['shared']);
   });
 });
 
@@ -200,7 +170,7 @@ describe('scanning', () => {
   it('check 5: an Iranian licence that expires on 1405/01/01 is stored as 2026-03-21', async () => {
     await scanPage(['جمهوری اسلامی ایران', 'گواهینامه رانندگی', 'تاریخ انقضا: ۱۴۰۵/۰۱/۰۱']);
 
-    expect(findField(readOpenDocument().fields, 'expiry_date')).toMatchObject({
+    expect(findField(readOpenDocument(services).fields, 'expiry_date')).toMatchObject({
       dateValue: '2026-03-21',
       sourceCalendar: 'solar_hijri',
     });
@@ -213,14 +183,14 @@ describe('scanning', () => {
       'L898902C37UTO7408122F1204159ZE184226B<<<<<10',
     ]);
 
-    expect(findField(readOpenDocument().fields, 'document_number').reviewReasons).toContain(
+    expect(findField(readOpenDocument(services).fields, 'document_number').reviewReasons).toContain(
       'checksum_failed',
     );
     expect(screen.getByText(/check digit does not match/)).toBeVisible();
   });
 
   it('switches the torch on', async () => {
-    await openApp('/capture?start=camera');
+    await openApp(services, '/capture?start=camera');
 
     await pressButtons('Turn torch on');
 
@@ -228,7 +198,7 @@ describe('scanning', () => {
   });
 
   it('cuts the page to the corners that the user moved', async () => {
-    await openApp('/capture?start=camera');
+    await openApp(services, '/capture?start=camera');
     await pressButtons('Take photo');
 
     for (const label of ['Top left corner', 'Top right corner']) {
@@ -236,7 +206,7 @@ describe('scanning', () => {
     }
     await pressButtons('Keep page', 'Done');
 
-    expect(readOpenDocument().pages).toMatchObject([{ width: 1800, height: 2352 }]);
+    expect(readOpenDocument(services).pages).toMatchObject([{ width: 1800, height: 2352 }]);
   });
 
   it.each([
@@ -244,18 +214,18 @@ describe('scanning', () => {
     ['removes one of', ['Remove', 'Remove page'], ['shot 2']],
     ['retakes one of', ['Retake', 'Take photo', 'Keep page'], ['shot 3', 'shot 2']],
   ])('%s two pages before saving', async (_description, buttonNames, expectedPageNames) => {
-    await openApp('/capture?start=camera');
+    await openApp(services, '/capture?start=camera');
     await takePage();
     await takePage();
 
     await pressButtons('Review pages', ...buttonNames, 'Read document');
 
-    expect(listOpenPageNames()).toEqual(expectedPageNames);
+    expect(listOpenPageNames(services)).toEqual(expectedPageNames);
   });
 
   it('refuses a 21st photo and keeps 20', async () => {
     services.photoPicker.enqueueFiles(...Array.from({ length: 20 }, () => buildPhoto()));
-    await openApp('/capture?start=photos');
+    await openApp(services, '/capture?start=photos');
 
     await pressButtons('Add page', 'Scan', 'Take photo');
 
@@ -264,18 +234,18 @@ describe('scanning', () => {
   });
 
   it('leaves nothing after the pages are discarded', async () => {
-    await openApp('/capture?start=camera');
+    await openApp(services, '/capture?start=camera');
     await takePage();
 
     await pressButtons('Close', 'Back', 'Discard pages');
 
-    expect(app.getPathname()).toBe('/');
+    expect(getPathname()).toBe('/');
     expect(readStoredState(services)).toEqual(EMPTY_STORED_STATE);
   });
 
   it('shows the viewfinder after camera access is granted in the system settings', async () => {
     services.camera.isAccessGranted = false;
-    await openApp('/capture?start=camera');
+    await openApp(services, '/capture?start=camera');
     await pressButtons('Open settings');
 
     services.camera.isAccessGranted = true;
@@ -287,7 +257,7 @@ describe('scanning', () => {
   it('explains a camera that does not start', async () => {
     services.camera.isAvailable = false;
 
-    await openApp('/capture?start=camera');
+    await openApp(services, '/capture?start=camera');
 
     expect(screen.getByText('The camera did not start')).toBeVisible();
   });
@@ -299,128 +269,6 @@ describe('scanning', () => {
     await pressButtons('Scan the back', 'Take photo', 'Keep page', 'Done');
 
     expect(screen.getByText('14 March 2029')).toBeVisible();
-    expect(listOpenPageNames()).toEqual(['shot 1', 'shot 2']);
-  });
-});
-
-describe('processing', () => {
-  it('shows which page is being read', async () => {
-    services.sharedFiles.enqueueFiles(buildPdf({ pageCount: 3 }));
-    services.textRecognizer.holdNextPage();
-
-    await openApp('/capture/shared');
-
-    expect(screen.getByText('Reading the text · page 1 of 3')).toBeVisible();
-  });
-
-  it('leaves no row and no file after Cancel, even when the result arrives late', async () => {
-    const releasePage = services.textRecognizer.holdNextPage();
-    await importPhoto(buildBillLines());
-
-    await pressButtons('Cancel', 'Stop and discard');
-    releasePage();
-    await settleScreens();
-
-    expect(app.getPathname()).toBe('/');
-    expect(readStoredState(services)).toEqual(EMPTY_STORED_STATE);
-  });
-
-  it('waits behind the cancel confirmation and finishes when it is declined', async () => {
-    const releasePage = services.textRecognizer.holdNextPage();
-    await importPhoto(buildBillLines());
-    await pressButtons('Cancel');
-    releasePage();
-    await settleScreens();
-
-    await pressButtons('Keep reading');
-
-    expect(screen.getByText('25 January 2027')).toBeVisible();
-  });
-
-  it('does not replace a screen that a link opened above it', async () => {
-    const releasePage = services.textRecognizer.holdNextPage();
-    await importPhoto(buildBillLines());
-    act(() => router.push('/task/new'));
-
-    releasePage();
-    await settleScreens();
-
-    expect(app.getPathname()).toBe('/task/new');
-    expect(listDocumentRows(services)).toMatchObject([{ status: 'ready' }]);
-  });
-
-  it('opens Edit after a failure, with the document saved for review', async () => {
-    services.textRecognizer.failNextPage();
-
-    await importPhoto(buildBillLines());
-
-    expect(screen.getByText('Edit document')).toBeVisible();
-    expect(readOpenDocument()).toMatchObject({ document: { status: 'needs_review' }, pages: [{ order: 0 }] });
-  });
-
-  it('keeps the draft for the next launch when the database accepts no write', async () => {
-    failWrites(services, 'update', 'documents');
-
-    await importPhoto(buildBillLines());
-
-    expect(screen.getByText(/^The pages are kept/)).toBeVisible();
-    expect(listDocumentRows(services)).toMatchObject([{ status: 'processing' }]);
-  });
-
-  it('opens the first copy of a duplicate and saves nothing', async () => {
-    const originalId = await importDocument(services, [buildBillLines()]);
-    await importPhoto(buildBillLines());
-
-    await pressButtons('Open the first one');
-
-    expect(app.getPathname()).toBe(`/document/${originalId}`);
-    expect(listDocumentRows(services)).toHaveLength(1);
-    expect(services.fileSystem.listUris()).toHaveLength(1);
-  });
-
-  it('saves a duplicate that the user keeps', async () => {
-    await importDocument(services, [buildBillLines()]);
-    await importPhoto(buildBillLines());
-
-    await pressButtons('Keep both');
-
-    expect(listDocumentRows(services)).toMatchObject([{ status: 'ready' }, { status: 'ready' }]);
-  });
-
-  it('archives the older ID card and completes its task when a newer one replaces it', async () => {
-    const olderId = await importDocument(services, [buildIdLines('14/03/2027')]);
-    await importPhoto(buildIdLines('14/03/2029'));
-
-    await pressButtons('Replace');
-
-    const { timestamp } = services.clock.getNow();
-    expect(getDocumentContents(services.database, olderId)).toMatchObject({
-      document: { archivedAt: timestamp },
-      tasks: [{ completedAt: timestamp }],
-    });
-    expect(screen.getByText('14 March 2029')).toBeVisible();
-  });
-
-  it('leaves a saved document as it was when analysing it again is cancelled', async () => {
-    await importPhoto(buildBillLines());
-    const expectedContents = readOpenDocument();
-    const releasePage = services.textRecognizer.holdNextPage();
-
-    await pressButtons('More', /Analyse again/, 'Cancel', 'Stop');
-    releasePage();
-    await settleScreens();
-
-    expect(app.getPathname()).toBe(`/document/${expectedContents.document.id}`);
-    expect(readOpenDocument()).toEqual(expectedContents);
-  });
-
-  it('keeps an added page for another attempt when it cannot be read', async () => {
-    await importPhoto(buildBillLines());
-    services.photoPicker.enqueueFiles(buildPhoto({ name: 'terms' }));
-    services.textRecognizer.failNextPage();
-
-    await pressButtons('More', /Add pages/, 'Photos', 'Add to document');
-
-    expect(listOpenPageNames()).toEqual(['photo', 'terms']);
+    expect(listOpenPageNames(services)).toEqual(['shot 1', 'shot 2']);
   });
 });
